@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import type { Booking } from '../bookings/schemas';
+import type { Notification } from '../notifications/schemas';
+import type { Refusal } from './refusal';
+
+export const SOCKET_PATH = '/ws';
+
+/** Close code for a missing, expired or revoked token. */
+export const UNAUTHORIZED_CLOSE_CODE = 4401;
+
+export const frameSchema = z.object({ event: z.string().max(50), data: z.unknown().optional() });
+export type Frame = z.infer<typeof frameSchema>;
+
+/** The data of `auth`, which must be a connection's first frame. */
+export const authFrameSchema = z.object({ token: z.string().max(200) });
+
+/** The data of each event that a client may send once it is authenticated. */
+export const clientEventSchemas = {
+  ping: z.object({}),
+};
+export type ClientEventName = keyof typeof clientEventSchemas;
+export type ClientEvents = {
+  [Name in ClientEventName]: z.output<(typeof clientEventSchemas)[Name]>;
+};
+
+/** The data of each event that the server sends. */
+export type ServerEvents = {
+  /** `now` is the server's clock, with which a client corrects its own. */
+  ready: { now: string };
+  pong: { now: string };
+  error: Refusal & { clientId?: string };
+  'booking.updated': Booking;
+  'notification.new': Notification;
+};
+export type ServerEventName = keyof ServerEvents;

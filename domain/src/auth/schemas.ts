@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { removeSeparators } from '../text/digits';
+import { normalizePhone } from './phone';
+
+export const CODE_LENGTH = 6;
+export const RESEND_DELAY_SECONDS = 30;
+
+const typedPhoneSchema = z.string().max(40, 'That number is too long.');
+
+export const phoneSchema = typedPhoneSchema
+  .transform((text) => normalizePhone(text))
+  .pipe(z.string('Enter a valid mobile number with its country code, like +91 98765 43210.'));
+
+/** The sign-in form, which takes the country code in a field of its own. */
+export const phoneFormSchema = z
+  .object({ callingCode: typedPhoneSchema, phone: typedPhoneSchema })
+  .transform(({ callingCode, phone }) => ({ phone: normalizePhone(phone, callingCode) }))
+  .pipe(z.object({ phone: z.string('Check the country code and the number of digits.') }));
+
+export const codeSchema = z
+  .string()
+  .max(40)
+  .transform(removeSeparators)
+  .pipe(z.string().regex(/^\d{6}$/, 'Enter the six digits from the text message.'));
+
+export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokensSchema>;

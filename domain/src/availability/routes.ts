@@ -1,0 +1,29 @@
+import { createPageSchema, pageQuerySchema } from '../api/page';
+import { defineRoute } from '../api/route';
+import { availabilitySchema, scheduleSchema, slotSchema } from './schemas';
+
+export const availabilityRoutes = {
+  get: defineRoute({
+    method: 'get',
+    path: '/me/availability',
+    summary: 'Read the schedule and its slots for the next 30 days',
+    roles: ['practitioner'],
+    reply: availabilitySchema,
+  }),
+  save: defineRoute({
+    method: 'put',
+    path: '/me/availability',
+    summary: 'Replace the weekly rules and date overrides',
+    roles: ['practitioner'],
+    body: scheduleSchema,
+    reply: availabilitySchema,
+  }),
+  listOpenSlots: defineRoute({
+    method: 'get',
+    path: '/platform/practitioners/:id/slots',
+    summary: "List a practitioner's open future slots, earliest first",
+    roles: ['platform'],
+    query: pageQuerySchema,
+    reply: createPageSchema(slotSchema),
+  }),
+};

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { dateSchema, idSchema, instantSchema } from '../api/fields';
+import { MINUTES_PER_DAY } from '../time/durations';
+
+const MAX_RULE_COUNT = 200;
+const MAX_OVERRIDE_COUNT = 1000;
+
+const minuteRangeSchema = z
+  .object({
+    startMin: z.int().min(0).max(MINUTES_PER_DAY),
+    endMin: z.int().min(0).max(MINUTES_PER_DAY),
+  })
+  .refine(({ startMin, endMin }) => startMin < endMin, {
+    path: ['endMin'],
+    error: 'The end must be after the start.',
+  });
+export type MinuteRange = z.infer<typeof minuteRangeSchema>;
+
+/** `weekday` 0 is Sunday. */
+const ruleInputSchema = minuteRangeSchema.safeExtend({ weekday: z.int().min(0).max(6) });
+export type RuleInput = z.infer<typeof ruleInputSchema>;
+
+const overrideInputSchema = minuteRangeSchema.safeExtend({
+  date: dateSchema,
+  kind: z.enum(['block', 'add']),
+});
+export type OverrideInput = z.infer<typeof overrideInputSchema>;
+
+export const scheduleSchema = z.object({
+  rules: z.array(ruleInputSchema).max(MAX_RULE_COUNT, `Use at most ${MAX_RULE_COUNT} ranges.`),
+  overrides: z
+    .array(overrideInputSchema)
+    .max(MAX_OVERRIDE_COUNT, `Use at most ${MAX_OVERRIDE_COUNT} date changes.`),
+});
+export type Schedule = z.infer<typeof scheduleSchema>;
+
+export const slotSchema = z.object({
+  id: idSchema,
+  practitionerId: idSchema,
+  start: instantSchema,
+  end: instantSchema,
+  /** `held` is requested and `booked` is accepted. */
+  state: z.enum(['open', 'held', 'booked', 'blocked']),
+});
+export type Slot = z.infer<typeof slotSchema>;
+
+const ownedFields = { id: idSchema, practitionerId: idSchema };
+
+export const availabilitySchema = z.object({
+  rules: z.array(ruleInputSchema.safeExtend(ownedFields)),
+  overrides: z.array(overrideInputSchema.safeExtend(ownedFields)),
+  slots: z.array(slotSchema),
+  /** One for each held or booked slot that the schedule no longer covers. */
+  warnings: z.array(z.object({ bookingId: idSchema, slotId: idSchema, message: z.string() })),
+});
+export type Availability = z.infer<typeof availabilitySchema>;

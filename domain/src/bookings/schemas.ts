@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import { createRequiredTextSchema, fileUrlSchema, idSchema, instantSchema } from '../api/fields';
+import { slotSchema } from '../availability/schemas';
+import { patientSchema } from '../patients/schemas';
+
+const MAX_PHOTO_COUNT = 20;
+
+export const bookingStatusSchema = z.enum([
+  'requested',
+  'accepted',
+  'declined',
+  'expired',
+  'cancelled',
+  'in_progress',
+  'completed',
+  'no_show',
+]);
+export type BookingStatus = z.infer<typeof bookingStatusSchema>;
+
+/** Who caused a change. `system` is a deadline or the length of the call. */
+const actorSchema = z.enum(['patient', 'practitioner', 'office', 'system']);
+export type Actor = z.infer<typeof actorSchema>;
+
+/** Every field here may be shown to the patient and the platform. */
+export const bookingSchema = z.object({
+  id: idSchema,
+  /** A short code that names the visit where the patient must not be named. */
+  reference: z.string(),
+  slotId: idSchema,
+  practitionerId: idSchema,
+  patientId: idSchema,
+  concern: z.string(),
+  photoUrls: z.array(fileUrlSchema),
+  feeMinor: z.int(),
+  status: bookingStatusSchema,
+  declineReason: z.string().nullable(),
+  /** Set once the status is final. `reason` is text that `by` typed. */
+  outcome: z
+    .object({ by: actorSchema, reason: z.string().nullable(), at: instantSchema })
+    .nullable(),
+  /** Who has joined the call at any time, and whether both were in it together. */
+  attendance: z.object({ practitioner: z.boolean(), patient: z.boolean(), met: z.boolean() }),
+  /** The patient is in the call now and the practitioner is not. */
+  isPatientWaiting: z.boolean(),
+  chatChannelId: idSchema,
+  callRoomId: idSchema,
+  /** When an unanswered request expires. */
+  expiresAt: instantSchema,
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  patient: patientSchema,
+  slot: slotSchema,
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+const timelineEventSchema = z.object({
+  type: z.enum([...bookingStatusSchema.exclude(['in_progress']).options, 'joined', 'refunded']),
+  by: actorSchema,
+  reason: z.string().nullable(),
+  at: instantSchema,
+});
+export type TimelineEvent = z.infer<typeof timelineEventSchema>;
+
+/** The practitioner's view of one booking. */
+export const bookingDetailSchema = bookingSchema.extend({
+  timeline: z.array(timelineEventSchema),
+});
+export type BookingDetail = z.infer<typeof bookingDetailSchema>;
+
+export const bookingRequestSchema = z.object({
+  slotId: idSchema,
+  patientId: idSchema,
+  concern: createRequiredTextSchema(4000, 'Describe the concern.'),
+  /** The fee that the patient agreed to. */
+  feeMinor: z.int().positive(),
+  photoUrls: z.array(fileUrlSchema).max(MAX_PHOTO_COUNT).default([]),
+});
+export type BookingRequest = z.infer<typeof bookingRequestSchema>;

@@ -1,0 +1,38 @@
+import { createFieldRefusal, type Refusal } from '../api/refusal';
+import type { Practitioner, PractitionerStatus, ProfileInput } from './schemas';
+
+/** `action` completes the sentence "You can … once your profile is approved". */
+export function checkApproved(status: PractitionerStatus, action: string): Refusal | null {
+  if (status === 'approved') return null;
+  const message =
+    status === 'suspended'
+      ? `You can't ${action} while your account is suspended.`
+      : `You can ${action} once your profile is approved.`;
+  return { code: 'not_approved', message };
+}
+
+export function checkQualificationYears(
+  qualifications: ProfileInput['qualifications'],
+  today: string,
+): Refusal | null {
+  const currentYear = Number(today.slice(0, 4));
+  const index = qualifications.findIndex(({ year }) => year > currentYear);
+  if (index === -1) return null;
+  const message = `Enter a year no later than ${currentYear}.`;
+  return createFieldRefusal('invalid_input', `qualifications.${index}.year`, message);
+}
+
+/** A profile can be submitted or approved only when this check passes. */
+export function checkProfileComplete(practitioner: Practitioner): Refusal | null {
+  if (!practitioner.termsAcceptedAt) {
+    return { code: 'terms_not_accepted', message: 'Accept the terms first.' };
+  }
+  // The profile is saved whole or not at all, so one required field stands for all of them.
+  if (!practitioner.name) {
+    return { code: 'profile_incomplete', message: 'Fill in your profile first.' };
+  }
+  if (!practitioner.documents.some(({ kind }) => kind === 'license')) {
+    return { code: 'license_missing', message: 'Add your medical licence first.' };
+  }
+  return null;
+}
