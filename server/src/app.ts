@@ -1,0 +1,40 @@
+import type { Express } from 'express';
+
+import type { Context, ServerConfig, ServerServices } from './context';
+import { Database } from './db/database';
+import { createRequestHandler } from './http/request-handler';
+import { OutboxWorker } from './outbox/worker';
+import { ConnectionRegistry } from './socket/connections';
+import { startSocketServer, type UpgradeHandler } from './socket/server';
+import { startSweep } from './sweep';
+
+export type ServerApp = {
+  context: Context;
+  /** The listeners for an HTTP server's `request` and `upgrade` events. */
+  handleRequest: Express;
+  handleUpgrade: UpgradeHandler;
+  close: () => Promise<void>;
+};
+
+/** Opens the database and starts the background jobs. The entry point owns the listening socket. */
+export function createServerApp(config: ServerConfig, services: ServerServices): ServerApp {
+  const db = new Database(config.databasePath);
+  const outboxWorker = new OutboxWorker(db, services);
+  const context = { ...services, config, db, outboxWorker, connections: new ConnectionRegistry() };
+
+  outboxWorker.resetBackoff();
+  const stopSweep = startSweep(context);
+  const socketServer = startSocketServer(context);
+
+  return {
+    context,
+    handleRequest: createRequestHandler(context),
+    handleUpgrade: socketServer.handleUpgrade,
+    async close() {
+      stopSweep();
+      await socketServer.close();
+      await outboxWorker.close();
+      db.close();
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import {
+  bookingRoutes,
+  officeBookingRoutes,
+  platformBookingRoutes,
+} from '@loupe/domain/bookings/routes';
+
+import { implementRoute } from '../http/endpoint';
+import { acceptBooking, cancelBooking, completeBooking, declineBooking } from './actions';
+import { getBookingDetail } from './detail';
+import { getBooking, listBookings } from './queries';
+import { requestBooking } from './requests';
+
+export const bookingEndpoints = [
+  implementRoute(bookingRoutes.list, (context, { caller, query }) =>
+    listBookings(context, caller.id, query),
+  ),
+
+  implementRoute(bookingRoutes.get, (context, { caller, params }) =>
+    getBookingDetail(context, caller, params.id),
+  ),
+
+  implementRoute(bookingRoutes.accept, (context, { caller, params }) =>
+    acceptBooking(context, caller, params.id),
+  ),
+
+  implementRoute(bookingRoutes.decline, (context, { caller, params, body }) =>
+    declineBooking(context, caller, params.id, body.reason),
+  ),
+
+  implementRoute(bookingRoutes.complete, (context, { caller, params }) =>
+    completeBooking(context, caller, params.id),
+  ),
+
+  implementRoute(platformBookingRoutes.create, (context, { body, idempotencyKey }) =>
+    requestBooking(context, body, idempotencyKey),
+  ),
+
+  implementRoute(platformBookingRoutes.get, (context, { caller, params }) =>
+    getBooking(context, caller, params.id),
+  ),
+
+  ...[bookingRoutes.cancel, platformBookingRoutes.cancel, officeBookingRoutes.cancel].map((route) =>
+    implementRoute(route, (context, { caller, params, body }) =>
+      cancelBooking(context, caller, params.id, body.reason),
+    ),
+  ),
+];

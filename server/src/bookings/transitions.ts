@@ -1,0 +1,62 @@
+import { getDeadline, isFinalStatus } from '@loupe/domain/bookings/lifecycle';
+import type { Actor, Booking, BookingStatus } from '@loupe/domain/bookings/schemas';
+
+import type { Context } from '../context';
+import { enqueuePlatformEvent } from '../outbox/enqueue';
+import { publishEvent } from '../socket/publish';
+import { postEarning } from '../wallet/ledger';
+import { notifyStatusChange } from './notifications';
+import { getBooking } from './queries';
+import { requestRefund } from './refunds';
+import { addTimelineEvent } from './timeline';
+
+export type Transition = { status: BookingStatus; by: Actor; reason?: string };
+
+/** The only function that changes a booking's status. The caller has checked that it may. */
+export function applyTransition(context: Context, id: string, transition: Transition): Booking {
+  const { status, by, reason = null } = transition;
+  const now = context.getNow();
+  const ending = isFinalStatus(status)
+    ? { endedBy: by, endReason: reason, endedAt: now }
+    : { endedBy: null, endReason: null, endedAt: null };
+
+  return context.db.runTransaction(() => {
+    context.db.runStatement(
+      `UPDATE bookings SET status = :status, endedBy = :endedBy, endReason = :endReason,
+         endedAt = :endedAt, updatedAt = :now
+       WHERE id = :id`,
+      { ...ending, id, status, now },
+    );
+    return applyStatusEffects(context, id, transition);
+  });
+}
+
+/** Everything that follows from a new status, in the transaction that stores the status. */
+export function applyStatusEffects(context: Context, id: string, transition: Transition): Booking {
+  const { status, by, reason = null } = transition;
+  const booking = syncBooking(context, id);
+  // The timeline shows each person's join in place of `in_progress`.
+  if (status !== 'in_progress') addTimelineEvent(context, id, { type: status, by, reason });
+  const { attendance } = booking;
+  enqueuePlatformEvent(context, 'booking.updated', { bookingId: id, status, by, attendance });
+
+  // Every booking ends in exactly one earning or exactly one refund.
+  if (status === 'completed') postEarning(context, id);
+  else if (isFinalStatus(status)) requestRefund(context, booking, status, by);
+
+  if (by !== 'practitioner') notifyStatusChange(context, booking);
+  return booking;
+}
+
+/** Call after any change to a booking's row: stores its next deadline and publishes it. */
+export function syncBooking(context: Context, id: string): Booking {
+  const booking = getBooking(context, { role: 'system' }, id);
+  context.db.runStatement('UPDATE bookings SET deadlineAt = :deadlineAt WHERE id = :id', {
+    id,
+    deadlineAt: getDeadline(booking)?.at ?? null,
+  });
+  const { practitionerId, patientId } = booking;
+  publishEvent(context, { role: 'practitioner', id: practitionerId }, 'booking.updated', booking);
+  publishEvent(context, { role: 'patient', id: patientId }, 'booking.updated', booking);
+  return booking;
+}

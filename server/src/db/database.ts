@@ -1,0 +1,72 @@
+import Sqlite from 'better-sqlite3';
+
+import { applyMigrations } from './migrate';
+
+/** Values for the `:name` parameters of a statement. */
+type SqlParams = Record<string, string | number | Buffer | null>;
+
+/** A thin layer over better-sqlite3: each statement is prepared once and takes bound parameters. */
+export class Database {
+  readonly #connection: Sqlite.Database;
+  readonly #statements = new Map<string, Sqlite.Statement<[SqlParams]>>();
+  readonly #transaction: Sqlite.Transaction<(operation: () => unknown) => unknown>;
+  readonly #commitCallbacks: (() => void)[] = [];
+
+  constructor(filePath: string) {
+    this.#connection = new Sqlite(filePath);
+    this.#connection.pragma('journal_mode = WAL');
+    // In WAL mode the library defaults to NORMAL, which can lose commits in a power failure.
+    this.#connection.pragma('synchronous = FULL');
+    this.#connection.pragma('foreign_keys = ON');
+    applyMigrations(this.#connection);
+    this.#transaction = this.#connection.transaction((operation) => operation());
+  }
+
+  getRow<Row>(sql: string, params: SqlParams = {}): Row | undefined {
+    return this.#prepareStatement(sql).get(params) as Row | undefined;
+  }
+
+  getRows<Row>(sql: string, params: SqlParams = {}): Row[] {
+    return this.#prepareStatement(sql).all(params) as Row[];
+  }
+
+  /** Returns the number of changed rows. */
+  runStatement(sql: string, params: SqlParams = {}): number {
+    return this.#prepareStatement(sql).run(params).changes;
+  }
+
+  /** Runs the synchronous `operation` atomically. A nested call becomes a savepoint. */
+  runTransaction<Result>(operation: () => Result): Result {
+    const callbackCount = this.#commitCallbacks.length;
+    let result: Result;
+    try {
+      result = this.#transaction.immediate(operation) as Result;
+    } catch (error) {
+      this.#commitCallbacks.length = callbackCount;
+      throw error;
+    }
+    if (!this.#connection.inTransaction) {
+      for (const callback of this.#commitCallbacks.splice(0)) callback();
+    }
+    return result;
+  }
+
+  /** Defers a side effect until the current transaction commits, and drops it on rollback. */
+  runAfterCommit(callback: () => void): void {
+    if (this.#connection.inTransaction) this.#commitCallbacks.push(callback);
+    else callback();
+  }
+
+  close(): void {
+    this.#connection.close();
+  }
+
+  #prepareStatement(sql: string): Sqlite.Statement<[SqlParams]> {
+    let statement = this.#statements.get(sql);
+    if (!statement) {
+      statement = this.#connection.prepare<[SqlParams]>(sql);
+      this.#statements.set(sql, statement);
+    }
+    return statement;
+  }
+}

@@ -1,0 +1,73 @@
+import { SECOND_MS } from '@loupe/domain/time/durations';
+import { once } from 'node:events';
+import { mkdirSync, readFileSync } from 'node:fs';
+import http from 'node:http';
+import https from 'node:https';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { pino } from 'pino';
+
+import { createServerApp } from './app';
+import { DEFAULT_SIGN_IN_LIMITS } from './auth/rate-limits';
+import type { ServerConfig } from './context';
+import { createWebhookSender } from './outbox/webhook-sender';
+import { parseSettings, type Settings } from './settings';
+
+const SHUTDOWN_GRACE_MS = 2 * SECOND_MS;
+
+function buildConfig(settings: Settings): ServerConfig {
+  return {
+    publicUrl: settings.PUBLIC_URL,
+    secretKey: settings.SECRET_KEY,
+    platformApiKey: settings.PLATFORM_API_KEY,
+    officeApiKey: settings.OFFICE_API_KEY,
+    currency: settings.CURRENCY,
+    commissionBps: settings.COMMISSION_BPS,
+    databasePath: path.resolve(settings.DATA_DIR, 'loupe.db'),
+    filesDirectory: path.resolve(settings.DATA_DIR, 'files'),
+    signInLimits: DEFAULT_SIGN_IN_LIMITS,
+    // The build writes the web app beside this bundle.
+    webDirectory: path.join(__dirname, 'web'),
+    trustProxy: settings.TRUST_PROXY,
+  };
+}
+
+function createHttpServer({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings): http.Server {
+  return TLS_CERT_FILE && TLS_KEY_FILE
+    ? https.createServer({ cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) })
+    : http.createServer();
+}
+
+async function runServer(): Promise<void> {
+  const settings = parseSettings(process.env);
+  const config = buildConfig(settings);
+  const logger = pino();
+  // The database and the uploads are readable by the server's user only.
+  process.umask(0o077);
+  mkdirSync(config.filesDirectory, { recursive: true });
+
+  const server = createHttpServer(settings);
+  const app = createServerApp(config, {
+    getNow: () => Date.now(),
+    sendSms: createWebhookSender(settings.SMS_URL, settings.WEBHOOK_SECRET),
+    sendPlatformEvent: createWebhookSender(settings.PLATFORM_WEBHOOK_URL, settings.WEBHOOK_SECRET),
+    logger,
+  });
+  server.on('request', app.handleRequest).on('upgrade', app.handleUpgrade);
+  await once(server.listen(settings.PORT, settings.HOST), 'listening');
+  logger.info({ address: server.address(), appUrl: `${config.publicUrl}/app` }, 'listening');
+
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await Promise.race([once(server.close(), 'close'), sleep(SHUTDOWN_GRACE_MS)]);
+  server.closeAllConnections();
+  await app.close();
+  logger.info('stopped');
+}
+
+runServer().then(
+  () => process.exit(0),
+  (error: Error) => {
+    console.error(`Loupe cannot run. ${error.message}`);
+    process.exit(1);
+  },
+);

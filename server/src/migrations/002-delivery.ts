@@ -1,0 +1,33 @@
+export const deliveryMigration = `
+CREATE TABLE notifications (
+  sequence INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  practitionerId TEXT NOT NULL REFERENCES practitioners,
+  type TEXT NOT NULL CHECK (type IN ('booking', 'message', 'account', 'payout')),
+  title TEXT NOT NULL,
+  body TEXT NOT NULL,
+  targetRoute TEXT NOT NULL,
+  readAt INTEGER,
+  createdAt INTEGER NOT NULL
+) STRICT;
+CREATE INDEX notifications_by_practitioner ON notifications (practitionerId, sequence);
+
+-- A row is deleted once its destination has acknowledged it.
+CREATE TABLE outbox (
+  id TEXT PRIMARY KEY,
+  destination TEXT NOT NULL CHECK (destination IN ('platform', 'sms')),
+  payloadJson TEXT NOT NULL,
+  attemptCount INTEGER NOT NULL DEFAULT 0,
+  nextAttemptAt INTEGER NOT NULL,
+  createdAt INTEGER NOT NULL
+) STRICT;
+CREATE INDEX outbox_by_next_attempt ON outbox (destination, nextAttemptAt);
+
+CREATE TABLE idempotency_keys (
+  scope TEXT NOT NULL,
+  key TEXT NOT NULL,
+  bodyHash BLOB NOT NULL,
+  recordId TEXT NOT NULL,
+  PRIMARY KEY (scope, key)
+) STRICT, WITHOUT ROWID;
+`;

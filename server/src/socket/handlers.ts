@@ -1,0 +1,31 @@
+import type { ClientEventName, ClientEvents } from '@loupe/domain/api/socket-events';
+import { toInstant } from '@loupe/domain/time/zone';
+
+import type { Context } from '../context';
+import { getTimeZone } from '../profile/practitioners';
+import { type Connection, sendEvent } from './connections';
+
+export type EventHandler<Name extends ClientEventName> = (
+  context: Context,
+  connection: Connection,
+  data: ClientEvents[Name],
+) => void;
+
+/** The socket's route table. A handler refuses a frame by throwing, as an endpoint does. */
+export const eventHandlers: { [Name in ClientEventName]: EventHandler<Name> } = {
+  ping: (context, connection) => sendServerTime(context, connection, 'pong'),
+};
+
+export function handleConnect(context: Context, connection: Connection): void {
+  context.connections.addConnection(connection);
+  sendServerTime(context, connection, 'ready');
+}
+
+export function handleDisconnect(context: Context, connection: Connection): void {
+  context.connections.removeConnection(connection);
+}
+
+function sendServerTime(context: Context, { socket, user }: Connection, event: 'ready' | 'pong') {
+  const timeZone = user.role === 'practitioner' ? getTimeZone(context, user.id) : 'UTC';
+  sendEvent(socket, event, { now: toInstant(context.getNow(), timeZone) });
+}
