@@ -1,0 +1,18 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { ctx as routes } from 'expo-router/_ctx';
+import { createElement } from 'react';
+
+import { openWebSocket } from '@/api/socket-transport';
+import { createSession } from '@/data/session';
+import { getApiUrl } from '@/lib/api-url';
+import { Root } from '@/root';
+
+const session = createSession({
+  apiUrl: getApiUrl(),
+  getDeviceTime: () => Date.now(),
+  openSocket: openWebSocket,
+});
+
+registerRootComponent(() => createElement(Root, { session, routes }));

@@ -1,0 +1,5 @@
+import { StackScreen } from '@/components/ui/stack-screen';
+
+export default function ProfileRoute() {
+  return <StackScreen title="Profile setup" />;
+}

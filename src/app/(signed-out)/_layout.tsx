@@ -1,0 +1,18 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Redirect, Stack } from 'expo-router';
+import { useState } from 'react';
+
+import { useSessionState } from '@/data/session';
+
+export default function SignedOutLayout() {
+  const { account, returnPath } = useSessionState();
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { mutations: { networkMode: 'always', gcTime: 0 } } }),
+  );
+  if (account) return <Redirect href={returnPath} withAnchor />;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </QueryClientProvider>
+  );
+}

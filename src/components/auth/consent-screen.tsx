@@ -1,0 +1,69 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { useState } from 'react';
+
+import { BrandScreen } from '@/components/shell/brand-screen';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { Checkbox } from '@/components/ui/checkbox';
+import { ListRow } from '@/components/ui/list-row';
+import { Row } from '@/components/ui/stack';
+import { TextButton } from '@/components/ui/text-button';
+import { useOfflineRefusal } from '@/data/network';
+import { useAcceptTerms } from '@/data/profile';
+import { useSession } from '@/data/session';
+
+const CONSENT_MISSING = { code: 'consent_missing', message: 'Tick the box to continue.' };
+
+export function ConsentScreen() {
+  const { services, signOut } = useSession();
+  const [hasConsented, setHasConsented] = useState(false);
+  const acceptTerms = useAcceptTerms();
+  const offlineRefusal = useOfflineRefusal('continue');
+  const openLegalPage = (name: string) => void openBrowserAsync(`${services.apiUrl}/legal/${name}`);
+
+  return (
+    <BrandScreen
+      title="Terms and privacy"
+      message="The main points are below. Please read both documents before you agree."
+      footer={
+        <>
+          <Checkbox
+            label="I agree to the terms of use and the privacy policy"
+            isChecked={hasConsented}
+            onChange={setHasConsented}
+          />
+          <Button
+            label="Continue"
+            refusal={offlineRefusal ?? (hasConsented ? null : CONSENT_MISSING)}
+            isLoading={acceptTerms.isPending}
+            onPress={acceptTerms.mutate}
+          />
+        </>
+      }
+    >
+      <ListCard>
+        <ListRow
+          leading={<Avatar icon="medkit-outline" />}
+          title="The care is yours"
+          subtitle="Loupe gives no medical advice. You alone are responsible for your advice and prescriptions."
+        />
+        <ListRow
+          leading={<Avatar icon="ribbon-outline" />}
+          title="We check your credentials"
+          subtitle="Patients can book you once a reviewer approves your profile."
+        />
+        <ListRow
+          leading={<Avatar icon="lock-closed-outline" />}
+          title="Patient data stays private"
+          subtitle="It is encrypted in transit and on this phone, and wiped from it when you sign out."
+        />
+      </ListCard>
+      <Row wrap justify="space-between">
+        <TextButton role="link" label="Terms of use" onPress={() => openLegalPage('terms')} />
+        <TextButton role="link" label="Privacy policy" onPress={() => openLegalPage('privacy')} />
+        <TextButton label="Sign out" onPress={() => void signOut()} />
+      </Row>
+    </BrandScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { SECOND_MS } from '@loupe/domain/time/durations';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Avatar } from '@/components/ui/avatar';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
+import { TONE_ICONS } from '@/components/ui/notice';
+import { Column } from '@/components/ui/stack';
+import { animation, colors, radii, shadows, spacing } from '@/constants/theme';
+import { useAccount } from '@/data/account-context';
+
+const VISIBLE_MS = { accent: 5 * SECOND_MS, good: 3 * SECOND_MS, bad: 8 * SECOND_MS };
+
+export function BannerHost() {
+  const { store, hideBanner } = useAccount().banners;
+  const { banner } = useStore(store);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!banner) return;
+    AccessibilityInfo.announceForAccessibility(banner.title);
+    const timer = setTimeout(hideBanner, VISIBLE_MS[banner.tone]);
+    return () => clearTimeout(timer);
+  }, [banner, hideBanner]);
+
+  if (!banner) return null;
+  const { tone, title, body, targetRoute } = banner;
+
+  function openTarget(path: string) {
+    hideBanner();
+    router.navigate(path);
+  }
+
+  return (
+    <Animated.View
+      role={tone === 'bad' ? 'alert' : 'status'}
+      entering={FadeInUp.duration(animation.durationMs)}
+      style={[styles.banner, { top: insets.top + spacing.sm }]}
+    >
+      <Column fill>
+        <ListRow
+          title={title}
+          subtitle={body}
+          leading={<Avatar icon={TONE_ICONS[tone]} tone={tone} />}
+          trailing={false}
+          onPress={targetRoute ? () => openTarget(targetRoute) : undefined}
+        />
+      </Column>
+      <IconButton icon="close" label="Dismiss" variant="plain" onPress={hideBanner} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/constants/theme';
+
+import { Icon } from './icon';
+import { Column } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Defaults to a chevron on a row that has `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+};
+
+export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <Column fill>
+        <Text variant="subheading">{title}</Text>
+        {subtitle ? (
+          <Text variant="small" color="secondaryText">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="secondaryText" />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
+  },
+});

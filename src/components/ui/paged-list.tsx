@@ -1,0 +1,55 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
+
+import { QueryFallback } from './query-view';
+
+// By default FlashList keeps the first visible row in place, which hides a row inserted above it.
+const POSITION_OPTIONS = { disabled: true };
+
+type PagedListProps<Item> = FlashListProps<Item> & {
+  query: UseInfiniteQueryResult;
+  /** Shown when the query has loaded and `data` is empty. */
+  emptyState: ReactElement;
+};
+
+/**
+ * A virtualized list that loads the next page of `query` as it scrolls. Rows are recycled, so a row
+ * that has its own state needs a `key`.
+ */
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
+  const { query, emptyState, ...listProps } = props;
+  const isNextPagePending =
+    query.hasNextPage && (query.isFetchingNextPage || query.isFetchNextPageError);
+
+  return (
+    <FlashList
+      keyExtractor={(item) => item.id}
+      ItemSeparatorComponent={Separator}
+      ListEmptyComponent={query.data === undefined ? <QueryFallback query={query} /> : emptyState}
+      ListFooterComponent={isNextPagePending ? <QueryFallback query={query} /> : null}
+      ListFooterComponentStyle={styles.footer}
+      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+      onEndReachedThreshold={1.5}
+      refreshControl={useRefreshControl(query.refetch)}
+      maintainVisibleContentPosition={POSITION_OPTIONS}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+function Separator() {
+  return <View style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.xl, paddingHorizontal: spacing.gutter },
+  separator: { height: spacing.md },
+  footer: { paddingTop: spacing.md },
+});

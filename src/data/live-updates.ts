@@ -1,0 +1,41 @@
+import { onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import type { Account } from './account';
+import { subscribeToBookings } from './bookings';
+import { recheckNetwork } from './network';
+import { subscribeToNotifications } from './notifications';
+import { refreshQueries } from './query-client';
+import { subscribeToWallet } from './wallet';
+
+/** Connects the socket and applies its events to the cache. Returns the function that stops it. */
+export function startLiveUpdates(account: Account): () => void {
+  const { socket, clock, queryClient } = account;
+
+  socket.addListener('ready', ({ now }) => {
+    clock.syncClock(now);
+    if (!onlineManager.isOnline()) recheckNetwork();
+    // The server does not replay the events of a disconnection, so any query may be stale.
+    void refreshQueries(queryClient);
+  });
+  socket.addListener('pong', ({ now }) => clock.syncClock(now));
+  socket.addListener('disconnected', () => {
+    if (onlineManager.isOnline()) recheckNetwork();
+  });
+
+  subscribeToBookings(account);
+  subscribeToNotifications(account);
+  subscribeToWallet(account);
+
+  const removeNetworkListener = onlineManager.subscribe(() => socket.checkConnection());
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') socket.checkConnection();
+  });
+  socket.connect();
+
+  return () => {
+    removeNetworkListener();
+    appStateSubscription.remove();
+    socket.close();
+  };
+}

@@ -1,0 +1,70 @@
+import type { Page } from '@loupe/domain/api/page';
+import { DAY_MS, MINUTE_MS } from '@loupe/domain/time/durations';
+import {
+  type InfiniteData,
+  MutationCache,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+
+import { isTransientError } from '@/api/errors';
+
+const MAX_RETRY_COUNT = 2;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** A failed mutation raises a banner, unless its screen shows the error itself. */
+    mutationMeta: { showsErrorInline?: boolean };
+    /** A query is stored for offline use, unless it is transient, as a search result is. */
+    queryMeta: { isTransient?: boolean };
+  }
+}
+
+export function createQueryClient(showError: (error: Error) => void): QueryClient {
+  return new QueryClient({
+    mutationCache: new MutationCache({
+      onError(error, _variables, _result, mutation) {
+        if (!mutation.meta?.showsErrorInline) showError(error);
+      },
+    }),
+    defaultOptions: {
+      queries: {
+        // The socket reports changes, so staleness is only a safety net.
+        staleTime: 5 * MINUTE_MS,
+        gcTime: 14 * DAY_MS,
+        retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+      },
+      // A mutation fails at once. By default it would pause offline and run later, unattended.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Refetches the queries under `queryKey`, or all of them, after the server's data changed. */
+export async function refreshQueries(queryClient: QueryClient, queryKey?: QueryKey): Promise<void> {
+  // Invalidation does not restart a query's first fetch, whose reply may predate the change.
+  const firstFetches = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({ predicate: (query) => firstFetches.includes(query) });
+}
+
+function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap(({ items }) => items);
+}
+
+/** `useInfiniteQuery` options for a paged route. The query's `data` is the flat list of items. */
+export function createPagedQueryOptions<Item>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+) {
+  return {
+    queryKey,
+    queryFn: ({ pageParam }: { pageParam: string | null }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page: Page<Item>) => page.nextCursor,
+    select: flattenPages<Item>,
+  };
+}

@@ -1,0 +1,30 @@
+import type { Route, RouteReply } from '@loupe/domain/api/route';
+
+import { RequestError } from '@/api/errors';
+import type { LocalFile, MultipartRequest } from '@/lib/local-file';
+import { postMultipart } from '@/lib/multipart';
+
+import type { Account } from './account';
+import { recheckNetwork } from './network';
+
+type UploadOptions = Partial<Pick<MultipartRequest, 'fields' | 'onProgress'>>;
+
+/** The counterpart of `api.callRoute` for a route that takes a file. */
+export function uploadFile<R extends Route & { isUpload: true }>(
+  { api, services, signal }: Pick<Account, 'api' | 'services' | 'signal'>,
+  route: R,
+  file: LocalFile,
+  { fields = {}, onProgress }: UploadOptions = {},
+): Promise<RouteReply<R>> {
+  return api.runWithAccessToken(async (accessToken) => {
+    const url = services.apiUrl + route.path;
+    const headers = { Authorization: `Bearer ${accessToken}` };
+    const request = { url, file, fields, headers, signal, onProgress };
+    const { status, body } = await postMultipart(request).catch(() => {
+      recheckNetwork();
+      throw new RequestError();
+    });
+    if (status !== 200) throw new RequestError(status, body);
+    return body as RouteReply<R>;
+  });
+}

@@ -1,0 +1,14 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Calls `onDismiss` for Android's back button. The component that mounted last receives it. */
+export function useDismissKey(onDismiss: () => void): void {
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,7 @@
+import Constants from 'expo-constants';
+
+export function getApiUrl(): string {
+  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+  if (typeof apiUrl !== 'string') throw new Error('API_URL was not set when the app was built');
+  return new URL(apiUrl).origin;
+}

@@ -1,0 +1,29 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import type { LocalFile } from './local-file';
+
+// Keeps a 48-megapixel photo well under the upload limit, with detail to spare for zooming.
+const MAX_EDGE_PIXELS = 3000;
+const JPEG_QUALITY = 0.85;
+
+/** Re-encodes any image that the device can read, an iPhone's HEIC included, for the server. */
+export async function convertImage({ uri, name }: LocalFile): Promise<LocalFile> {
+  const manipulator = ImageManipulator.manipulate(uri);
+  let image = await manipulator.renderAsync();
+  const scale = MAX_EDGE_PIXELS / Math.max(image.width, image.height);
+  if (scale < 1) {
+    image = await manipulator.resize({ width: Math.round(image.width * scale) }).renderAsync();
+  }
+  // JPEG has no transparency, so it would turn the background of a signature black.
+  const format = /\.png$/i.test(name) ? SaveFormat.PNG : SaveFormat.JPEG;
+  const saved = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  return { uri: saved.uri, name: name.replace(/(\.\w+)?$/, `.${format}`) };
+}
+
+/** Opens the system's photo picker. Returns null if the user cancels. */
+export async function pickImage(): Promise<LocalFile | null> {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
+  const asset = assets?.[0];
+  return asset ? convertImage({ uri: asset.uri, name: asset.fileName ?? 'photo' }) : null;
+}
