@@ -1,0 +1,44 @@
+import { createServerApp } from '@loupe/server/app';
+import type { Sms } from '@loupe/server/outbox/messages';
+import { rmSync } from 'node:fs';
+import { pino } from 'pino';
+
+import { seedDemoData } from './demo/seed';
+import { createReceivers, createTemporaryConfig } from './stand-ins';
+
+export type DemoAppOptions = { webDirectory?: string; onSms?: (sms: Sms) => void };
+export type DemoApp = Awaited<ReturnType<typeof createDemoApp>>;
+
+/** The real server app with stand-in services, an adjustable clock and fresh demo data. */
+export async function createDemoApp(publicUrl: string, { webDirectory, onSms }: DemoAppOptions) {
+  const config = { ...createTemporaryConfig(publicUrl), webDirectory };
+  const { smsGateway, platformWebhook } = createReceivers();
+  let clockOffsetMs = 0;
+  let isSeeded = false;
+
+  const app = createServerApp(config, {
+    getNow: () => Date.now() + clockOffsetMs,
+    sendSms(sms, id) {
+      if (isSeeded) onSms?.(sms);
+      return smsGateway.receiveMessage(sms, id);
+    },
+    sendPlatformEvent: platformWebhook.receiveMessage,
+    logger: pino({ level: 'warn' }),
+  });
+
+  function setTime(time: number): void {
+    clockOffsetMs = time - Date.now();
+  }
+
+  await seedDemoData(app.context, setTime);
+  // The messages of six months ago count as delivered.
+  app.context.db.runStatement('DELETE FROM outbox');
+  isSeeded = true;
+
+  async function close(): Promise<void> {
+    await app.close();
+    rmSync(config.filesDirectory, { recursive: true });
+  }
+
+  return { ...app, smsGateway, platformWebhook, setTime, close };
+}

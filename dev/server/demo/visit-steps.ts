@@ -1,0 +1,69 @@
+import { HOUR_MS, MINUTE_MS } from '@loupe/domain/time/durations';
+import type { User } from '@loupe/server/auth/authenticate';
+import {
+  acceptBooking,
+  cancelBooking,
+  completeBooking,
+  declineBooking,
+} from '@loupe/server/bookings/actions';
+import { applyDueDeadlines } from '@loupe/server/bookings/deadlines';
+import type { Context } from '@loupe/server/context';
+import { prepareImage } from '@loupe/server/files/content';
+import { getFileUrl, storeFile } from '@loupe/server/files/storage';
+
+import { drawSkinPhoto } from './drawings';
+import { requestVisit } from './scheduling';
+import type { SeedStep } from './seed';
+import type { PlannedVisit } from './visit-plan';
+
+/** The operations that take `visit` from its request to its planned status. */
+export async function createVisitSteps(
+  context: Context,
+  practitioner: User,
+  visit: PlannedVisit,
+): Promise<SeedStep[]> {
+  const { startAt, status, requestedAt = startAt - 5 * HOUR_MS } = visit;
+  const photoUrls = await uploadPhotos(context, visit);
+  const answeredAt = requestedAt + 8 * MINUTE_MS;
+  let id = '';
+
+  const request = {
+    at: requestedAt,
+    run: () => ({ id } = requestVisit(context, practitioner.id, { ...visit, photoUrls })),
+  };
+  const accept = { at: answeredAt, run: () => acceptBooking(context, practitioner, id) };
+  const complete = {
+    at: startAt + 12 * MINUTE_MS,
+    run: () => completeBooking(context, practitioner, id),
+  };
+  const decline = {
+    at: answeredAt,
+    run: () => declineBooking(context, practitioner, id, 'This needs an in-person examination.'),
+  };
+  const cancel = {
+    at: startAt - HOUR_MS,
+    run: () => cancelBooking(context, { role: 'platform' }, id, 'I have to travel for work.'),
+  };
+  const createSweepStep = (at: number) => ({ at, run: () => applyDueDeadlines(context) });
+
+  return {
+    requested: [request],
+    accepted: [request, accept],
+    completed: [request, accept, complete],
+    declined: [request, decline],
+    cancelled: [request, accept, cancel],
+    no_show: [request, accept, createSweepStep(startAt + 15 * MINUTE_MS)],
+    expired: [request, createSweepStep(requestedAt + 2 * HOUR_MS + MINUTE_MS / 2)],
+  }[status];
+}
+
+function uploadPhotos(context: Context, { patient, photos }: PlannedVisit): Promise<string[]> {
+  if (!photos) return Promise.resolve([]);
+  const owner = { role: 'patient', id: patient.id } as const;
+  return Promise.all(
+    Array.from({ length: photos.count }, async (_, variant) => {
+      const bytes = await drawSkinPhoto(photos.spotColor, photos.spotCount, variant);
+      return getFileUrl(await storeFile(context, owner, await prepareImage(bytes)));
+    }),
+  );
+}
