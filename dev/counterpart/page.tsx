@@ -10,6 +10,8 @@ import { ClockPanel } from './clock-panel';
 import { MessagesPanel } from './messages-panel';
 import { ProfilesPanel } from './profiles-panel';
 import { RequestPanel } from './request-panel';
+import { TicketsPanel } from './tickets-panel';
+import { WithdrawalsPanel } from './withdrawals-panel';
 
 export function CounterpartPage() {
   const [selectedPhone, setSelectedPhone] = useState<string>();
@@ -50,6 +52,8 @@ export function CounterpartPage() {
         </div>
         <div className="stack">
           <ProfilesPanel practitioners={practitioners} />
+          <WithdrawalsPanel />
+          <TicketsPanel />
           <MessagesPanel {...state} />
         </div>
       </div>

@@ -5,6 +5,9 @@ import { useQuery } from '@tanstack/react-query';
 import { devRoutes } from '../routes';
 import { callAsPlatform, callRoute } from './api';
 import { ActionButton } from './controls';
+import { PatientCall } from './patient-call';
+import { PatientChat } from './patient-chat';
+import { PatientPrescriptions } from './patient-prescriptions';
 
 /** One booking as its patient sees it. */
 export function PatientBooking({ id }: { id: string }) {
@@ -30,6 +33,9 @@ export function PatientBooking({ id }: { id: string }) {
           <ActionButton label="Cancel booking" action={cancelBooking} />
         </div>
       )}
+      <PatientCall booking={booking} />
+      <PatientPrescriptions booking={booking} />
+      <PatientChat booking={booking} />
     </div>
   );
 }

@@ -3,11 +3,16 @@ import { healthRoute } from '@loupe/domain/api/health';
 import { authEndpoints } from './auth/routes';
 import { availabilityEndpoints } from './availability/routes';
 import { bookingEndpoints } from './bookings/routes';
+import { callEndpoints } from './calls/routes';
+import { chatEndpoints } from './chat/routes';
 import { fileEndpoints } from './files/routes';
 import { type Endpoint, implementRoute } from './http/endpoint';
+import { legalEndpoints } from './legal/routes';
 import { notificationEndpoints } from './notifications/routes';
 import { patientEndpoints } from './patients/routes';
+import { prescriptionEndpoints } from './prescriptions/routes';
 import { profileEndpoints } from './profile/routes';
+import { supportEndpoints } from './support/routes';
 import { walletEndpoints } from './wallet/routes';
 
 /** The route table. */
@@ -16,9 +21,14 @@ export const endpoints: Endpoint[] = [
   ...authEndpoints,
   ...availabilityEndpoints,
   ...bookingEndpoints,
+  ...callEndpoints,
+  ...chatEndpoints,
   ...fileEndpoints,
+  ...legalEndpoints,
   ...notificationEndpoints,
   ...patientEndpoints,
+  ...prescriptionEndpoints,
   ...profileEndpoints,
+  ...supportEndpoints,
   ...walletEndpoints,
 ];

@@ -9,16 +9,15 @@ import { EncryptedStorage } from '@/lib/encrypted-storage';
 import type { AppServices } from '@/lib/services';
 
 import { type Banners, createBanners } from './banners';
+import { type ChatQueue, openChatQueue } from './chat-queue';
 import { startLiveUpdates } from './live-updates';
 import { startOfflineCache } from './offline-cache';
+import { openPrescriptionDrafts, type PrescriptionDrafts } from './prescription-drafts';
 import { createQueryClient } from './query-client';
 import { type ServerClock, startServerClock } from './server-clock';
 
-/**
- * Everything that belongs to one sign-in. None of it is global, so nothing of one practitioner can
- * reach the next: closing the account aborts its requests and stops its writes.
- */
-export type Account = {
+/** What an account's stores are built on. */
+export type AccountCore = {
   practitionerId: string;
   services: AppServices;
   api: AuthorizedClient;
@@ -29,6 +28,15 @@ export type Account = {
   banners: Banners;
   /** Aborted when the account closes. */
   signal: AbortSignal;
+};
+
+/**
+ * Everything that belongs to one sign-in. None of it is global, so nothing of one practitioner can
+ * reach the next: closing the account aborts its requests and stops its writes.
+ */
+export type Account = AccountCore & {
+  drafts: PrescriptionDrafts;
+  chatQueue: ChatQueue;
   close: () => void;
 };
 
@@ -61,7 +69,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   const clock = await startServerClock(services.getDeviceTime, storage);
   const stopOfflineCache = await startOfflineCache(queryClient, storage);
 
-  const account: Account = {
+  const core = {
     practitionerId,
     services,
     api,
@@ -71,6 +79,11 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     clock,
     banners,
     signal,
+  };
+  const account: Account = {
+    ...core,
+    drafts: await openPrescriptionDrafts(core),
+    chatQueue: await openChatQueue(core),
     close() {
       abortController.abort();
       stopLiveUpdates();

@@ -2,9 +2,12 @@ import { DAY_MS } from '@loupe/domain/time/durations';
 import type { Context } from '@loupe/server/context';
 
 import { TEST_LOGINS } from '../../credentials';
+import { createChatSteps } from './chat';
+import { createInboxSteps } from './inbox';
 import { createDemoPractitioner } from './practitioners';
 import { HISTORY_DAYS, planVisits } from './visit-plan';
 import { createVisitSteps } from './visit-steps';
+import { createWithdrawalSteps } from './withdrawals';
 
 /** One of the server's own operations, and the time at which it is replayed. */
 export type SeedStep = { at: number; run: () => unknown };
@@ -22,7 +25,12 @@ export async function seedDemoData(context: Context, setTime: (time: number) => 
   const visitSteps = await Promise.all(
     planVisits(now).map((visit) => createVisitSteps(context, practitioner, visit)),
   );
-  const steps = visitSteps.flat().sort((first, second) => first.at - second.at);
+  const steps = [
+    ...visitSteps.flat(),
+    ...createWithdrawalSteps(context, id, now),
+    ...createChatSteps(context, id, now),
+    ...createInboxSteps(context, id, now),
+  ].sort((first, second) => first.at - second.at);
   for (const { at, run } of steps) {
     setTime(at);
     await run();

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
 import type { Booking } from '../bookings/schemas';
+import { callClientEventSchemas, type CallServerEvents } from '../calls/events';
+import { chatClientEventSchemas, type ChatServerEvents } from '../chat/events';
 import type { Notification } from '../notifications/schemas';
+import type { WalletServerEvents } from '../wallet/events';
 import type { Refusal } from './refusal';
 
 export const SOCKET_PATH = '/ws';
@@ -18,14 +21,15 @@ export const authFrameSchema = z.object({ token: z.string().max(200) });
 /** The data of each event that a client may send once it is authenticated. */
 export const clientEventSchemas = {
   ping: z.object({}),
+  ...callClientEventSchemas,
+  ...chatClientEventSchemas,
 };
 export type ClientEventName = keyof typeof clientEventSchemas;
 export type ClientEvents = {
   [Name in ClientEventName]: z.output<(typeof clientEventSchemas)[Name]>;
 };
 
-/** The data of each event that the server sends. */
-export type ServerEvents = {
+type CoreServerEvents = {
   /** `now` is the server's clock, with which a client corrects its own. */
   ready: { now: string };
   pong: { now: string };
@@ -33,4 +37,10 @@ export type ServerEvents = {
   'booking.updated': Booking;
   'notification.new': Notification;
 };
+
+/** The data of each event that the server sends. */
+export type ServerEvents = CoreServerEvents &
+  CallServerEvents &
+  ChatServerEvents &
+  WalletServerEvents;
 export type ServerEventName = keyof ServerEvents;

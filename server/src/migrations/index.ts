@@ -2,6 +2,11 @@ import { accountsMigration } from './001-accounts';
 import { deliveryMigration } from './002-delivery';
 import { bookingsMigration } from './003-bookings';
 import { walletMigration } from './004-wallet';
+import { prescriptionsMigration } from './005-prescriptions';
+import { chatMigration } from './006-chat';
+import { callsMigration } from './007-calls';
+import { notificationsMigration } from './008-notifications';
+import { supportMigration } from './009-support';
 
 /** In order of application. A released migration is never edited: append a new one. */
 export const migrations = [
@@ -9,4 +14,9 @@ export const migrations = [
   deliveryMigration,
   bookingsMigration,
   walletMigration,
+  prescriptionsMigration,
+  chatMigration,
+  callsMigration,
+  notificationsMigration,
+  supportMigration,
 ];

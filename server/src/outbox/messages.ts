@@ -11,6 +11,9 @@ type BookingFacts = { bookingId: string; by: Actor; attendance: Booking['attenda
 export type PlatformEventData = {
   'booking.updated': BookingFacts & { status: BookingStatus };
   'refund.requested': BookingFacts & { amountMinor: number; reason: RefundReasonCode };
+  'prescription.shared': { bookingId: string; prescriptionId: string; replacesId: string | null };
+  'prescription.voided': { bookingId: string; prescriptionId: string };
+  'message.new': { bookingId: string; messageId: string; from: 'practitioner' | 'patient' };
 };
 
 export type PlatformEvent = {

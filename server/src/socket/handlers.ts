@@ -1,6 +1,7 @@
 import type { ClientEventName, ClientEvents } from '@loupe/domain/api/socket-events';
 import { toInstant } from '@loupe/domain/time/zone';
 
+import { chatEventHandlers } from '../chat/event-handlers';
 import type { Context } from '../context';
 import { getTimeZone } from '../profile/practitioners';
 import { type Connection, sendEvent } from './connections';
@@ -14,6 +15,7 @@ export type EventHandler<Name extends ClientEventName> = (
 /** The socket's route table. A handler refuses a frame by throwing, as an endpoint does. */
 export const eventHandlers: { [Name in ClientEventName]: EventHandler<Name> } = {
   ping: (context, connection) => sendServerTime(context, connection, 'pong'),
+  ...chatEventHandlers,
 };
 
 export function handleConnect(context: Context, connection: Connection): void {

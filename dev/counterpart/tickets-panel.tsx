@@ -1,0 +1,3 @@
+export function TicketsPanel() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WithdrawalsPanel() {
+  return null;
+}

@@ -1,0 +1,12 @@
+import type { Context } from '@loupe/server/context';
+
+import type { SeedStep } from './seed';
+
+export function createInboxSteps(
+  context: Context,
+  practitionerId: string,
+  now: number,
+): SeedStep[] {
+  void [context, practitionerId, now];
+  return [];
+}

@@ -1,0 +1,2 @@
+export const callClientEventSchemas = {};
+export type CallServerEvents = object;

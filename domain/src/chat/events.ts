@@ -1,0 +1,2 @@
+export const chatClientEventSchemas = {};
+export type ChatServerEvents = object;
