@@ -2,7 +2,6 @@ import { normalizeDigits } from './digits';
 
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel marks, the Arabic tatweel and the
 // Devanagari nukta. Indic vowel signs are letters to a reader, so they stay.
-// eslint-disable-next-line no-misleading-character-class
 const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u0670\u093c\u0640]/g;
 
 // Letters that people type as their plain forms, but that Unicode does not decompose.
