@@ -1,0 +1,51 @@
+import type { Page, PageQuery } from '@loupe/domain/api/page';
+import type { Message } from '@loupe/domain/chat/schemas';
+import { toInstant } from '@loupe/domain/time/zone';
+
+import type { User } from '../auth/authenticate';
+import { getBooking } from '../bookings/queries';
+import type { Context } from '../context';
+import { buildPage, getPageParams } from '../db/paging';
+import { getTimeZone } from '../profile/practitioners';
+
+export type MessageRow = Pick<Message, 'id' | 'sequence' | 'clientId'> & {
+  bookingId: string;
+  sender: Message['from'];
+  text: string | null;
+  imageUrl: string | null;
+  createdAt: number;
+};
+
+export function listMessages(
+  context: Context,
+  reader: User,
+  bookingId: string,
+  query: PageQuery,
+): Page<Message> {
+  const { practitionerId } = getBooking(context, reader, bookingId);
+  const rows = context.db.getRows<MessageRow>(
+    `SELECT * FROM messages WHERE bookingId = :bookingId AND sequence < :cursorValue
+     ORDER BY sequence DESC LIMIT :limit`,
+    { ...getPageParams(query, 'descending'), bookingId },
+  );
+  const timeZone = getTimeZone(context, practitionerId);
+  return buildPage(
+    rows,
+    query,
+    (row) => [row.sequence, row.id],
+    (row) => toMessage(row, timeZone),
+  );
+}
+
+export function toMessage(row: MessageRow, timeZone: string): Message {
+  return {
+    id: row.id,
+    channelId: row.bookingId,
+    sequence: row.sequence,
+    from: row.sender,
+    clientId: row.clientId,
+    text: row.text ?? undefined,
+    imageUrl: row.imageUrl ?? undefined,
+    createdAt: toInstant(row.createdAt, timeZone),
+  };
+}

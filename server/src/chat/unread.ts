@@ -1,0 +1,58 @@
+import type { Booking } from '@loupe/domain/bookings/schemas';
+import type { UnreadCount } from '@loupe/domain/chat/schemas';
+import { formatWeekdayDateAndTime } from '@loupe/domain/time/format';
+
+import type { User } from '../auth/authenticate';
+import { getBooking } from '../bookings/queries';
+import type { Context } from '../context';
+import { createNotification } from '../notifications/notifications';
+import { publishEvent } from '../socket/publish';
+
+export function getUnreadCounts({ db }: Context, practitionerId: string): Record<string, number> {
+  const rows = db.getRows<UnreadCount>(
+    `SELECT bookingId, count(*) AS unreadCount FROM messages
+     WHERE unreadBy = :practitionerId GROUP BY bookingId`,
+    { practitionerId },
+  );
+  return Object.fromEntries(rows.map(({ bookingId, unreadCount }) => [bookingId, unreadCount]));
+}
+
+/** Messages after `sequence` stay unread, because the practitioner's app has not shown them. */
+export function markMessagesRead(
+  context: Context,
+  practitioner: User,
+  bookingId: string,
+  sequence: number,
+): UnreadCount {
+  return context.db.runTransaction(() => {
+    const booking = getBooking(context, practitioner, bookingId);
+    context.db.runStatement(
+      `UPDATE messages SET unreadBy = NULL
+       WHERE unreadBy = :practitionerId AND bookingId = :bookingId AND sequence <= :sequence`,
+      { practitionerId: practitioner.id, bookingId, sequence },
+    );
+    return publishUnreadCount(context, booking);
+  });
+}
+
+/** Only a thread's first unread message notifies, so a burst of messages makes one notification. */
+export function announceUnreadMessage(context: Context, booking: Booking): void {
+  const { unreadCount } = publishUnreadCount(context, booking);
+  if (unreadCount > 1) return;
+  createNotification(context, booking.practitionerId, {
+    type: 'message',
+    title: 'New message from a patient',
+    body: `About the visit on ${formatWeekdayDateAndTime(booking.slot.start)}.`,
+    targetRoute: `/bookings/${booking.id}/chat`,
+  });
+}
+
+function publishUnreadCount(context: Context, { id, practitionerId }: Booking): UnreadCount {
+  const row = context.db.getRow<{ unreadCount: number }>(
+    'SELECT count(*) AS unreadCount FROM messages WHERE unreadBy = :practitionerId AND bookingId = :id',
+    { practitionerId, id },
+  );
+  const count = { bookingId: id, unreadCount: row?.unreadCount ?? 0 };
+  publishEvent(context, { role: 'practitioner', id: practitionerId }, 'message.unread', count);
+  return count;
+}
