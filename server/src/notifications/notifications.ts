@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '@loupe/domain/api/page';
+import { isTypeMuted } from '@loupe/domain/notifications/rules';
 import type { Notification } from '@loupe/domain/notifications/schemas';
 import { toInstant } from '@loupe/domain/time/zone';
 import { randomUUID } from 'node:crypto';
@@ -7,6 +8,7 @@ import type { Context } from '../context';
 import { buildPage, getPageParams } from '../db/paging';
 import { getTimeZone } from '../profile/practitioners';
 import { publishEvent } from '../socket/publish';
+import { getNotificationSettings } from './settings';
 
 type NotificationContent = Pick<Notification, 'type' | 'title' | 'body' | 'targetRoute'>;
 type NotificationRow = NotificationContent & {
@@ -26,9 +28,9 @@ export function createNotification(
      VALUES (:id, :practitionerId, :type, :title, :body, :targetRoute, :createdAt)`,
     { ...row, practitionerId },
   );
-  const notification = toNotification(row, getTimeZone(context, practitionerId));
+  const toNotification = createRowMapper(context, practitionerId);
   const recipient = { role: 'practitioner', id: practitionerId } as const;
-  publishEvent(context, recipient, 'notification.new', notification);
+  publishEvent(context, recipient, 'notification.new', toNotification(row));
 }
 
 export function listNotifications(
@@ -41,17 +43,21 @@ export function listNotifications(
      ORDER BY sequence DESC LIMIT :limit`,
     { ...getPageParams(query, 'descending'), practitionerId },
   );
-  const timeZone = getTimeZone(context, practitionerId);
-  return buildPage(
-    rows,
-    query,
-    (row) => [row.sequence, row.id],
-    (row) => toNotification(row, timeZone),
-  );
+  const toNotification = createRowMapper(context, practitionerId);
+  return buildPage(rows, query, (row) => [row.sequence, row.id], toNotification);
 }
 
-function toNotification(row: NotificationRow, timeZone: string): Notification {
-  const { id, type, title, body, targetRoute } = row;
-  const createdAt = toInstant(row.createdAt, timeZone);
-  return { id, type, title, body, targetRoute, read: row.readAt !== null, createdAt };
+function createRowMapper(context: Context, practitionerId: string) {
+  const timeZone = getTimeZone(context, practitionerId);
+  const settings = getNotificationSettings(context, practitionerId);
+  return (row: NotificationRow): Notification => ({
+    id: row.id,
+    type: row.type,
+    title: row.title,
+    body: row.body,
+    targetRoute: row.targetRoute,
+    read: row.readAt !== null,
+    isMuted: isTypeMuted(row.type, settings),
+    createdAt: toInstant(row.createdAt, timeZone),
+  });
 }
