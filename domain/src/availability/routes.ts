@@ -1,6 +1,6 @@
 import { createPageSchema, pageQuerySchema } from '../api/page';
 import { defineRoute } from '../api/route';
-import { availabilitySchema, scheduleSchema, slotSchema } from './schemas';
+import { availabilitySchema, scheduleUpdateSchema, slotSchema } from './schemas';
 
 export const availabilityRoutes = {
   get: defineRoute({
@@ -15,7 +15,7 @@ export const availabilityRoutes = {
     path: '/me/availability',
     summary: 'Replace the weekly rules and date overrides',
     roles: ['practitioner'],
-    body: scheduleSchema,
+    body: scheduleUpdateSchema,
     reply: availabilitySchema,
   }),
   listOpenSlots: defineRoute({

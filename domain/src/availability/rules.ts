@@ -6,6 +6,10 @@ export function doRangesOverlap(first: MinuteRange, second: MinuteRange): boolea
   return first.startMin < second.endMin && second.startMin < first.endMin;
 }
 
+export function doesRangeContain(outer: MinuteRange, inner: MinuteRange): boolean {
+  return outer.startMin <= inner.startMin && inner.endMin <= outer.endMin;
+}
+
 /** "10:00 am–11:00 am". */
 export function formatMinuteRange({ startMin, endMin }: MinuteRange): string {
   return `${formatMinuteOfDay(startMin)}–${formatMinuteOfDay(endMin)}`;

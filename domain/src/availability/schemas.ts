@@ -27,13 +27,19 @@ const overrideInputSchema = minuteRangeSchema.safeExtend({
 });
 export type OverrideInput = z.infer<typeof overrideInputSchema>;
 
-export const scheduleSchema = z.object({
+const scheduleSchema = z.object({
   rules: z.array(ruleInputSchema).max(MAX_RULE_COUNT, `Use at most ${MAX_RULE_COUNT} ranges.`),
   overrides: z
     .array(overrideInputSchema)
     .max(MAX_OVERRIDE_COUNT, `Use at most ${MAX_OVERRIDE_COUNT} date changes.`),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
+
+export const scheduleUpdateSchema = scheduleSchema.extend({
+  /** The `revision` that the edit builds on. If it is given, a stale one is refused. */
+  baseRevision: z.int().optional(),
+});
+export type ScheduleUpdate = z.infer<typeof scheduleUpdateSchema>;
 
 export const slotSchema = z.object({
   id: idSchema,
@@ -50,6 +56,8 @@ const ownedFields = { id: idSchema, practitionerId: idSchema };
 export const availabilitySchema = z.object({
   rules: z.array(ruleInputSchema.safeExtend(ownedFields)),
   overrides: z.array(overrideInputSchema.safeExtend(ownedFields)),
+  /** Increases with every change to the rules or overrides. */
+  revision: z.int(),
   slots: z.array(slotSchema),
   /** One for each held or booked slot that the schedule no longer covers. */
   warnings: z.array(z.object({ bookingId: idSchema, slotId: idSchema, message: z.string() })),

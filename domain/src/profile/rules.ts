@@ -22,16 +22,24 @@ export function checkQualificationYears(
   return createFieldRefusal('invalid_input', `qualifications.${index}.year`, message);
 }
 
+/** The profile is saved whole or not at all, so one required field stands for all of them. */
+export function hasSavedDetails({ name }: Practitioner): boolean {
+  return name !== '';
+}
+
+export function hasLicense({ documents }: Practitioner): boolean {
+  return documents.some(({ kind }) => kind === 'license');
+}
+
 /** A profile can be submitted or approved only when this check passes. */
 export function checkProfileComplete(practitioner: Practitioner): Refusal | null {
   if (!practitioner.termsAcceptedAt) {
     return { code: 'terms_not_accepted', message: 'Accept the terms first.' };
   }
-  // The profile is saved whole or not at all, so one required field stands for all of them.
-  if (!practitioner.name) {
+  if (!hasSavedDetails(practitioner)) {
     return { code: 'profile_incomplete', message: 'Fill in your profile first.' };
   }
-  if (!practitioner.documents.some(({ kind }) => kind === 'license')) {
+  if (!hasLicense(practitioner)) {
     return { code: 'license_missing', message: 'Add your medical licence first.' };
   }
   return null;

@@ -44,7 +44,7 @@ export function getAvailability(context: Context, practitionerId: string): Avail
     }
   }
   slots.sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
-  return { ...schedule, slots, warnings };
+  return { ...schedule, revision: practitioner.scheduleRevision, slots, warnings };
 }
 
 export function listOpenSlots(context: Context, id: string, query: PageQuery): Page<Slot> {

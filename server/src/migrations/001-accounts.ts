@@ -7,6 +7,7 @@ CREATE TABLE practitioners (
     CHECK (status IN ('draft', 'pending', 'approved', 'rejected', 'suspended')),
   statusReason TEXT,
   revision INTEGER NOT NULL DEFAULT 0,
+  scheduleRevision INTEGER NOT NULL DEFAULT 0,
   name TEXT NOT NULL DEFAULT '',
   photoUrl TEXT,
   specialization TEXT NOT NULL DEFAULT '',

@@ -21,6 +21,7 @@ export type PractitionerRow = Omit<
     languagesJson: string;
     approvedRegistrationNo: string | null;
     statusReason: string | null;
+    scheduleRevision: number;
     termsAcceptedAt: number | null;
     createdAt: number;
   };

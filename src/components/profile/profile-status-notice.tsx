@@ -1,0 +1,42 @@
+import type { Practitioner } from '@loupe/domain/profile/schemas';
+import type { ComponentProps } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import { useProfile } from '@/data/profile';
+
+/** The verification status, with the reviewer's reason for a rejection or a suspension. */
+export function ProfileStatusNotice() {
+  return <Notice {...describeStatus(useProfile())} />;
+}
+
+function describeStatus(profile: Practitioner): ComponentProps<typeof Notice> {
+  switch (profile.status) {
+    case 'draft':
+      return {
+        tone: 'accent',
+        icon: 'create',
+        title: 'Not submitted yet',
+        body: 'Patients can book you once a reviewer has approved your profile.',
+      };
+    case 'pending':
+      return {
+        tone: 'caution',
+        title: 'Pending review',
+        body: "A reviewer is checking your credentials. Patients can't book you until that is done.",
+      };
+    case 'approved':
+      return { tone: 'good', title: 'Live', body: 'Patients can see your profile and book you.' };
+    case 'rejected':
+      return {
+        tone: 'bad',
+        title: 'Rejected: your profile needs changes',
+        body: profile.rejectionReason ?? undefined,
+      };
+    case 'suspended':
+      return {
+        tone: 'bad',
+        title: 'Your account is suspended',
+        body: `${profile.suspensionReason}\nPatients can't book you. Visits that you accepted still stand.`,
+      };
+  }
+}

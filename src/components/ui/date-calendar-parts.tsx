@@ -1,0 +1,126 @@
+// These replace the library's header and day, which have no roles, small touch targets, and take
+// "today" from the device instead of from the practitioner's time zone.
+import { getMonthName, getWeekdayName, WEEKDAY_NAMES } from '@loupe/domain/time/format';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+import type { DateData } from 'react-native-calendars';
+
+import { type ColorName, colors, radii, sizes } from '@/constants/theme';
+
+import { IconButton } from './icon-button';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export const FIRST_WEEKDAY = 1;
+const COLUMN_NAMES = [
+  ...WEEKDAY_NAMES.slice(FIRST_WEEKDAY),
+  ...WEEKDAY_NAMES.slice(0, FIRST_WEEKDAY),
+];
+
+type CalendarState = {
+  today: string;
+  from?: string;
+  to?: string;
+  minDate?: string;
+  maxDate?: string;
+};
+
+export const CalendarContext = createContext<CalendarState>({ today: '' });
+
+type CalendarHeaderProps = {
+  month: { toString: (format: string) => string };
+  addMonth: (monthCount: number) => void;
+};
+
+export function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
+  const { minDate, maxDate } = use(CalendarContext);
+  const visibleMonth = month.toString('yyyy-MM');
+  return (
+    <Column gap="xs">
+      <Row justify="space-between">
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          variant="plain"
+          disabled={minDate?.startsWith(visibleMonth)}
+          onPress={() => addMonth(-1)}
+        />
+        <Text variant="subheading" maxFontSizeMultiplier={1.4}>
+          {getMonthName(visibleMonth)} {month.toString('yyyy')}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          variant="plain"
+          disabled={maxDate?.startsWith(visibleMonth)}
+          onPress={() => addMonth(1)}
+        />
+      </Row>
+      <Row style={styles.columnNames} aria-hidden>
+        {COLUMN_NAMES.map((name) => (
+          <Column key={name} fill>
+            <Text
+              variant="caption"
+              color="secondaryText"
+              align="center"
+              maxFontSizeMultiplier={1.2}
+            >
+              {name.slice(0, 3)}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+type CalendarDayProps = { date?: DateData; onPress?: (date: DateData) => void };
+
+export function CalendarDay({ date, onPress }: CalendarDayProps) {
+  const { today, from, to, minDate, maxDate } = use(CalendarContext);
+  if (!date) return null;
+
+  const { dateString, day, year } = date;
+  const isSelected = Boolean(from && to && from <= dateString && dateString <= to);
+  const isEndpoint = dateString === from || dateString === to;
+  const isDisabled = dateString < (minDate ?? dateString) || dateString > (maxDate ?? dateString);
+  const textColor: ColorName = isEndpoint ? 'inverseText' : 'text';
+  const label = `${getWeekdayName(dateString)} ${day} ${getMonthName(dateString)} ${year}`;
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress?.(date)}
+      style={[
+        styles.day,
+        dateString === today && styles.today,
+        isSelected && styles.selected,
+        isEndpoint && styles.endpoint,
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Text weight={isEndpoint ? 'bold' : 'medium'} color={textColor} maxFontSizeMultiplier={1.4}>
+        {day}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  columnNames: { gap: 0 },
+  day: {
+    alignSelf: 'stretch',
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+  },
+  today: { borderWidth: 1, borderColor: colors.accent },
+  selected: { backgroundColor: colors.tint },
+  endpoint: { backgroundColor: colors.accent },
+  disabled: { opacity: 0.3 },
+});
