@@ -6,9 +6,10 @@ const REQUEST_TIMEOUT_MS = 2 * HOUR_MS;
 const JOIN_LEAD_MS = 10 * MINUTE_MS;
 const JOIN_GRACE_MS = 15 * MINUTE_MS;
 const NO_SHOW_TIMEOUT_MS = 15 * MINUTE_MS;
-const FOLLOW_UP_PERIOD_MS = 7 * DAY_MS;
+export const FOLLOW_UP_PERIOD_MS = 7 * DAY_MS;
 
 export const UPCOMING_STATUSES = ['accepted', 'in_progress'] as const;
+export const OPEN_STATUSES = ['requested', ...UPCOMING_STATUSES] as const;
 export const FINAL_STATUSES = ['completed', 'declined', 'expired', 'cancelled', 'no_show'] as const;
 export type FinalStatus = (typeof FINAL_STATUSES)[number];
 
@@ -50,4 +51,18 @@ export function getDeadline(booking: Booking): Deadline | null {
 export function getEffectiveStatus(booking: Booking, now: number): BookingStatus {
   const deadline = getDeadline(booking);
   return deadline && deadline.at <= now ? deadline.status : booking.status;
+}
+
+/** The two met too briefly for the visit to complete by itself, and its slot is over. */
+export function isLeftOpen({ status, attendance, slot }: Booking, now: number): boolean {
+  return status === 'in_progress' && attendance.met && now >= Date.parse(slot.end);
+}
+
+export function isPrescriptionDue({ status, prescriptionSummary }: Booking): boolean {
+  return status === 'completed' && prescriptionSummary === null;
+}
+
+/** Whether "cancel the rest of today" ends this booking of today. It spares a visit that was held. */
+export function isStillToBeHeld(booking: Booking, now: number): boolean {
+  return !isFinalStatus(getEffectiveStatus(booking, now)) && !booking.attendance.met;
 }

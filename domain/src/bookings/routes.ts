@@ -1,19 +1,36 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
-import { createCommaListSchema, reasonBodySchema } from '../api/fields';
+import {
+  createCommaListSchema,
+  createTextSchema,
+  dateSchema,
+  reasonBodySchema,
+} from '../api/fields';
 import { createPageSchema, pageQuerySchema } from '../api/page';
 import { defineRoute } from '../api/route';
 import {
+  bookingCountsSchema,
   bookingDetailSchema,
   bookingRequestSchema,
   bookingSchema,
   bookingStatusSchema,
+  dayCancellationSchema,
+  privateNotesEditSchema,
 } from './schemas';
+
+export const MAX_SEARCH_LENGTH = 200;
 
 const bookingQuerySchema = pageQuerySchema.extend({
   status: createCommaListSchema(bookingStatusSchema).optional(),
+  /** Words that must all occur in the patient's name, the concern, the diagnosis or the reference. */
+  q: createTextSchema(MAX_SEARCH_LENGTH).optional(),
+  /** The day of the visit, in the practitioner's time zone. */
+  date: dateSchema.optional(),
+  /** Keeps the completed visits that have no current prescription. */
+  prescription: z.literal('due').optional(),
 });
 export type BookingQuery = z.infer<typeof bookingQuerySchema>;
+export type BookingFilter = Omit<BookingQuery, 'cursor' | 'limit'>;
 
 export const bookingRoutes = {
   list: defineRoute({
@@ -60,6 +77,29 @@ export const bookingRoutes = {
     roles: ['practitioner'],
     body: reasonBodySchema,
     reply: bookingSchema,
+  }),
+  savePrivateNotes: defineRoute({
+    method: 'put',
+    path: '/bookings/:id/notes',
+    summary: 'Save the notes that only the practitioner sees',
+    roles: ['practitioner'],
+    body: privateNotesEditSchema,
+    reply: z.object({ text: z.string() }),
+  }),
+  getCounts: defineRoute({
+    method: 'get',
+    path: '/me/booking-counts',
+    summary: 'Count the open requests and the prescriptions that are due',
+    roles: ['practitioner'],
+    reply: bookingCountsSchema,
+  }),
+  cancelRestOfDay: defineRoute({
+    method: 'post',
+    path: '/me/cancel-rest-of-day',
+    summary: "Cancel today's remaining visits, decline today's requests and block the time",
+    roles: ['practitioner'],
+    body: dayCancellationSchema,
+    reply: z.object({ bookings: z.array(bookingSchema) }),
   }),
 };
 

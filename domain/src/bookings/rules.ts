@@ -3,7 +3,7 @@ import type { Refusal } from '../api/refusal';
 import { checkApproved } from '../profile/rules';
 import type { PractitionerStatus } from '../profile/schemas';
 import { formatDuration, formatTime } from '../time/format';
-import { getEffectiveStatus, getJoinWindow } from './lifecycle';
+import { FOLLOW_UP_PERIOD_MS, getEffectiveStatus, getJoinWindow } from './lifecycle';
 import type { Actor, Booking, BookingStatus } from './schemas';
 
 const STATUS_MESSAGES: Record<Exclude<BookingStatus, 'cancelled'>, string> = {
@@ -78,4 +78,21 @@ export function checkJoin(booking: Booking, now: number): Refusal | null {
     return { code: 'call_closed', message: 'The call closed 15 minutes after the visit ended.' };
   }
   return null;
+}
+
+/**
+ * A booking that ended at or before this time is closed to the practitioner. One who is suspended
+ * or under review keeps access only for the follow-up period.
+ */
+export function getAccessCutoff(practitionerStatus: PractitionerStatus, now: number): number {
+  return practitionerStatus === 'approved' ? 0 : now - FOLLOW_UP_PERIOD_MS;
+}
+
+export function checkOpenBooking(
+  { outcome }: Booking,
+  practitionerStatus: PractitionerStatus,
+  now: number,
+): Refusal | null {
+  if (!outcome || Date.parse(outcome.at) > getAccessCutoff(practitionerStatus, now)) return null;
+  return checkApproved(practitionerStatus, 'open visits that ended over 7 days ago');
 }

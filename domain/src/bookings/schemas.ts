@@ -1,10 +1,17 @@
 import { z } from 'zod';
 
-import { createRequiredTextSchema, fileUrlSchema, idSchema, instantSchema } from '../api/fields';
+import {
+  createRequiredTextSchema,
+  fileUrlSchema,
+  idSchema,
+  instantSchema,
+  reasonBodySchema,
+} from '../api/fields';
 import { slotSchema } from '../availability/schemas';
 import { patientSchema } from '../patients/schemas';
 
 const MAX_PHOTO_COUNT = 20;
+const MAX_NOTES_LENGTH = 10_000;
 
 export const bookingStatusSchema = z.enum([
   'requested',
@@ -21,6 +28,9 @@ export type BookingStatus = z.infer<typeof bookingStatusSchema>;
 /** Who caused a change. `system` is a deadline or the length of the call. */
 const actorSchema = z.enum(['patient', 'practitioner', 'office', 'system']);
 export type Actor = z.infer<typeof actorSchema>;
+
+const prescriptionSummarySchema = z.object({ diagnosis: z.string(), medicineCount: z.int() });
+export type PrescriptionSummary = z.infer<typeof prescriptionSummarySchema>;
 
 /** Every field here may be shown to the patient and the platform. */
 export const bookingSchema = z.object({
@@ -43,6 +53,10 @@ export const bookingSchema = z.object({
   attendance: z.object({ practitioner: z.boolean(), patient: z.boolean(), met: z.boolean() }),
   /** The patient is in the call now and the practitioner is not. */
   isPatientWaiting: z.boolean(),
+  /** This patient's completed visits with this practitioner that started before this one. */
+  earlierVisitCount: z.int(),
+  /** The shared prescription that is neither replaced nor void. */
+  prescriptionSummary: prescriptionSummarySchema.nullable(),
   chatChannelId: idSchema,
   callRoomId: idSchema,
   /** When an unanswered request expires. */
@@ -55,16 +69,32 @@ export const bookingSchema = z.object({
 export type Booking = z.infer<typeof bookingSchema>;
 
 const timelineEventSchema = z.object({
-  type: z.enum([...bookingStatusSchema.exclude(['in_progress']).options, 'joined', 'refunded']),
+  type: z.enum([
+    ...bookingStatusSchema.exclude(['in_progress']).options,
+    'joined',
+    'held_another_way',
+    'refunded',
+    'prescription_shared',
+    'prescription_corrected',
+    'prescription_voided',
+  ]),
   by: actorSchema,
   reason: z.string().nullable(),
   at: instantSchema,
 });
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
 
+const earlierVisitSchema = bookingSchema
+  .pick({ id: true, concern: true, photoUrls: true, prescriptionSummary: true })
+  .extend({ start: instantSchema, privateNotes: z.string() });
+export type EarlierVisit = z.infer<typeof earlierVisitSchema>;
+
 /** The practitioner's view of one booking. */
 export const bookingDetailSchema = bookingSchema.extend({
   timeline: z.array(timelineEventSchema),
+  privateNotes: z.string(),
+  /** The latest 20 of the visits that `earlierVisitCount` counts, latest first. */
+  earlierVisits: z.array(earlierVisitSchema),
 });
 export type BookingDetail = z.infer<typeof bookingDetailSchema>;
 
@@ -77,3 +107,23 @@ export const bookingRequestSchema = z.object({
   photoUrls: z.array(fileUrlSchema).max(MAX_PHOTO_COUNT).default([]),
 });
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;
+
+export const privateNotesEditSchema = z.object({
+  // Not trimmed, because notes are saved while they are being typed.
+  text: z.string().max(MAX_NOTES_LENGTH, 'Notes can be up to 10,000 characters long.'),
+  /** The saved text that the edit started from. Without it, `text` overwrites what is saved. */
+  baseText: z.string().optional(),
+});
+export type PrivateNotesEdit = z.infer<typeof privateNotesEditSchema>;
+
+export const bookingCountsSchema = z.object({
+  requestCount: z.int(),
+  prescriptionDueCount: z.int(),
+});
+export type BookingCounts = z.infer<typeof bookingCountsSchema>;
+
+export const dayCancellationSchema = reasonBodySchema.extend({
+  /** The bookings that the practitioner was shown. If any other is affected, nothing changes. */
+  bookingIds: z.array(idSchema).max(200),
+});
+export type DayCancellation = z.infer<typeof dayCancellationSchema>;

@@ -1,14 +1,44 @@
-import type { BookingDetail } from '@loupe/domain/bookings/schemas';
+import type { Booking, BookingDetail, EarlierVisit } from '@loupe/domain/bookings/schemas';
 
 import type { User } from '../auth/authenticate';
 import type { Context } from '../context';
-import { getBooking } from './queries';
+import { getPrivateNotes } from './private-notes';
+import { getAccessibleBooking } from './queries';
+import { type BookingRow, SELECT_BOOKINGS, toBooking } from './rows';
 import { listTimelineEvents } from './timeline';
 
+const MAX_EARLIER_VISIT_COUNT = 20;
+
 export function getBookingDetail(context: Context, practitioner: User, id: string): BookingDetail {
-  const booking = getBooking(context, practitioner, id);
+  const booking = getAccessibleBooking(context, practitioner, id);
   return {
     ...booking,
     timeline: listTimelineEvents(context, booking),
+    privateNotes: getPrivateNotes(context, id),
+    earlierVisits: listEarlierVisits(context, booking),
   };
+}
+
+function listEarlierVisits(context: Context, booking: Booking): EarlierVisit[] {
+  const { patientId, practitionerId } = booking;
+  const rows = context.db.getRows<BookingRow>(
+    `${SELECT_BOOKINGS}
+     WHERE patientId = :patientId AND practitionerId = :practitionerId
+       AND startAt < :startAt AND bookings.status = 'completed'
+     ORDER BY startAt DESC LIMIT :limit`,
+    {
+      patientId,
+      practitionerId,
+      startAt: Date.parse(booking.slot.start),
+      limit: MAX_EARLIER_VISIT_COUNT,
+    },
+  );
+  return rows.map(toBooking).map(({ id, slot, concern, photoUrls, prescriptionSummary }) => ({
+    id,
+    start: slot.start,
+    concern,
+    photoUrls,
+    prescriptionSummary,
+    privateNotes: getPrivateNotes(context, id),
+  }));
 }

@@ -1,3 +1,4 @@
+// A notification can appear on a lock screen, so it names a visit by its time, never by its patient.
 import type { Booking, BookingStatus } from '@loupe/domain/bookings/schemas';
 import { formatTime, formatWeekdayDateAndTime } from '@loupe/domain/time/format';
 
@@ -18,6 +19,18 @@ export function notifyStatusChange(context: Context, booking: Booking): void {
     booking.status === 'requested'
       ? `Answer by ${formatTime(booking.expiresAt)}.`
       : 'The patient is refunded.';
+  notifyPractitioner(context, booking, title, nextStep);
+}
+
+export function notifyPatientWaiting(context: Context, booking: Booking): void {
+  notifyPractitioner(context, booking, 'Your patient is waiting', 'They have joined the call.');
+}
+
+export function notifyVisitLeftOpen(context: Context, booking: Booking): void {
+  notifyPractitioner(context, booking, 'A visit is still open', 'Mark it complete or cancel it.');
+}
+
+function notifyPractitioner(context: Context, booking: Booking, title: string, nextStep: string) {
   createNotification(context, booking.practitionerId, {
     type: 'booking',
     title,

@@ -13,6 +13,8 @@ import { createConflictError, createNotFoundError } from '../http/refusals';
 import { getPatient } from '../patients/patients';
 import { getPractitionerRow } from '../profile/practitioners';
 import { getBooking } from './queries';
+import { sendRequestSms } from './request-sms';
+import { indexBooking } from './search-index';
 import { applyStatusEffects } from './transitions';
 
 export function requestBooking(
@@ -56,10 +58,13 @@ function insertBooking(context: Context, request: BookingRequest): string {
   context.db.runStatement(
     `INSERT INTO bookings (
        id, reference, practitionerId, patientId, status, startAt, endAt, feeMinor, commissionBps,
-       expiresAt, createdAt, updatedAt, concern, photoUrlsJson
+       expiresAt, createdAt, updatedAt, concern, photoUrlsJson, earlierVisitCount
      ) VALUES (
        :id, :reference, :practitionerId, :patientId, 'requested', :startAt, :endAt, :feeMinor,
-       :commissionBps, :expiresAt, :now, :now, :concern, :photoUrlsJson
+       :commissionBps, :expiresAt, :now, :now, :concern, :photoUrlsJson,
+       (SELECT count(*) FROM bookings
+        WHERE patientId = :patientId AND practitionerId = :practitionerId
+          AND startAt < :startAt AND status = 'completed')
      )`,
     {
       ...slot,
@@ -74,6 +79,8 @@ function insertBooking(context: Context, request: BookingRequest): string {
       photoUrlsJson: JSON.stringify(photoUrls),
     },
   );
-  applyStatusEffects(context, id, { status: 'requested', by: 'patient' });
+  const booking = applyStatusEffects(context, id, { status: 'requested', by: 'patient' });
+  indexBooking(context, booking);
+  sendRequestSms(context, booking);
   return id;
 }

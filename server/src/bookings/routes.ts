@@ -7,8 +7,11 @@ import {
 import { implementRoute } from '../http/endpoint';
 import { acceptBooking, cancelBooking, completeBooking, declineBooking } from './actions';
 import { getBookingDetail } from './detail';
-import { getBooking, listBookings } from './queries';
+import { countBookings, listBookings } from './list';
+import { savePrivateNotes } from './private-notes';
+import { getBooking } from './queries';
 import { requestBooking } from './requests';
+import { cancelRestOfDay } from './rest-of-day';
 
 export const bookingEndpoints = [
   implementRoute(bookingRoutes.list, (context, { caller, query }) =>
@@ -30,6 +33,18 @@ export const bookingEndpoints = [
   implementRoute(bookingRoutes.complete, (context, { caller, params }) =>
     completeBooking(context, caller, params.id),
   ),
+
+  implementRoute(bookingRoutes.savePrivateNotes, (context, { caller, params, body }) => ({
+    text: savePrivateNotes(context, caller, params.id, body),
+  })),
+
+  implementRoute(bookingRoutes.getCounts, (context, { caller }) =>
+    countBookings(context, caller.id),
+  ),
+
+  implementRoute(bookingRoutes.cancelRestOfDay, (context, { caller, body }) => ({
+    bookings: cancelRestOfDay(context, caller.id, body),
+  })),
 
   implementRoute(platformBookingRoutes.create, (context, { body, idempotencyKey }) =>
     requestBooking(context, body, idempotencyKey),

@@ -9,6 +9,9 @@ export type BookingRow = SlotKey &
   Omit<Patient, 'id'> &
   Pick<Booking, 'id' | 'reference' | 'patientId' | 'status' | 'concern' | 'feeMinor'> & {
     photoUrlsJson: string;
+    earlierVisitCount: number;
+    diagnosis: string | null;
+    medicineCount: number | null;
     expiresAt: number;
     practitionerJoinedAt: number | null;
     patientJoinedAt: number | null;
@@ -22,11 +25,16 @@ export type BookingRow = SlotKey &
     timeZone: string;
   };
 
-export const SELECT_BOOKINGS = `
-  SELECT bookings.*, firstName, age, sex, fullName, allergies, timeZone
-  FROM bookings
-  JOIN patients ON patients.id = patientId
-  JOIN practitioners ON practitioners.id = practitionerId`;
+/** Selects `BookingRow`s from `source`. CROSS JOIN makes SQLite keep this join order. */
+export function buildBookingSelect(source: string): string {
+  return `
+    SELECT bookings.*, firstName, age, sex, fullName, allergies, timeZone
+    FROM ${source}
+    CROSS JOIN patients ON patients.id = patientId
+    CROSS JOIN practitioners ON practitioners.id = practitionerId`;
+}
+
+export const SELECT_BOOKINGS = buildBookingSelect('bookings');
 
 const SLOT_STATES: Record<BookingStatus, Slot['state']> = {
   requested: 'held',
@@ -63,6 +71,11 @@ export function toBooking(row: BookingRow): Booking {
       met: row.metAt !== null,
     },
     isPatientWaiting: row.isPatientWaiting === 1,
+    earlierVisitCount: row.earlierVisitCount,
+    prescriptionSummary:
+      row.medicineCount === null
+        ? null
+        : { diagnosis: row.diagnosis ?? '', medicineCount: row.medicineCount },
     chatChannelId: id,
     callRoomId: id,
     expiresAt: toInstant(row.expiresAt, timeZone),

@@ -36,6 +36,7 @@ CREATE TABLE bookings (
   commissionBps INTEGER NOT NULL CHECK (commissionBps BETWEEN 0 AND 10000),
   expiresAt INTEGER NOT NULL,
   deadlineAt INTEGER,
+  leftOpenReminderAt INTEGER,
   practitionerJoinedAt INTEGER,
   patientJoinedAt INTEGER,
   metAt INTEGER,
@@ -45,6 +46,10 @@ CREATE TABLE bookings (
   endedAt INTEGER,
   createdAt INTEGER NOT NULL,
   updatedAt INTEGER NOT NULL,
+  earlierVisitCount INTEGER NOT NULL DEFAULT 0,
+  -- Copied from the current shared prescription. Both are null while there is none.
+  medicineCount INTEGER,
+  diagnosis TEXT,
   concern TEXT NOT NULL,
   photoUrlsJson TEXT NOT NULL CHECK (json_valid(photoUrlsJson)),
   isOccupying INTEGER GENERATED ALWAYS AS (status NOT IN ('declined', 'expired', 'cancelled')),
@@ -53,10 +58,16 @@ CREATE TABLE bookings (
   CHECK ((endedAt IS NULL) = (status IN ('requested', 'accepted', 'in_progress'))),
   CHECK ((endedAt IS NULL) = (endedBy IS NULL))
 ) STRICT;
-CREATE INDEX bookings_by_start ON bookings (practitionerId, startAt, id);
+CREATE INDEX bookings_by_start ON bookings (practitionerId, startAt, id, status);
+CREATE INDEX bookings_by_patient ON bookings (patientId, practitionerId, startAt, status);
 CREATE INDEX open_bookings_by_start ON bookings (practitionerId, startAt, id) WHERE endedAt IS NULL;
 CREATE INDEX requests_by_expiry ON bookings (practitionerId, expiresAt, id) WHERE status = 'requested';
 CREATE INDEX bookings_by_deadline ON bookings (deadlineAt) WHERE deadlineAt IS NOT NULL;
+CREATE INDEX bookings_by_reminder ON bookings (leftOpenReminderAt)
+  WHERE leftOpenReminderAt IS NOT NULL AND endedAt IS NULL;
+CREATE INDEX bookings_with_prescription_due ON bookings (practitionerId, startAt, id)
+  WHERE status = 'completed' AND medicineCount IS NULL;
+CREATE INDEX bookings_with_waiting_patient ON bookings (id) WHERE isPatientWaiting = 1;
 
 CREATE TRIGGER bookings_never_overlap BEFORE INSERT ON bookings
 WHEN EXISTS (
@@ -88,6 +99,26 @@ CREATE TABLE booking_events (
   createdAt INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX booking_events_by_booking ON booking_events (bookingId);
+
+-- A separate table, so that no query for a booking can return the notes by accident.
+CREATE TABLE private_notes (
+  bookingId TEXT PRIMARY KEY REFERENCES bookings,
+  text TEXT NOT NULL
+) STRICT;
+
+-- Clustered in list order, so that a substring search reads one practitioner's text sequentially.
+CREATE TABLE booking_search (
+  practitionerId TEXT NOT NULL,
+  startAt INTEGER NOT NULL,
+  id TEXT NOT NULL,
+  searchText TEXT NOT NULL,
+  PRIMARY KEY (practitionerId, startAt, id)
+) STRICT, WITHOUT ROWID;
+
+CREATE TABLE request_sms_times (
+  practitionerId TEXT PRIMARY KEY REFERENCES practitioners,
+  sentAt INTEGER NOT NULL
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE refunds (
   bookingId TEXT PRIMARY KEY REFERENCES bookings,

@@ -1,0 +1,92 @@
+import type { Page } from '@loupe/domain/api/page';
+import { getListOrder, type ListOrder } from '@loupe/domain/bookings/filter';
+import type { BookingQuery } from '@loupe/domain/bookings/routes';
+import { getAccessCutoff } from '@loupe/domain/bookings/rules';
+import {
+  type Booking,
+  type BookingCounts,
+  bookingStatusSchema,
+} from '@loupe/domain/bookings/schemas';
+import { splitSearchTerms } from '@loupe/domain/text/search';
+import { addCalendarDays } from '@loupe/domain/time/calendar';
+import { resolveLocalTime } from '@loupe/domain/time/zone';
+
+import type { Context } from '../context';
+import { buildPage, getPageParams } from '../db/paging';
+import { getPractitionerRow } from '../profile/practitioners';
+import { type BookingRow, buildBookingSelect, toBooking } from './rows';
+
+// Each of these conditions repeats that of a partial index, so that SQLite uses the index.
+const IS_REQUESTED = "bookings.status = 'requested'";
+const IS_OPEN = 'endedAt IS NULL';
+const IS_PRESCRIPTION_DUE = "bookings.status = 'completed' AND medicineCount IS NULL";
+
+const SORTS = {
+  soonest_expiry: { column: 'expiresAt', order: 'ascending', condition: IS_REQUESTED },
+  earliest_start: { column: 'startAt', order: 'ascending', condition: IS_OPEN },
+  latest_start: { column: 'startAt', order: 'descending', condition: 'TRUE' },
+} as const satisfies Record<ListOrder, unknown>;
+
+const SEARCH_SOURCE = 'booking_search CROSS JOIN bookings USING (practitionerId, startAt, id)';
+// Testing the first term directly rejects most rows without running the subquery.
+const HAS_EVERY_TERM = `instr(searchText, :firstTerm)
+  AND NOT EXISTS (SELECT 1 FROM json_each(:termsJson) WHERE NOT instr(searchText, value))`;
+
+export function listBookings(
+  context: Context,
+  practitionerId: string,
+  query: BookingQuery,
+): Page<Booking> {
+  const { status, timeZone } = getPractitionerRow(context, practitionerId);
+  const { column, order, condition } = SORTS[getListOrder(query)];
+  const [comparison, direction] = order === 'ascending' ? ['>', 'ASC'] : ['<', 'DESC'];
+  const terms = splitSearchTerms(query.q ?? '');
+  const [source, idColumn] =
+    terms.length > 0 ? [SEARCH_SOURCE, 'booking_search.id'] : ['bookings', 'bookings.id'];
+
+  const conditions: string[] = [condition];
+  if (terms.length > 0) conditions.push(HAS_EVERY_TERM);
+  if (query.prescription) conditions.push(IS_PRESCRIPTION_DUE);
+  if (query.date) conditions.push('startAt >= :dayStart AND startAt < :dayEnd');
+
+  const rows = context.db.getRows<BookingRow>(
+    `${buildBookingSelect(source)}
+     WHERE practitionerId = :practitionerId AND ${conditions.join(' AND ')}
+       AND bookings.status IN (SELECT value FROM json_each(:statusesJson))
+       AND (endedAt IS NULL OR endedAt > :accessCutoff)
+       AND (${column}, ${idColumn}) ${comparison} (:cursorValue, :cursorId)
+     ORDER BY ${column} ${direction}, ${idColumn} ${direction} LIMIT :limit`,
+    {
+      ...getPageParams(query, order),
+      practitionerId,
+      statusesJson: JSON.stringify(query.status ?? bookingStatusSchema.options),
+      accessCutoff: getAccessCutoff(status, context.getNow()),
+      firstTerm: terms[0] ?? null,
+      termsJson: JSON.stringify(terms),
+      dayStart: query.date ? getDayStart(query.date, timeZone) : null,
+      dayEnd: query.date ? getDayStart(addCalendarDays(query.date, 1), timeZone) : null,
+    },
+  );
+  return buildPage(rows, query, (row) => [row[column], row.id], toBooking);
+}
+
+export function countBookings({ db }: Context, practitionerId: string): BookingCounts {
+  const countWhere = (condition: string) =>
+    db.getRow<{ rowCount: number }>(
+      `SELECT count(*) AS rowCount FROM bookings
+       WHERE practitionerId = :practitionerId AND ${condition}`,
+      { practitionerId },
+    )?.rowCount ?? 0;
+  return {
+    requestCount: countWhere(IS_REQUESTED),
+    prescriptionDueCount: countWhere(IS_PRESCRIPTION_DUE),
+  };
+}
+
+/** The first minute of `date` that exists, because in some zones a clock change skips midnight. */
+function getDayStart(date: string, timeZone: string): number {
+  for (let minuteOfDay = 0; ; minuteOfDay += 1) {
+    const time = resolveLocalTime(date, minuteOfDay, timeZone);
+    if (time !== null) return time;
+  }
+}
