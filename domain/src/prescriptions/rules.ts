@@ -1,0 +1,79 @@
+import { createFieldRefusal, type Refusal } from '../api/refusal';
+import { getEffectiveStatus, getFollowUpEnd, isFinalStatus } from '../bookings/lifecycle';
+import type { Booking } from '../bookings/schemas';
+import { checkApproved } from '../profile/rules';
+import type { PractitionerStatus } from '../profile/schemas';
+import { listDosingSteps } from './medicine-line';
+import type { MedicineLine, Prescription, PrescriptionContent, Treatment } from './schemas';
+
+const REQUIRED_STEP_FIELDS = [
+  ['dose', 'dose'],
+  ['frequency', 'frequency'],
+  ['durationDays', 'number of days'],
+] as const;
+
+function isBlank(value: string | number | null): boolean {
+  return String(value ?? '').trim() === '';
+}
+
+/** A booking has at most one prescription in each of these two states. */
+export function findPrescription(prescriptions: Prescription[], state: 'draft' | 'current') {
+  return prescriptions.find((prescription) => prescription.state === state);
+}
+
+/** Whether a draft or a correction can be written and shared. Voiding is always allowed. */
+export function checkPrescribe(
+  booking: Booking,
+  practitionerStatus: PractitionerStatus,
+  now: number,
+): Refusal | null {
+  const status = getEffectiveStatus(booking, now);
+  if (status !== 'in_progress' && status !== 'completed') {
+    const message = isFinalStatus(status)
+      ? "This visit did not take place, so you can't prescribe for it."
+      : 'You can prescribe once the visit has started.';
+    return { code: `booking_${status}`, message };
+  }
+  const isChatOpen = now < (getFollowUpEnd(booking) ?? Infinity);
+  return isChatOpen ? null : checkApproved(practitionerStatus, 'prescribe for older visits');
+}
+
+export function checkFollowUpDate(followUpDate: string | null, today: string): Refusal | null {
+  if (followUpDate === null || followUpDate >= today) return null;
+  const message = 'The follow-up date has passed. Choose a later one.';
+  return createFieldRefusal('invalid_input', 'followUpDate', message);
+}
+
+/** The blanks that stop `line` from being shared. Each `path` is relative to the line. */
+export function listMissingFields(line: MedicineLine): { path: string; label: string }[] {
+  const stepFields = listDosingSteps(line).flatMap((step, index) =>
+    REQUIRED_STEP_FIELDS.filter(([field]) => isBlank(step[field])).map(([field, label]) =>
+      index === 0
+        ? { path: field, label }
+        : { path: `furtherSteps.${index - 1}.${field}`, label: `${label} in step ${index + 1}` },
+    ),
+  );
+  return isBlank(line.name) ? [{ path: 'name', label: 'name' }, ...stepFields] : stepFields;
+}
+
+export function checkHasTreatment({ medicines, advice }: Treatment): Refusal | null {
+  if (medicines.length > 0 || !isBlank(advice)) return null;
+  const message = 'Add at least one medicine or some advice.';
+  return createFieldRefusal('prescription_empty', 'medicines', message);
+}
+
+export function checkShareable(content: PrescriptionContent, today: string): Refusal | null {
+  const fields: Record<string, string> = {};
+  if (content.replacesId && isBlank(content.correctionReason)) {
+    fields.correctionReason = 'Say why you are correcting this prescription.';
+  }
+  content.medicines.forEach((line, index) => {
+    const medicineName = line.name.trim() || `medicine ${index + 1}`;
+    for (const { path, label } of listMissingFields(line)) {
+      fields[`medicines.${index}.${path}`] = `Add the ${label} for ${medicineName}.`;
+    }
+  });
+  const [message] = Object.values(fields);
+  if (message) return { code: 'prescription_incomplete', message, fields };
+  return checkHasTreatment(content) ?? checkFollowUpDate(content.followUpDate, today);
+}
