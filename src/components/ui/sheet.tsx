@@ -2,38 +2,31 @@ import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetModal,
-  BottomSheetScrollView,
+  BottomSheetView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type PropsWithChildren, useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { animation, colors, radii, spacing } from '@/constants/theme';
 import { useDismissKey } from '@/hooks/use-dismiss-key';
 
-import { IconButton } from './icon-button';
-import { Column, Row } from './stack';
-import { Text } from './text';
+import { SheetContent, type SheetContentProps } from './sheet-content';
 
 const ANIMATION_CONFIG = { duration: animation.durationMs };
 
-export const InsideSheetContext = createContext(false);
-
-type SheetProps = PropsWithChildren<{
-  title: string;
-  subtitle?: string;
-  /** The user asked to close the sheet. The parent closes it by no longer rendering it. */
-  onClose: () => void;
+type SheetProps = SheetContentProps & {
   /** Ignores swipes and backdrop taps, which could discard typed text by accident. */
   hasForm?: boolean;
-}>;
+};
 
 /**
  * A bottom sheet that is open for as long as it is rendered. Its children render through a portal,
  * so a form's state must live in a child component: state in the parent arrives a frame late and
  * drops keystrokes.
  */
-export function Sheet({ title, subtitle, onClose, hasForm = false, children }: SheetProps) {
+export function Sheet({ hasForm = false, ...contentProps }: SheetProps) {
+  const { onClose } = contentProps;
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   useDismissKey(onClose);
@@ -67,12 +60,12 @@ export function Sheet({ title, subtitle, onClose, hasForm = false, children }: S
       ref={modalRef}
       onDismiss={handleDismiss}
       enablePanDownToClose={!hasForm}
-      enableContentPanningGesture={!hasForm}
+      enableContentPanningGesture={false}
       enableOverDrag={false}
       overDragResistanceFactor={0}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
-      topInset={insets.top + spacing.xl}
+      topInset={insets.top}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={renderBackdrop}
       backgroundComponent={null}
@@ -82,29 +75,9 @@ export function Sheet({ title, subtitle, onClose, hasForm = false, children }: S
       accessibilityRole="none"
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}
-        >
-          <Row>
-            <Column fill>
-              <Text role="heading" aria-level={2} variant="heading">
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="small" color="secondaryText">
-                  {subtitle}
-                </Text>
-              ) : null}
-            </Column>
-            <IconButton icon="close" label="Close" variant="plain" onPress={() => onClose()} />
-          </Row>
-          <InsideSheetContext value>{children}</InsideSheetContext>
-        </View>
-      </BottomSheetScrollView>
+      <BottomSheetView>
+        <SheetContent {...contentProps} />
+      </BottomSheetView>
     </BottomSheetModal>
   );
 }
@@ -129,5 +102,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.outline,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
 
 import { Field, type FieldProps } from './field';
-import { InsideSheetContext } from './sheet';
+import { InsideSheetContext } from './sheet-content';
 import { SheetTextInput } from './sheet-text-input';
 
 export type TextFieldProps = TextInputProps &

@@ -1,0 +1,96 @@
+import { createContext, type PropsWithChildren, type ReactNode, useRef } from 'react';
+import { ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/constants/theme';
+
+import { IconButton } from './icon-button';
+import { Column, Row } from './stack';
+import { Text } from './text';
+
+/** The handle, and the strip of backdrop that shows above the tallest sheet. */
+const TOP_CLEARANCE = 48;
+
+export const InsideSheetContext = createContext(false);
+
+export type SheetContentProps = PropsWithChildren<{
+  title: string;
+  subtitle?: string;
+  /** Stays under the title while `children` scroll. */
+  pinned?: ReactNode;
+  /** Stays at the bottom. While the keyboard is open it scrolls, to leave room for the input. */
+  footer?: ReactNode;
+  /** The user asked to close the sheet. The parent closes it by no longer rendering it. */
+  onClose: () => void;
+}>;
+
+export function SheetContent({
+  title,
+  subtitle,
+  pinned,
+  footer,
+  onClose,
+  children,
+}: SheetContentProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  const bodyRef = useRef<View>(null);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const isKeyboardOpen = keyboardHeight > 0;
+  const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE - keyboardHeight;
+  const paddingBottom = spacing.lg + (isKeyboardOpen ? 0 : insets.bottom);
+
+  function scrollToFocusedInput() {
+    if (!isKeyboardOpen || !bodyRef.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(bodyRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y: y - sizes.touchTarget }),
+    );
+  }
+
+  return (
+    <InsideSheetContext value>
+      <Column
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        gap="md"
+        style={{ maxHeight, paddingBottom }}
+      >
+        <View style={styles.section}>
+          <Row>
+            <Column fill>
+              <Text role="heading" aria-level={2} variant="heading" numberOfLines={3}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="small" color="secondaryText">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Column>
+            <IconButton icon="close" label="Close" variant="plain" onPress={() => onClose()} />
+          </Row>
+          {pinned}
+        </View>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={scrollToFocusedInput}
+        >
+          <View ref={bodyRef} collapsable={false} style={[styles.section, styles.body]}>
+            {children}
+            {isKeyboardOpen && footer}
+          </View>
+        </ScrollView>
+        {footer && !isKeyboardOpen ? <View style={styles.section}>{footer}</View> : null}
+      </Column>
+    </InsideSheetContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  body: { paddingBottom: spacing.xs },
+});
