@@ -1,0 +1,60 @@
+import { HOUR_MS } from '@loupe/domain/time/durations';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createRequestedBooking, setUpPractice } from '../support/bookings';
+import { signIn } from '../support/practitioners';
+import { connectSocket, openSocket } from '../support/socket';
+import { setUpServer } from '../support/test-server';
+
+test("ready carries the server's time at the practitioner's offset", async (t) => {
+  const { server, practitioner } = await setUpPractice(t);
+  const socket = await openSocket(server);
+
+  socket.sendEvent('auth', { token: await practitioner.getToken() });
+
+  assert.deepEqual(await socket.readEvent('ready'), { now: '2027-01-11T09:00:00.000+05:30' });
+});
+
+const INVALID_FIRST_FRAMES = ['{"event":"auth","data":{"token":"x"}}', '{"event":"ping"}', 'hello'];
+
+for (const frame of INVALID_FIRST_FRAMES) {
+  test(`the first frame ${frame} closes the socket`, async (t) => {
+    const socket = await openSocket(await setUpServer(t));
+
+    socket.sendText(frame);
+
+    assert.equal(await socket.waitForClose(), 4401);
+  });
+}
+
+test('an unknown event gets an error that carries its clientId', async (t) => {
+  const server = await setUpServer(t);
+  const socket = await connectSocket(server, await signIn(server));
+
+  socket.sendEvent('constructor', { clientId: 'c1' });
+
+  const { code, clientId } = await socket.readEvent('error');
+  assert.deepEqual([code, clientId], ['invalid_input', 'c1']);
+});
+
+test('a socket outlives the access token that opened it', async (t) => {
+  const practice = await setUpPractice(t);
+  const socket = await connectSocket(practice.server, practice.practitioner);
+  practice.server.advanceTime(HOUR_MS);
+
+  const { id } = await createRequestedBooking(practice);
+
+  assert.equal((await socket.readEvent('booking.updated')).id, id);
+});
+
+test("a practitioner receives none of another's events", async (t) => {
+  const practice = await setUpPractice(t);
+  const socket = await connectSocket(practice.server, await signIn(practice.server));
+
+  await createRequestedBooking(practice);
+  socket.sendEvent('ping', {});
+  await socket.readEvent('pong');
+
+  assert.deepEqual(socket.unreadFrames, []);
+});
