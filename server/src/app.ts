@@ -1,5 +1,6 @@
 import type { Express } from 'express';
 
+import { clearStalePresence } from './calls/records';
 import type { Context, ServerConfig, ServerServices } from './context';
 import { Database } from './db/database';
 import { createRequestHandler } from './http/request-handler';
@@ -20,9 +21,17 @@ export type ServerApp = {
 export function createServerApp(config: ServerConfig, services: ServerServices): ServerApp {
   const db = new Database(config.databasePath);
   const outboxWorker = new OutboxWorker(db, services);
-  const context = { ...services, config, db, outboxWorker, connections: new ConnectionRegistry() };
+  const context: Context = {
+    ...services,
+    config,
+    db,
+    outboxWorker,
+    connections: new ConnectionRegistry(),
+    callRooms: new Map(),
+  };
 
   outboxWorker.resetBackoff();
+  clearStalePresence(context);
   const stopSweep = startSweep(context);
   const socketServer = startSocketServer(context);
 

@@ -1,10 +1,14 @@
 import type { Logger } from 'pino';
 
 import type { SignInLimits } from './auth/rate-limits';
+import type { CallRoom } from './calls/room';
 import type { Database } from './db/database';
 import type { OutboxWorker } from './outbox/worker';
 import type { PlatformEvent, Sms } from './outbox/messages';
 import type { ConnectionRegistry } from './socket/connections';
+
+/** The operator's coturn. `secret` is its `static-auth-secret`. */
+export type TurnConfig = { urls: string[]; secret: string };
 
 export type ServerConfig = {
   /** Has no trailing slash. */
@@ -21,6 +25,8 @@ export type ServerConfig = {
   webDirectory?: string;
   /** Express's `trust proxy` value. */
   trustProxy?: number | string;
+  /** Without it, a call connects only devices that can reach each other directly. */
+  turn?: TurnConfig;
 };
 
 /** Everything that reaches outside the process. An entry point supplies these. */
@@ -38,5 +44,7 @@ export type Context = ServerServices & {
   config: ServerConfig;
   db: Database;
   connections: ConnectionRegistry;
+  /** The occupied rooms, by booking id. */
+  callRooms: Map<string, CallRoom>;
   outboxWorker: OutboxWorker;
 };

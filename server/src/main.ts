@@ -16,6 +16,7 @@ import { parseSettings, type Settings } from './settings';
 const SHUTDOWN_GRACE_MS = 2 * SECOND_MS;
 
 function buildConfig(settings: Settings): ServerConfig {
+  const { TURN_URLS, TURN_SECRET } = settings;
   return {
     publicUrl: settings.PUBLIC_URL,
     secretKey: settings.SECRET_KEY,
@@ -29,6 +30,7 @@ function buildConfig(settings: Settings): ServerConfig {
     // The build writes the web app beside this bundle.
     webDirectory: path.join(__dirname, 'web'),
     trustProxy: settings.TRUST_PROXY,
+    turn: TURN_URLS && TURN_SECRET ? { urls: TURN_URLS, secret: TURN_SECRET } : undefined,
   };
 }
 

@@ -3,12 +3,14 @@ import { SECOND_MS } from '@loupe/domain/time/durations';
 import { deleteExpiredSessions } from './auth/sessions';
 import { deleteExpiredCodes } from './auth/sign-in-codes';
 import { applyDueDeadlines } from './bookings/deadlines';
+import { sweepCalls } from './calls/presence';
 import type { Context } from './context';
 
 const SWEEP_INTERVAL_MS = 2 * SECOND_MS;
 
 const jobs: ((context: Context) => void)[] = [
   applyDueDeadlines,
+  sweepCalls,
   deleteExpiredCodes,
   deleteExpiredSessions,
   ({ outboxWorker }) => outboxWorker.deliverDueMessages(),

@@ -1,3 +1,10 @@
-import type { Endpoint } from '../http/endpoint';
+import { callRoutes } from '@loupe/domain/calls/routes';
 
-export const callEndpoints: Endpoint[] = [];
+import { implementRoute } from '../http/endpoint';
+import { issueCallAccess } from './access';
+
+export const callEndpoints = [
+  implementRoute(callRoutes.issueToken, (context, { caller, params }) =>
+    issueCallAccess(context, caller, params.id),
+  ),
+];

@@ -1,6 +1,8 @@
 import type { ClientEventName, ClientEvents } from '@loupe/domain/api/socket-events';
 import { toInstant } from '@loupe/domain/time/zone';
 
+import { joinCall, leaveCall } from '../calls/presence';
+import { relaySignal } from '../calls/signalling';
 import { chatEventHandlers } from '../chat/event-handlers';
 import type { Context } from '../context';
 import { getTimeZone } from '../profile/practitioners';
@@ -15,6 +17,9 @@ export type EventHandler<Name extends ClientEventName> = (
 /** The socket's route table. A handler refuses a frame by throwing, as an endpoint does. */
 export const eventHandlers: { [Name in ClientEventName]: EventHandler<Name> } = {
   ping: (context, connection) => sendServerTime(context, connection, 'pong'),
+  'call.join': (context, connection, { token }) => joinCall(context, connection, token),
+  'call.signal': relaySignal,
+  'call.leave': leaveCall,
   ...chatEventHandlers,
 };
 
@@ -25,6 +30,7 @@ export function handleConnect(context: Context, connection: Connection): void {
 
 export function handleDisconnect(context: Context, connection: Connection): void {
   context.connections.removeConnection(connection);
+  leaveCall(context, connection);
 }
 
 function sendServerTime(context: Context, { socket, user }: Connection, event: 'ready' | 'pong') {
