@@ -1,6 +1,6 @@
 import type { Express } from 'express';
 
-import { clearStalePresence } from './calls/records';
+import { clearWaitingPatients } from './bookings/attendance';
 import type { Context, ServerConfig, ServerServices } from './context';
 import { Database } from './db/database';
 import { createRequestHandler } from './http/request-handler';
@@ -31,7 +31,7 @@ export function createServerApp(config: ServerConfig, services: ServerServices):
   };
 
   outboxWorker.resetBackoff();
-  clearStalePresence(context);
+  clearWaitingPatients(context);
   const stopSweep = startSweep(context);
   const socketServer = startSocketServer(context);
 

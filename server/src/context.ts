@@ -27,6 +27,10 @@ export type ServerConfig = {
   trustProxy?: number | string;
   /** Without it, a call connects only devices that can reach each other directly. */
   turn?: TurnConfig;
+  /** The operator's own documents, each of which replaces a built-in legal page. */
+  legalFiles?: { terms?: string; privacy?: string };
+  /** Where the web build sends crash reports. */
+  sentryDsn?: string;
 };
 
 /** Everything that reaches outside the process. An entry point supplies these. */

@@ -17,15 +17,6 @@ export async function joinCall(server: TestServer, client: ApiClient, bookingId:
   socket.sendEvent('call.join', { token });
   const presence = await socket.readEvent('call.peer');
 
-  /** Frames are handled in order, so the reply to a later frame proves that the earlier ones ran. */
-  async function flushFrames() {
-    // Moving the clock also sends pongs, which must not pass for this one.
-    while (socket.unreadFrames.some(({ event }) => event === 'pong'))
-      await socket.readEvent('pong');
-    socket.sendEvent('ping', {});
-    await socket.readEvent('pong');
-  }
-
   /** Resolves once the server has recorded the departure. */
   async function leaveCall() {
     socket.sendEvent('call.leave', {});
@@ -34,7 +25,7 @@ export async function joinCall(server: TestServer, client: ApiClient, bookingId:
     await socket.readEvent('error');
   }
 
-  return { ...socket, token, presence, flushFrames, leaveCall };
+  return { ...socket, token, presence, leaveCall };
 }
 
 /** The practitioner joins, and then the patient. */

@@ -20,9 +20,9 @@ export function loadRoom({ db }: Context, bookingId: string): CallRoom {
 export function saveProgress(context: Context, room: CallRoom): void {
   const { bookingId, timeTogetherMs } = room;
   context.db.runStatement(
-    `INSERT OR REPLACE INTO calls (bookingId, timeTogetherMs, isOccupied)
-     VALUES (:bookingId, :timeTogetherMs, :isOccupied)`,
-    { bookingId, timeTogetherMs, isOccupied: room.isEmpty() ? 0 : 1 },
+    `INSERT OR REPLACE INTO calls (bookingId, timeTogetherMs)
+     VALUES (:bookingId, :timeTogetherMs)`,
+    { bookingId, timeTogetherMs },
   );
   if (isCompletionDue(getBooking(context, { role: 'system' }, bookingId), timeTogetherMs)) {
     applyTransition(context, bookingId, { status: 'completed', by: 'system' });
@@ -36,15 +36,5 @@ export function savePresence(context: Context, room: CallRoom): void {
       patient: room.getConnection('patient') !== undefined,
     });
     saveProgress(context, room);
-  });
-}
-
-/** Run at start-up: a crash leaves rooms recorded as occupied, and their patients as waiting. */
-export function clearStalePresence(context: Context): void {
-  const rows = context.db.getRows<{ bookingId: string }>(
-    'SELECT bookingId FROM calls WHERE isOccupied = 1',
-  );
-  context.db.runTransaction(() => {
-    for (const { bookingId } of rows) savePresence(context, loadRoom(context, bookingId));
   });
 }
