@@ -2,6 +2,17 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './test/support/chromium';
 
+const RELAY_TESTS = '**/call-relay.spec.ts';
+
+// A synthetic camera and microphone, and calls between two pages over loopback. The permission
+// prompt is not faked, so a test grants or denies the permission as a user would.
+const WEBRTC_ARGUMENTS = [
+  '--use-fake-device-for-media-stream',
+  '--deny-permission-prompts',
+  '--allow-loopback-in-peer-connection',
+  '--disable-features=WebRtcHideLocalIpsWithMdns',
+];
+
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
@@ -17,6 +28,11 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: WEBRTC_ARGUMENTS },
   },
+  projects: [
+    { name: 'app', testIgnore: RELAY_TESTS },
+    // Needs coturn's `turnserver` on PATH, so `npm test` leaves it out.
+    { name: 'relay', testMatch: RELAY_TESTS },
+  ],
 });
