@@ -1,0 +1,6 @@
+// What the Jest environment exposes to app tests as the global `backend`.
+export { WebSocket } from 'ws';
+
+export * from '../support/bookings';
+export * from '../support/practitioners';
+export * from '../support/test-server';
