@@ -27,6 +27,8 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Without it, Android may deliver a visit reminder after the visit has begun.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -41,6 +43,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 120, backgroundColor: PAGE_COLOR },
     ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
@@ -57,7 +60,7 @@ const config: ExpoConfig = {
   ],
   // Only the web build sets a base URL, because it would also prefix a native build's assets.
   experiments: { baseUrl: process.env.WEB_BASE_URL },
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
 };
 
 export default config;

@@ -71,6 +71,11 @@ const settingsSchema = z.object({
     .refine((urls) => urls.every((url) => /^(turns?|stun):\S+$/.test(url)), 'must be turn: URLs')
     .optional(),
   TURN_SECRET: z.string().optional(),
+  TERMS_FILE: filePathSchema.optional(),
+  PRIVACY_FILE: filePathSchema.optional(),
+  SENTRY_DSN: secureUrlSchema
+    .refine((dsn) => /^https?:\/\/\w+@[^/]+\/(.+\/)?\d+$/.test(dsn), 'must be a Sentry DSN')
+    .optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -6,6 +6,8 @@ export type Banner = {
   body?: string;
   /** The app path that tapping the banner opens. */
   targetRoute?: string;
+  /** Runs when a tap opens `targetRoute`. */
+  onOpen?: () => void;
 };
 
 export type Banners = ReturnType<typeof createBanners>;

@@ -7,16 +7,23 @@ import { createErrorHandler } from './error-handler';
 import { createNotFoundError } from './refusals';
 import { createWebAppRouter } from './web-app';
 
+// The web app reads authenticated images and picked files through blob and data URLs.
+const LOCAL_SOURCES = ["'self'", 'data:', 'blob:'];
+
 export function createRequestHandler(context: Context): Express {
-  const { trustProxy, webDirectory } = context.config;
+  const { trustProxy, webDirectory, sentryDsn } = context.config;
   const app = express();
   app.set('trust proxy', trustProxy ?? false);
   app.set('etag', false);
   app.use(
     helmet({
       contentSecurityPolicy: {
-        // The web app shows authenticated images through blob URLs, and runs on http on loopback.
-        directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
+        directives: {
+          imgSrc: LOCAL_SOURCES,
+          connectSrc: sentryDsn ? [...LOCAL_SOURCES, new URL(sentryDsn).origin] : LOCAL_SOURCES,
+          // The server speaks plain http on loopback.
+          upgradeInsecureRequests: null,
+        },
       },
     }),
   );

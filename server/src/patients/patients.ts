@@ -1,5 +1,6 @@
 import type { Patient, PatientInput } from '@loupe/domain/patients/schemas';
 
+import { recordPatientChange } from '../bookings/patient-changes';
 import type { Context } from '../context';
 import { createInvalidFieldError, createNotFoundError } from '../http/refusals';
 
@@ -25,12 +26,17 @@ export function savePatient(context: Context, id: string, input: PatientInput): 
     fullName: input.fullName || null,
     allergies: input.allergies || null,
   };
-  context.db.runStatement(
-    `INSERT INTO patients (id, firstName, age, sex, fullName, allergies)
+  context.db.runTransaction(() => {
+    const changedRowCount = context.db.runStatement(
+      `INSERT INTO patients (id, firstName, age, sex, fullName, allergies)
      VALUES (:id, :firstName, :age, :sex, :fullName, :allergies)
      ON CONFLICT DO UPDATE SET
-       firstName = :firstName, age = :age, sex = :sex, fullName = :fullName, allergies = :allergies`,
-    patient,
-  );
+       firstName = :firstName, age = :age, sex = :sex, fullName = :fullName, allergies = :allergies
+     WHERE (firstName, age, sex, fullName, allergies)
+       IS NOT (:firstName, :age, :sex, :fullName, :allergies)`,
+      patient,
+    );
+    if (changedRowCount > 0) recordPatientChange(context, id);
+  });
   return patient;
 }
