@@ -22,6 +22,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // Keeps a call's audio running while the app is in the background.
+      UIBackgroundModes: ['audio'],
     },
   },
   android: {

@@ -7,12 +7,14 @@ import { createElement } from 'react';
 import { openWebSocket } from '@/api/socket-transport';
 import { createSession } from '@/data/session';
 import { getApiUrl } from '@/lib/api-url';
+import { deviceCallMedia } from '@/lib/device-call-media';
 import { Root } from '@/root';
 
 const session = createSession({
   apiUrl: getApiUrl(),
   getDeviceTime: () => Date.now(),
   openSocket: openWebSocket,
+  callMedia: deviceCallMedia,
 });
 
 registerRootComponent(() => createElement(Root, { session, routes }));

@@ -7,6 +7,7 @@ import { openWebSocket } from '@/api/socket-transport';
 import { createSession } from '@/data/session';
 import { Root } from '@/root';
 
+import { devCallMedia } from './call-media/dev-call-media';
 import { SignInOverlay } from './overlay/sign-in-overlay';
 
 const routes = require.context('../src/app', true, /\.tsx$/);
@@ -16,6 +17,7 @@ const session = createSession({
   apiUrl: `http://${window.location.hostname}:${process.env.EXPO_PUBLIC_DEV_SERVER_PORT}`,
   getDeviceTime: () => Date.now(),
   openSocket: openWebSocket,
+  callMedia: devCallMedia,
 });
 
 function DevRoot() {
