@@ -18,6 +18,8 @@ export class Database {
     // In WAL mode the library defaults to NORMAL, which can lose commits in a power failure.
     this.#connection.pragma('synchronous = FULL');
     this.#connection.pragma('foreign_keys = ON');
+    // Without this, INSERT OR REPLACE deletes a row without firing the triggers that protect it.
+    this.#connection.pragma('recursive_triggers = ON');
     applyMigrations(this.#connection);
     this.#transaction = this.#connection.transaction((operation) => operation());
   }
