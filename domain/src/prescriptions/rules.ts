@@ -6,6 +6,11 @@ import type { PractitionerStatus } from '../profile/schemas';
 import { listDosingSteps } from './medicine-line';
 import type { MedicineLine, Prescription, PrescriptionContent, Treatment } from './schemas';
 
+export const STALE_REVISION: Refusal = {
+  code: 'stale_revision',
+  message: 'This prescription was changed on another device. Check it again first.',
+};
+
 const REQUIRED_STEP_FIELDS = [
   ['dose', 'dose'],
   ['frequency', 'frequency'],
@@ -36,6 +41,19 @@ export function checkPrescribe(
   }
   const isChatOpen = now < (getFollowUpEnd(booking) ?? Infinity);
   return isChatOpen ? null : checkApproved(practitionerStatus, 'prescribe for older visits');
+}
+
+/** Whether a request builds on `stored`. When nothing is stored, it must name no revision. */
+export function checkRevision(
+  stored: Prescription | undefined,
+  revision: number | null | undefined,
+): Refusal | null {
+  return (revision ?? 0) === (stored?.revision ?? 0) ? null : STALE_REVISION;
+}
+
+/** Whether a save was refused because another device changed the booking's prescriptions. */
+export function isDraftConflict(refusal: Refusal | null): boolean {
+  return [STALE_REVISION.code, 'already_shared', 'not_current'].includes(refusal?.code ?? '');
 }
 
 export function checkFollowUpDate(followUpDate: string | null, today: string): Refusal | null {

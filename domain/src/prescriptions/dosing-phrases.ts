@@ -1,0 +1,43 @@
+// Neutral wording for the chips. It depends on the form alone, never on the medicine, because
+// proposing a dose would be medical advice.
+
+const DOSE_PHRASES_BY_FORM: [form: RegExp, phrases: string[]][] = [
+  [/\btab/i, ['half a tablet', '1 tablet', '2 tablets']],
+  [/\bcap/i, ['1 capsule', '2 capsules']],
+  [/oral (solution|suspension)|syrup/i, ['2.5 mL', '5 mL', '10 mL']],
+  [/injection/i, ['1 injection', '2 injections']],
+  [/shampoo|wash|soap/i, ['a small amount', 'enough to lather']],
+  [
+    /cream|ointment|gel|lotion|foam|paste|topical|lacquer|oil/i,
+    ['thin layer', 'pea-sized amount', '1 fingertip unit', 'generous layer'],
+  ],
+];
+
+export const FREQUENCY_PHRASES = [
+  'every morning',
+  'at night',
+  'once a day',
+  'twice a day',
+  'three times a day',
+  'when needed',
+];
+
+export const DURATION_DAY_COUNTS = [5, 7, 14, 30, 90];
+
+/** Empty for a form that has no common wording, whose dose is typed. */
+export function listDosePhrases(form: string): string[] {
+  return DOSE_PHRASES_BY_FORM.find(([pattern]) => pattern.test(form))?.[1] ?? [];
+}
+
+/** A weekly medicine that is taken daily by mistake can be fatal, so it names its weekday. */
+export function isWeekdayMissing(frequency: string): boolean {
+  const isWeekly = /\bweekly\b|(\b(a|per|every|each|other) |\/ ?)(week|wk)\b/i.test(frequency);
+  return (
+    isWeekly && !/\b(sun|mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?)(days?)?\b/i.test(frequency)
+  );
+}
+
+/** Completes a typed weekly frequency with `weekdayName`, or replaces any other frequency. */
+export function addWeekday(frequency: string, weekdayName: string): string {
+  return `${isWeekdayMissing(frequency) ? frequency.trim() : 'once a week'} on ${weekdayName}`;
+}
