@@ -5,3 +5,8 @@ export function calculateCommission(feeMinor: number, commissionBps: number): nu
   const scaled = feeMinor * commissionBps + BASIS_POINTS_PER_WHOLE / 2;
   return (scaled - (scaled % BASIS_POINTS_PER_WHOLE)) / BASIS_POINTS_PER_WHOLE;
 }
+
+/** "15%" or "17.5%". */
+export function formatCommissionRate(commissionBps: number): string {
+  return `${commissionBps / 100}%`;
+}

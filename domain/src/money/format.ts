@@ -17,11 +17,23 @@ function getFormatter(currency: string, decimalCount: number): Intl.NumberFormat
   return formatter;
 }
 
-/** "₹800", "₹1,129.50" or "−₹20,000". A whole amount has no decimals. */
-export function formatMoney(amountMinor: number, currency: string): string {
+function formatWithDecimals(amountMinor: number, currency: string, decimalCount: number): string {
   const amountMajor = Math.abs(amountMinor) / getMinorUnitsPerMajor(currency);
-  const decimalCount = Number.isInteger(amountMajor) ? 0 : getDecimalCount(currency);
   return (amountMinor < 0 ? '−' : '') + getFormatter(currency, decimalCount).format(amountMajor);
+}
+
+/** "₹800.00": with every decimal, so that a column of amounts lines up. */
+export function formatExactMoney(amountMinor: number, currency: string): string {
+  return formatWithDecimals(amountMinor, currency, getDecimalCount(currency));
+}
+
+/** "₹800", "₹1,129.50" or "−₹20,000". */
+export function formatMoney(amountMinor: number, currency: string): string {
+  const isWhole = amountMinor % getMinorUnitsPerMajor(currency) === 0;
+  // Three decimals always show, because "KWD 1,500" would be misread as 1.500.
+  return isWhole && getDecimalCount(currency) < 3
+    ? formatWithDecimals(amountMinor, currency, 0)
+    : formatExactMoney(amountMinor, currency);
 }
 
 /** "+₹680" or "−₹20,000". */

@@ -1,1 +1,3 @@
-export type WalletServerEvents = object;
+import type { Withdrawal } from './schemas';
+
+export type WalletServerEvents = { 'withdrawal.updated': Withdrawal };

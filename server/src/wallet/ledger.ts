@@ -1,23 +1,26 @@
+// Every write to the ledger. Call each function inside the transaction that causes its entries.
 import { calculateCommission } from '@loupe/domain/money/commission';
 import { HOUR_MS } from '@loupe/domain/time/durations';
 import { toLocalDate } from '@loupe/domain/time/zone';
-import type { Wallet } from '@loupe/domain/wallet/schemas';
+import { EARNING_HOLD_HOURS } from '@loupe/domain/wallet/rules';
 import { randomUUID } from 'node:crypto';
 
 import type { Context } from '../context';
 import { createNotFoundError } from '../http/refusals';
 import { getTimeZone } from '../profile/practitioners';
+import { getRunningTotals } from './totals';
 
-const EARNING_HOLD_MS = 48 * HOUR_MS;
+/** Each kind of entry, with its published `type` and the running total that it adds to. */
+const ENTRY_KINDS = {
+  fee: { type: 'earning', total: 'feesMinor' },
+  commission: { type: 'commission', total: 'commissionMinor' },
+  refund: { type: 'reversal', total: 'refundsMinor' },
+  withdrawal: { type: 'withdrawal', total: 'withdrawalsMinor' },
+  return: { type: 'reversal', total: 'returnsMinor' },
+} as const;
 
-type NewEntry = {
-  practitionerId: string;
-  type: 'earning' | 'commission';
-  amountMinor: number;
-  bookingId: string;
-  dueAt: number;
-};
-type RunningTotals = { runningBalanceMinor: number; runningLifetimeMinor: number };
+type VisitSource = { practitionerId: string; bookingId: string; dueAt: number };
+type WithdrawalSource = { practitionerId: string; withdrawalId: string };
 type BookingTerms = { practitionerId: string; feeMinor: number; commissionBps: number };
 
 export function postEarning(context: Context, bookingId: string): void {
@@ -27,53 +30,65 @@ export function postEarning(context: Context, bookingId: string): void {
   );
   if (!terms) throw createNotFoundError('booking');
   const { practitionerId, feeMinor, commissionBps } = terms;
-  const entry = { practitionerId, bookingId, dueAt: context.getNow() + EARNING_HOLD_MS };
-  const commissionMinor = calculateCommission(feeMinor, commissionBps);
-  appendEntry(context, { ...entry, type: 'earning', amountMinor: feeMinor });
-  appendEntry(context, { ...entry, type: 'commission', amountMinor: -commissionMinor });
+  const dueAt = context.getNow() + EARNING_HOLD_HOURS * HOUR_MS;
+  const source = { practitionerId, bookingId, dueAt };
+  appendEntry(context, source, 'fee', feeMinor);
+  appendEntry(context, source, 'commission', -calculateCommission(feeMinor, commissionBps));
 }
 
-export function getWallet(context: Context, practitionerId: string): Wallet {
-  const totals = getRunningTotals(context, practitionerId);
-  const pending = context.db.getRow<{ sumMinor: number | null }>(
-    `SELECT SUM(amountMinor) AS sumMinor FROM ledger_entries
-     WHERE practitionerId = :practitionerId AND dueAt > :now`,
-    { practitionerId, now: context.getNow() },
+/** The reversal shares its earning's `dueAt`, so it leaves whichever balance the earning is in. */
+export function postRefund(context: Context, bookingId: string): void {
+  const earning = context.db.getRow<VisitSource & { netMinor: number }>(
+    `SELECT practitionerId, bookingId, dueAt, SUM(amountMinor) AS netMinor FROM ledger_entries
+     WHERE bookingId = :bookingId GROUP BY bookingId`,
+    { bookingId },
   );
-  const pendingMinor = pending?.sumMinor ?? 0;
-  return {
-    currency: context.config.currency,
-    availableMinor: totals.runningBalanceMinor - pendingMinor,
-    pendingMinor,
-    lifetimeMinor: totals.runningLifetimeMinor,
-  };
+  if (!earning) throw new Error(`Booking ${bookingId} has no earning to reverse`);
+  appendEntry(context, earning, 'refund', -earning.netMinor);
 }
 
-function appendEntry(context: Context, entry: NewEntry): void {
+export function postWithdrawal(context: Context, source: WithdrawalSource, amountMinor: number) {
+  appendEntry(context, source, 'withdrawal', -amountMinor);
+}
+
+export function postReturn(context: Context, source: WithdrawalSource, amountMinor: number) {
+  appendEntry(context, source, 'return', amountMinor);
+}
+
+function appendEntry(
+  context: Context,
+  source: VisitSource | WithdrawalSource,
+  kind: keyof typeof ENTRY_KINDS,
+  amountMinor: number,
+): void {
+  const { type, total } = ENTRY_KINDS[kind];
   const now = context.getNow();
+  const previous = getRunningTotals(context, source.practitionerId);
+  const today = toLocalDate(now, getTimeZone(context, source.practitionerId));
   context.db.runStatement(
     `INSERT INTO ledger_entries (
-       id, practitionerId, type, amountMinor, runningBalanceMinor, runningLifetimeMinor,
-       bookingId, postedOn, dueAt, createdAt
+       id, practitionerId, type, amountMinor, bookingId, withdrawalId, postedOn, dueAt, createdAt,
+       runningVisitCount, runningFeesMinor, runningCommissionMinor, runningRefundsMinor,
+       runningWithdrawalsMinor, runningReturnsMinor
      ) VALUES (
-       :id, :practitionerId, :type, :amountMinor, :runningBalanceMinor + :amountMinor,
-       :runningLifetimeMinor + :amountMinor, :bookingId, :postedOn, :dueAt, :now
+       :id, :practitionerId, :type, :amountMinor, :bookingId, :withdrawalId, :postedOn, :dueAt, :now,
+       :visitCount, :feesMinor, :commissionMinor, :refundsMinor, :withdrawalsMinor, :returnsMinor
      )`,
     {
-      ...entry,
-      ...getRunningTotals(context, entry.practitionerId),
+      ...previous,
+      [total]: previous[total] + amountMinor,
+      visitCount: previous.visitCount + (kind === 'fee' ? 1 : 0),
+      bookingId: null,
+      withdrawalId: null,
+      dueAt: null,
+      ...source,
       id: randomUUID(),
-      postedOn: toLocalDate(now, getTimeZone(context, entry.practitionerId)),
+      type,
+      amountMinor,
+      // A change of time zone can move the local date back. Posting dates never decrease, because
+      // a backdated entry would change the opening balance of the entries after it.
+      postedOn: today > previous.postedOn ? today : previous.postedOn,
       now,
     },
   );
-}
-
-function getRunningTotals({ db }: Context, practitionerId: string): RunningTotals {
-  const lastEntry = db.getRow<RunningTotals>(
-    `SELECT runningBalanceMinor, runningLifetimeMinor FROM ledger_entries
-     WHERE practitionerId = :practitionerId ORDER BY sequence DESC LIMIT 1`,
-    { practitionerId },
-  );
-  return lastEntry ?? { runningBalanceMinor: 0, runningLifetimeMinor: 0 };
 }

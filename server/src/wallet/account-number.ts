@@ -1,0 +1,27 @@
+// AES-256-GCM. A stored value is the IV, the ciphertext and the tag. The account's id is
+// authenticated with it, so a value that is copied to another row fails to decrypt.
+import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+
+import type { Context } from '../context';
+import { deriveKey } from '../crypto';
+
+const ALGORITHM = 'aes-256-gcm';
+const KEY_PURPOSE = 'bank-account-number';
+const IV_LENGTH = 12;
+const TAG_LENGTH = 16;
+
+export function encryptAccountNumber({ config }: Context, accountId: string, number: string) {
+  const iv = randomBytes(IV_LENGTH);
+  const cipher = createCipheriv(ALGORITHM, deriveKey(config.secretKey, KEY_PURPOSE), iv);
+  cipher.setAAD(Buffer.from(accountId));
+  return Buffer.concat([iv, cipher.update(number), cipher.final(), cipher.getAuthTag()]);
+}
+
+export function decryptAccountNumber({ config }: Context, accountId: string, value: Buffer) {
+  const iv = value.subarray(0, IV_LENGTH);
+  const decipher = createDecipheriv(ALGORITHM, deriveKey(config.secretKey, KEY_PURPOSE), iv);
+  decipher.setAAD(Buffer.from(accountId));
+  decipher.setAuthTag(value.subarray(-TAG_LENGTH));
+  const ciphertext = value.subarray(IV_LENGTH, -TAG_LENGTH);
+  return Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString();
+}

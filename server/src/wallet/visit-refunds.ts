@@ -1,0 +1,29 @@
+import type { Booking } from '@loupe/domain/bookings/schemas';
+
+import { getBooking } from '../bookings/queries';
+import { requestRefund } from '../bookings/refunds';
+import { addTimelineEvent } from '../bookings/timeline';
+import { syncBooking } from '../bookings/transitions';
+import type { Context } from '../context';
+import { createConflictError } from '../http/refusals';
+import { postRefund } from './ledger';
+import { notifyVisitRefunded } from './notifications';
+
+/** The patient gets the full fee, and the practitioner gives up only the net earning. */
+export function refundVisit(context: Context, id: string, reason: string): Booking {
+  const { db } = context;
+  return db.runTransaction(() => {
+    const booking = getBooking(context, { role: 'office' }, id);
+    if (booking.status !== 'completed') {
+      const message = 'Only a completed visit can be refunded. Any other is refunded when it ends.';
+      throw createConflictError('not_completed', message);
+    }
+    if (db.getRow('SELECT 1 FROM refunds WHERE bookingId = :id', { id })) return booking;
+
+    requestRefund(context, booking, 'office_refund', 'office');
+    postRefund(context, id);
+    addTimelineEvent(context, id, { type: 'refunded', by: 'office', reason });
+    notifyVisitRefunded(context, booking);
+    return syncBooking(context, id);
+  });
+}
