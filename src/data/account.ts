@@ -13,6 +13,7 @@ import { type ChatQueue, openChatQueue } from './chat-queue';
 import { startLiveUpdates } from './live-updates';
 import { startOfflineCache } from './offline-cache';
 import { openPrescriptionDrafts, type PrescriptionDrafts } from './prescription-drafts';
+import { openPrivateNotes, type PrivateNotes } from './private-notes';
 import { createQueryClient } from './query-client';
 import { type ServerClock, startServerClock } from './server-clock';
 
@@ -37,6 +38,7 @@ export type AccountCore = {
 export type Account = AccountCore & {
   drafts: PrescriptionDrafts;
   chatQueue: ChatQueue;
+  privateNotes: PrivateNotes;
   close: () => void;
 };
 
@@ -84,6 +86,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     ...core,
     drafts: await openPrescriptionDrafts(core),
     chatQueue: await openChatQueue(core),
+    privateNotes: await openPrivateNotes(core),
     close() {
       abortController.abort();
       stopLiveUpdates();

@@ -1,63 +1,97 @@
-import { FINAL_STATUSES, UPCOMING_STATUSES } from '@loupe/domain/bookings/lifecycle';
-import { bookingRoutes } from '@loupe/domain/bookings/routes';
+import { MAX_PAGE_SIZE } from '@loupe/domain/api/page';
+import { OPEN_STATUSES, UPCOMING_STATUSES } from '@loupe/domain/bookings/lifecycle';
+import { type BookingFilter, bookingRoutes } from '@loupe/domain/bookings/routes';
 import type { Booking } from '@loupe/domain/bookings/schemas';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { MINUTE_MS } from '@loupe/domain/time/durations';
+import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 
-import type { Account } from './account';
+import type { AccountCore } from './account';
 import { useAccount } from './account-context';
-import { createPagedQueryOptions, refreshQueries } from './query-client';
+import { useAcceptingIds } from './booking-actions';
+import {
+  applyBookingChange,
+  COUNTS_KEY,
+  dropLaterPages,
+  findListedBooking,
+  getBookingKey,
+  getListKey,
+} from './booking-cache';
+import { createPagedQueryOptions } from './query-client';
 
-export const BOOKINGS_KEY = ['bookings'];
+export { BOOKINGS_KEY, getBookingKey } from './booking-cache';
 
-const SEGMENT_STATUSES = {
-  requests: ['requested'],
-  upcoming: UPCOMING_STATUSES,
-  past: FINAL_STATUSES,
-};
-export type BookingSegment = keyof typeof SEGMENT_STATUSES;
+const PAST_PAGE_SIZE = 30;
+const SEARCH_OPTIONS = { meta: { isTransient: true }, gcTime: MINUTE_MS };
 
-export function useBookings(segment: BookingSegment) {
+function useBookings(filter: BookingFilter, limit = MAX_PAGE_SIZE) {
   const { api } = useAccount();
-  const status = SEGMENT_STATUSES[segment].join(',');
-  return useInfiniteQuery(
-    createPagedQueryOptions([...BOOKINGS_KEY, 'list', segment], (cursor) =>
-      api.callRoute(bookingRoutes.list, { query: { status, cursor } }),
+  const query = { ...filter, status: filter.status?.join(','), limit };
+  return useInfiniteQuery({
+    ...createPagedQueryOptions(getListKey(filter), (cursor) =>
+      api.callRoute(bookingRoutes.list, { query: { ...query, cursor } }),
     ),
-  );
+    ...(filter.q ? SEARCH_OPTIONS : {}),
+  });
 }
 
-export function useBooking(id: string) {
+/** The unanswered requests. One that is being accepted is left out before the server has replied. */
+export function useRequests() {
+  const query = useBookings({ status: ['requested'] });
+  const counts = useBookingCounts();
+  const acceptingIds = useAcceptingIds();
+  const loadedCount = query.data?.length ?? 0;
+  const requests = query.data?.filter(({ id }) => !acceptingIds.includes(id));
+  const unloadedCount =
+    query.hasNextPage && counts ? Math.max(0, counts.requestCount - loadedCount) : 0;
+  return { query, requests, requestCount: (requests?.length ?? 0) + unloadedCount };
+}
+
+export function useUpcomingVisits() {
+  return useBookings({ status: [...UPCOMING_STATUSES] });
+}
+
+export function useOpenBookings(date: string) {
+  return useBookings({ status: [...OPEN_STATUSES], date });
+}
+
+export function useFinishedVisits(date: string) {
+  return useBookings({ status: ['completed', 'no_show'], date });
+}
+
+/** `filter` must be memoized. */
+export function usePastBookings(filter: BookingFilter) {
+  const { queryClient } = useAccount();
+  const query = useBookings(filter, PAST_PAGE_SIZE);
+  useEffect(() => () => dropLaterPages(queryClient, filter), [queryClient, filter]);
+  return query;
+}
+
+export function useBookingCounts() {
   const { api } = useAccount();
   return useQuery({
-    queryKey: [...BOOKINGS_KEY, 'detail', id],
+    queryKey: COUNTS_KEY,
+    queryFn: () => api.callRoute(bookingRoutes.getCounts, {}),
+  }).data;
+}
+
+export function createBookingQueryOptions(api: AccountCore['api'], id: string) {
+  return queryOptions({
+    queryKey: getBookingKey(id),
     queryFn: () => api.callRoute(bookingRoutes.get, { params: { id } }),
   });
 }
 
-function useBookingMutation<Variables = void>(
-  mutationFn: (variables: Variables) => Promise<Booking>,
-) {
+export function useBooking(id: string) {
+  return useQuery(createBookingQueryOptions(useAccount().api, id));
+}
+
+/** The booking as a list last showed it, for a screen to show while the detail loads. */
+export function useListedBooking(id: string): Booking | undefined {
   const { queryClient } = useAccount();
-  return useMutation({ mutationFn, onSuccess: () => refreshQueries(queryClient, BOOKINGS_KEY) });
+  return useMemo(() => findListedBooking(queryClient, id), [queryClient, id]);
 }
 
-export function useAcceptBooking(id: string) {
-  const { api } = useAccount();
-  return useBookingMutation(() => api.callRoute(bookingRoutes.accept, { params: { id } }));
-}
-
-export function useDeclineBooking(id: string) {
-  const { api } = useAccount();
-  return useBookingMutation((body: { reason: string }) =>
-    api.callRoute(bookingRoutes.decline, { params: { id }, body }),
-  );
-}
-
-export function useCompleteBooking(id: string) {
-  const { api } = useAccount();
-  return useBookingMutation(() => api.callRoute(bookingRoutes.complete, { params: { id } }));
-}
-
-export function subscribeToBookings({ socket, queryClient }: Account): void {
-  socket.addListener('booking.updated', () => void refreshQueries(queryClient, BOOKINGS_KEY));
+export function subscribeToBookings({ socket, queryClient }: AccountCore): void {
+  socket.addListener('booking.updated', (booking) => applyBookingChange(queryClient, booking));
 }

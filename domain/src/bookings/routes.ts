@@ -15,6 +15,7 @@ import {
   bookingSchema,
   bookingStatusSchema,
   dayCancellationSchema,
+  platformBookingSchema,
   privateNotesEditSchema,
 } from './schemas';
 
@@ -116,9 +117,9 @@ export const platformBookingRoutes = {
   get: defineRoute({
     method: 'get',
     path: '/platform/bookings/:id',
-    summary: 'Read a booking',
+    summary: 'Read a booking with its shared prescriptions',
     roles: ['platform'],
-    reply: bookingSchema,
+    reply: platformBookingSchema,
   }),
   cancel: defineRoute({
     method: 'post',

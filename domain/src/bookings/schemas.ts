@@ -9,6 +9,7 @@ import {
 } from '../api/fields';
 import { slotSchema } from '../availability/schemas';
 import { patientSchema } from '../patients/schemas';
+import { prescriptionSchema } from '../prescriptions/schemas';
 
 const MAX_PHOTO_COUNT = 20;
 const MAX_NOTES_LENGTH = 10_000;
@@ -63,6 +64,8 @@ export const bookingSchema = z.object({
   expiresAt: instantSchema,
   createdAt: instantSchema,
   updatedAt: instantSchema,
+  /** Increases with every change, so a client can tell which of two copies is newer. */
+  revision: z.int(),
   patient: patientSchema,
   slot: slotSchema,
 });
@@ -89,8 +92,14 @@ const earlierVisitSchema = bookingSchema
   .extend({ start: instantSchema, privateNotes: z.string() });
 export type EarlierVisit = z.infer<typeof earlierVisitSchema>;
 
-/** The practitioner's view of one booking. */
-export const bookingDetailSchema = bookingSchema.extend({
+/** The platform's view of one booking. It has no draft prescription. */
+export const platformBookingSchema = bookingSchema.extend({
+  prescriptions: z.array(prescriptionSchema),
+});
+export type PlatformBooking = z.infer<typeof platformBookingSchema>;
+
+/** The practitioner's view of one booking. Its `prescriptions` include the draft. */
+export const bookingDetailSchema = platformBookingSchema.extend({
   timeline: z.array(timelineEventSchema),
   privateNotes: z.string(),
   /** The latest 20 of the visits that `earlierVisitCount` counts, latest first. */

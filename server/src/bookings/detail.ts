@@ -1,9 +1,15 @@
-import type { Booking, BookingDetail, EarlierVisit } from '@loupe/domain/bookings/schemas';
+import type {
+  Booking,
+  BookingDetail,
+  EarlierVisit,
+  PlatformBooking,
+} from '@loupe/domain/bookings/schemas';
 
 import type { User } from '../auth/authenticate';
 import type { Context } from '../context';
+import { listBookingPrescriptions } from '../prescriptions/queries';
 import { getPrivateNotes } from './private-notes';
-import { getAccessibleBooking } from './queries';
+import { getAccessibleBooking, getBooking } from './queries';
 import { type BookingRow, SELECT_BOOKINGS, toBooking } from './rows';
 import { listTimelineEvents } from './timeline';
 
@@ -13,10 +19,17 @@ export function getBookingDetail(context: Context, practitioner: User, id: strin
   const booking = getAccessibleBooking(context, practitioner, id);
   return {
     ...booking,
+    prescriptions: listBookingPrescriptions(context, booking, { includesDraft: true }),
     timeline: listTimelineEvents(context, booking),
     privateNotes: getPrivateNotes(context, id),
     earlierVisits: listEarlierVisits(context, booking),
   };
+}
+
+export function getPlatformBooking(context: Context, id: string): PlatformBooking {
+  const booking = getBooking(context, { role: 'platform' }, id);
+  const prescriptions = listBookingPrescriptions(context, booking, { includesDraft: false });
+  return { ...booking, prescriptions };
 }
 
 function listEarlierVisits(context: Context, booking: Booking): EarlierVisit[] {

@@ -6,10 +6,9 @@ import {
 
 import { implementRoute } from '../http/endpoint';
 import { acceptBooking, cancelBooking, completeBooking, declineBooking } from './actions';
-import { getBookingDetail } from './detail';
+import { getBookingDetail, getPlatformBooking } from './detail';
 import { countBookings, listBookings } from './list';
 import { savePrivateNotes } from './private-notes';
-import { getBooking } from './queries';
 import { requestBooking } from './requests';
 import { cancelRestOfDay } from './rest-of-day';
 
@@ -50,8 +49,8 @@ export const bookingEndpoints = [
     requestBooking(context, body, idempotencyKey),
   ),
 
-  implementRoute(platformBookingRoutes.get, (context, { caller, params }) =>
-    getBooking(context, caller, params.id),
+  implementRoute(platformBookingRoutes.get, (context, { params }) =>
+    getPlatformBooking(context, params.id),
   ),
 
   ...[bookingRoutes.cancel, platformBookingRoutes.cancel, officeBookingRoutes.cancel].map((route) =>

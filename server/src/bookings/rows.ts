@@ -22,6 +22,7 @@ export type BookingRow = SlotKey &
     endedAt: number | null;
     createdAt: number;
     updatedAt: number;
+    revision: number;
     timeZone: string;
   };
 
@@ -81,6 +82,7 @@ export function toBooking(row: BookingRow): Booking {
     expiresAt: toInstant(row.expiresAt, timeZone),
     createdAt: toInstant(row.createdAt, timeZone),
     updatedAt: toInstant(row.updatedAt, timeZone),
+    revision: row.revision,
     patient: { id: patientId, firstName, age, sex, fullName, allergies },
     slot,
   };

@@ -53,8 +53,10 @@ export function applyStatusEffects(context: Context, id: string, transition: Tra
 
 /** Call after any change to a booking's row: stores its next deadline and publishes it. */
 export function syncBooking(context: Context, id: string): Booking {
-  const now = context.getNow();
-  context.db.runStatement('UPDATE bookings SET updatedAt = :now WHERE id = :id', { id, now });
+  context.db.runStatement(
+    'UPDATE bookings SET updatedAt = :now, revision = revision + 1 WHERE id = :id',
+    { id, now: context.getNow() },
+  );
   const booking = getBooking(context, { role: 'system' }, id);
   context.db.runStatement('UPDATE bookings SET deadlineAt = :deadlineAt WHERE id = :id', {
     id,

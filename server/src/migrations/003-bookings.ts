@@ -46,6 +46,7 @@ CREATE TABLE bookings (
   endedAt INTEGER,
   createdAt INTEGER NOT NULL,
   updatedAt INTEGER NOT NULL,
+  revision INTEGER NOT NULL DEFAULT 0,
   earlierVisitCount INTEGER NOT NULL DEFAULT 0,
   -- Copied from the current shared prescription. Both are null while there is none.
   medicineCount INTEGER,

@@ -1,40 +1,69 @@
+import { describeOutcome, formatSlot, formatVisitNumber } from '@loupe/domain/bookings/format';
 import type { Booking } from '@loupe/domain/bookings/schemas';
 import { formatPatient } from '@loupe/domain/patients/format';
-import { formatRelativeDay, formatTimeRange } from '@loupe/domain/time/format';
+import { formatCount } from '@loupe/domain/text/plural';
 import { router } from 'expo-router';
+import type { PropsWithChildren } from 'react';
 
+import { UnreadTag } from '@/components/chat/unread-tag';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
+import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useToday } from '@/hooks/use-clock';
 import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
-import { RequestActions } from './request-actions';
+import { StatusTag } from './booking-tags';
 
-export function BookingCard({ booking }: { booking: Booking }) {
-  const { id, patient, slot } = booking;
+/** Opens the booking. `children` are the buttons under it. */
+export function BookingCard({ booking, children }: PropsWithChildren<{ booking: Booking }>) {
+  const { id, patient, photoUrls, earlierVisitCount } = booking;
   const today = useToday();
   const formatAmount = useMoneyFormatter();
+  const outcome = describeOutcome(booking);
+  const diagnosis = booking.prescriptionSummary?.diagnosis;
+
   return (
     <Card>
-      <Touchable onPress={() => router.push(`/bookings/${id}`)}>
+      <Touchable onPress={() => router.navigate(`/bookings/${id}`)}>
         <Column gap="md">
           <Row gap="md">
             <Avatar name={patient.firstName} />
             <Column fill>
-              <Text variant="subheading">{formatPatient(patient)}</Text>
+              <Text variant="subheading" numberOfLines={3}>
+                {formatPatient(patient)}
+              </Text>
               <Text variant="small" color="secondaryText">
-                {formatRelativeDay(slot.start, today)}, {formatTimeRange(slot.start, slot.end)}
+                {formatSlot(booking, today)}
               </Text>
             </Column>
             <Text variant="subheading">{formatAmount(booking.feeMinor)}</Text>
           </Row>
           <Text numberOfLines={2}>{booking.concern}</Text>
+          {outcome && (
+            <Text variant="small" color="secondaryText" numberOfLines={3}>
+              {outcome.title}. {outcome.reason}
+            </Text>
+          )}
+          <Row wrap>
+            <StatusTag booking={booking} />
+            {diagnosis ? <Tag label={diagnosis} icon="document-text-outline" /> : null}
+            {photoUrls.length > 0 && (
+              <Tag label={formatCount(photoUrls.length, 'photo')} icon="image-outline" />
+            )}
+            {!outcome && (
+              <Tag
+                label={formatVisitNumber(earlierVisitCount)}
+                icon={earlierVisitCount > 0 ? 'repeat' : undefined}
+              />
+            )}
+            <UnreadTag bookingId={id} />
+          </Row>
         </Column>
       </Touchable>
-      {booking.status === 'requested' && <RequestActions key={id} booking={booking} />}
+      {children}
     </Card>
   );
 }

@@ -1,26 +1,24 @@
 import { checkAccept, checkDecline } from '@loupe/domain/bookings/rules';
 import type { Booking } from '@loupe/domain/bookings/schemas';
-import { useState } from 'react';
 
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { RefusalNote } from '@/components/ui/refusal-note';
-import { Sheet } from '@/components/ui/sheet';
 import { Column, Row } from '@/components/ui/stack';
-import { useAcceptBooking } from '@/data/bookings';
+import { useAcceptBooking, useAcceptingIds } from '@/data/booking-actions';
 import { useOfflineRefusal } from '@/data/network';
 import { useProfile } from '@/data/profile';
 import { useClock } from '@/hooks/use-clock';
 
-import { DeclineForm } from './decline-form';
+type RequestActionsProps = { booking: Booking; size?: ButtonProps['size']; onDecline: () => void };
 
-export function RequestActions({ booking }: { booking: Booking }) {
+export function RequestActions({ booking, size, onDecline }: RequestActionsProps) {
   const { status } = useProfile();
-  const [isDeclining, setIsDeclining] = useState(false);
-  const accept = useAcceptBooking(booking.id);
+  const accept = useAcceptBooking();
+  const isAccepting = useAcceptingIds().includes(booking.id);
   const offlineRefusal = useOfflineRefusal('answer this request');
   const acceptRefusal = useClock(({ now }) => checkAccept(booking, status, now)) ?? offlineRefusal;
   const declineRefusal = useClock(({ now }) => checkDecline(booking, now)) ?? offlineRefusal;
-  const closeSheet = () => setIsDeclining(false);
+  const { firstName } = booking.patient;
 
   return (
     <Column gap="sm">
@@ -28,26 +26,23 @@ export function RequestActions({ booking }: { booking: Booking }) {
       <Row wrap>
         <Button
           label="Decline"
+          accessibilityLabel={`Decline ${firstName}'s request`}
           variant="secondary"
-          size="compact"
+          size={size}
           fill
-          disabled={declineRefusal !== null}
-          onPress={() => setIsDeclining(true)}
+          disabled={declineRefusal !== null || isAccepting}
+          onPress={onDecline}
         />
         <Button
           label="Accept"
-          size="compact"
+          accessibilityLabel={`Accept ${firstName}'s request`}
+          size={size}
           fill
           disabled={acceptRefusal !== null}
-          isLoading={accept.isPending}
-          onPress={accept.mutate}
+          isLoading={isAccepting}
+          onPress={() => accept.mutate(booking.id)}
         />
       </Row>
-      {isDeclining && (
-        <Sheet title="Decline request" hasForm onClose={closeSheet}>
-          <DeclineForm booking={booking} onDeclined={closeSheet} />
-        </Sheet>
-      )}
     </Column>
   );
 }

@@ -1,10 +1,16 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { TabBar } from '@/components/shell/tab-bar';
-import { useBookings } from '@/data/bookings';
+import { useRequests } from '@/data/bookings';
+import { usePrefetchedDetails } from '@/data/today';
+import { useVisitReminders } from '@/data/visit-reminders';
+import { useToday } from '@/hooks/use-clock';
 
 export default function TabsLayout() {
-  const requestCount = useBookings('requests').data?.length ?? 0;
+  const { requestCount } = useRequests();
+  // This layout stays mounted beneath every pushed screen.
+  usePrefetchedDetails(useToday());
+  useVisitReminders();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

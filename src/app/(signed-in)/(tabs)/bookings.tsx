@@ -1,32 +1,14 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useLocalSearchParams } from 'expo-router';
 
-import { BookingList } from '@/components/bookings/booking-list';
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { TabScreen } from '@/components/ui/tab-screen';
-import { spacing } from '@/constants/theme';
-import type { BookingSegment } from '@/data/bookings';
+import { BookingsScreen, SEGMENTS } from '@/components/bookings/bookings-screen';
+import { PAST_FILTER_NAMES } from '@/components/bookings/past-filters';
 
 export default function BookingsRoute() {
-  const [segment, setSegment] = useState<BookingSegment>('requests');
+  const params = useLocalSearchParams<{ segment?: string; filter?: string }>();
   return (
-    <TabScreen title="Bookings">
-      <View style={styles.segments}>
-        <SegmentedControl
-          segments={[
-            { value: 'requests', label: 'Requests' },
-            { value: 'upcoming', label: 'Upcoming' },
-            { value: 'past', label: 'Past' },
-          ]}
-          value={segment}
-          onChange={setSegment}
-        />
-      </View>
-      <BookingList key={segment} segment={segment} />
-    </TabScreen>
+    <BookingsScreen
+      segment={SEGMENTS.find((segment) => segment === params.segment) ?? 'requests'}
+      filterName={PAST_FILTER_NAMES.find((name) => name === params.filter) ?? 'all'}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingBottom: spacing.sm, paddingHorizontal: spacing.gutter },
-});

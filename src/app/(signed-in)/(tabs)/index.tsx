@@ -1,10 +1,1 @@
-import { BookingList } from '@/components/bookings/booking-list';
-import { TabScreen } from '@/components/ui/tab-screen';
-
-export default function HomeRoute() {
-  return (
-    <TabScreen title="Home">
-      <BookingList segment="upcoming" />
-    </TabScreen>
-  );
-}
+export { HomeScreen as default } from '@/components/home/home-screen';

@@ -1,0 +1,69 @@
+// What a booking's history is called on screen. The reader is the practitioner.
+import { formatCount } from '../text/plural';
+import { formatRelativeDay, formatTimeRange } from '../time/format';
+import { isFinalStatus } from './lifecycle';
+import type { Actor, Booking, PrescriptionSummary, TimelineEvent } from './schemas';
+
+const ACTOR_PHRASES: Record<Actor, string> = {
+  patient: 'by the patient',
+  practitioner: 'by you',
+  office: 'by Loupe support',
+  system: 'automatically',
+};
+
+/** "Today, 6:20–6:40 pm". */
+export function formatSlot({ slot }: Booking, today: string): string {
+  return `${formatRelativeDay(slot.start, today)}, ${formatTimeRange(slot.start, slot.end)}`;
+}
+
+/** "New patient", "2nd visit", "13th visit". */
+export function formatVisitNumber(earlierVisitCount: number): string {
+  if (earlierVisitCount === 0) return 'New patient';
+  const visitNumber = earlierVisitCount + 1;
+  const isTeen = Math.floor(visitNumber / 10) % 10 === 1;
+  const suffix = isTeen ? undefined : ['th', 'st', 'nd', 'rd'][visitNumber % 10];
+  return `${visitNumber}${suffix ?? 'th'} visit`;
+}
+
+/** "Hand eczema · 2 medicines". */
+export function formatPrescriptionSummary({ diagnosis, medicineCount }: PrescriptionSummary) {
+  const contents = medicineCount > 0 ? formatCount(medicineCount, 'medicine') : 'Advice only';
+  return diagnosis ? `${diagnosis} · ${contents}` : contents;
+}
+
+export function formatTimelineEvent({ type, by }: Pick<TimelineEvent, 'type' | 'by'>): string {
+  return {
+    requested: 'Requested',
+    accepted: 'Accepted',
+    declined: `Declined ${ACTOR_PHRASES[by]}`,
+    expired: 'Expired',
+    cancelled: `Cancelled ${ACTOR_PHRASES[by]}`,
+    joined: by === 'patient' ? 'Patient joined' : 'You joined',
+    held_another_way: 'Held another way',
+    completed: `Completed ${ACTOR_PHRASES[by]}`,
+    no_show: 'No-show',
+    refunded: `Refunded ${ACTOR_PHRASES[by]}`,
+    prescription_shared: 'Prescription shared',
+    prescription_corrected: 'Prescription corrected',
+    prescription_voided: 'Prescription voided',
+  }[type];
+}
+
+/** What happened to a finished booking, who did it, and why. Null for an open booking. */
+export function describeOutcome(booking: Booking): { title: string; reason: string } | null {
+  const { status, outcome, attendance } = booking;
+  if (!outcome || !isFinalStatus(status)) return null;
+  const completionReason = attendance.met ? 'Held by video.' : 'Held another way, not by video.';
+  const defaultReason = {
+    completed:
+      outcome.by === 'system' ? 'The call lasted at least half the slot.' : completionReason,
+    declined: '',
+    expired: 'The request was not answered in time.',
+    cancelled: 'The patient joined, but you were never in the call together.',
+    no_show: 'The patient did not join within 15 minutes.',
+  }[status];
+  return {
+    title: formatTimelineEvent({ type: status, by: outcome.by }),
+    reason: outcome.reason ?? defaultReason,
+  };
+}

@@ -1,0 +1,104 @@
+import { formatSlot } from '@loupe/domain/bookings/format';
+import { checkCancel } from '@loupe/domain/bookings/rules';
+import type { Booking } from '@loupe/domain/bookings/schemas';
+import { formatPatient } from '@loupe/domain/patients/format';
+import { useState } from 'react';
+
+import { PrescriptionList } from '@/components/prescriptions/prescription-list';
+import { IconButton } from '@/components/ui/icon-button';
+import { QueryFallback, QueryView } from '@/components/ui/query-view';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { useBooking, useListedBooking } from '@/data/bookings';
+import { useClock, useToday } from '@/hooks/use-clock';
+import { useMoneyFormatter } from '@/hooks/use-money-formatter';
+
+import { BookingMenu } from './booking-menu';
+import { CancelDaySheet } from './cancel-day-sheet';
+import { CancelSheet } from './cancel-sheet';
+import { CompleteDialog } from './complete-dialog';
+import { ConcernCard } from './concern-card';
+import { DeclineSheet } from './decline-sheet';
+import { EarlierVisits } from './earlier-visits';
+import { OutcomeNotice } from './outcome-notice';
+import { PrivateNotesCard } from './private-notes';
+import { RequestActions } from './request-actions';
+import { TimelineCard } from './timeline-card';
+import { MainVisitActions, OtherVisitActions } from './visit-actions';
+
+type Overlay = 'menu' | 'decline' | 'cancel' | 'cancelDay' | 'complete';
+
+export function BookingScreen({ id }: { id: string }) {
+  const query = useBooking(id);
+  const listedBooking = useListedBooking(id);
+  const booking = query.data ?? listedBooking;
+  if (booking) return <LoadedBookingScreen booking={booking} query={query} />;
+  return (
+    <StackScreen title="Booking">
+      <ScrollBody onRefresh={query.refetch}>
+        <QueryFallback query={query} />
+      </ScrollBody>
+    </StackScreen>
+  );
+}
+
+type LoadedBookingScreenProps = { booking: Booking; query: ReturnType<typeof useBooking> };
+
+function LoadedBookingScreen({ booking, query }: LoadedBookingScreenProps) {
+  const today = useToday();
+  const formatAmount = useMoneyFormatter();
+  const canCancel = useClock(({ now }) => checkCancel(booking, 'practitioner', now) === null);
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const closeOverlay = () => setOverlay(null);
+  const confirmCompletion = () => setOverlay('complete');
+
+  return (
+    <StackScreen
+      title={formatPatient(booking.patient)}
+      subtitle={`${formatSlot(booking, today)} · ${formatAmount(booking.feeMinor)}`}
+      actions={
+        canCancel && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="More actions"
+            onPress={() => setOverlay('menu')}
+          />
+        )
+      }
+      footer={
+        booking.status === 'requested' ? (
+          <RequestActions booking={booking} onDecline={() => setOverlay('decline')} />
+        ) : (
+          <MainVisitActions booking={booking} onComplete={confirmCompletion} />
+        )
+      }
+    >
+      <ScrollBody onRefresh={query.refetch}>
+        <OutcomeNotice booking={booking} />
+        <ConcernCard booking={booking} />
+        <OtherVisitActions booking={booking} onComplete={confirmCompletion} />
+        <QueryView query={query}>
+          {(detail) => (
+            <>
+              <PrescriptionList booking={detail} />
+              <EarlierVisits booking={detail} />
+              <PrivateNotesCard booking={detail} />
+              <TimelineCard booking={detail} />
+            </>
+          )}
+        </QueryView>
+      </ScrollBody>
+      {overlay === 'menu' && (
+        <BookingMenu
+          onCancelVisit={() => setOverlay('cancel')}
+          onCancelDay={() => setOverlay('cancelDay')}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'decline' && <DeclineSheet booking={booking} onClose={closeOverlay} />}
+      {overlay === 'cancel' && <CancelSheet booking={booking} onClose={closeOverlay} />}
+      {overlay === 'cancelDay' && <CancelDaySheet onClose={closeOverlay} />}
+      {overlay === 'complete' && <CompleteDialog booking={booking} onClose={closeOverlay} />}
+    </StackScreen>
+  );
+}

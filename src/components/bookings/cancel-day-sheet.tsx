@@ -1,0 +1,77 @@
+import { isStillToBeHeld } from '@loupe/domain/bookings/lifecycle';
+import type { Booking } from '@loupe/domain/bookings/schemas';
+import { formatPatient } from '@loupe/domain/patients/format';
+import { formatCount } from '@loupe/domain/text/plural';
+import { formatTime } from '@loupe/domain/time/format';
+
+import { QueryView } from '@/components/ui/query-view';
+import { Column, Row } from '@/components/ui/stack';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { useAccount } from '@/data/account-context';
+import { useCancelRestOfDay } from '@/data/booking-actions';
+import { useOpenBookings } from '@/data/bookings';
+import { useOfflineRefusal } from '@/data/network';
+import { useClock, useToday } from '@/hooks/use-clock';
+
+import { ReasonSheet } from './reason-sheet';
+
+const COMMON_REASONS = ['I have an emergency', 'I am unwell'];
+const NOT_LOADED = { code: 'not_loaded', message: "Today's bookings have not loaded yet." };
+
+export function CancelDaySheet({ onClose }: { onClose: () => void }) {
+  const { banners } = useAccount();
+  const query = useOpenBookings(useToday());
+  const bookings = useClock(
+    ({ now }) => query.data?.filter((item) => isStillToBeHeld(item, now)) ?? [],
+  );
+  const cancelDay = useCancelRestOfDay();
+  const offlineRefusal = useOfflineRefusal('cancel the rest of today');
+
+  function handleSuccess() {
+    banners.showBanner({ tone: 'good', title: 'The rest of today is cancelled and blocked' });
+    onClose();
+  }
+
+  return (
+    <ReasonSheet
+      title="Cancel the rest of today"
+      subtitle="Nobody can book you again before midnight."
+      commonReasons={COMMON_REASONS}
+      hint="Each patient sees this reason and is refunded in full."
+      submitLabel={
+        bookings.length > 0
+          ? `Cancel ${formatCount(bookings.length, 'booking')}`
+          : 'Block the rest of today'
+      }
+      refusal={offlineRefusal ?? (query.data ? null : NOT_LOADED)}
+      mutation={cancelDay}
+      onSubmit={(reason) =>
+        cancelDay.mutate(
+          { reason, bookingIds: bookings.map(({ id }) => id) },
+          { onSuccess: handleSuccess },
+        )
+      }
+      onClose={onClose}
+    >
+      <QueryView query={query}>{() => <AffectedBookings bookings={bookings} />}</QueryView>
+    </ReasonSheet>
+  );
+}
+
+function AffectedBookings({ bookings }: { bookings: Booking[] }) {
+  if (bookings.length === 0) return <Text>No patient is affected.</Text>;
+  return (
+    <Column gap="sm" role="list" aria-label="Affected patients">
+      {bookings.map(({ id, patient, slot, status }) => (
+        <Row key={id} role="listitem">
+          <Column fill>
+            <Text weight="semibold">{formatPatient(patient)}</Text>
+          </Column>
+          {status === 'requested' && <Tag label="Request" />}
+          <Text color="secondaryText">{formatTime(slot.start)}</Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,36 @@
+import { formatSlot } from '@loupe/domain/bookings/format';
+import { checkCancel } from '@loupe/domain/bookings/rules';
+import type { Booking } from '@loupe/domain/bookings/schemas';
+
+import { useCancelBooking } from '@/data/booking-actions';
+import { useOfflineRefusal } from '@/data/network';
+import { useClock, useToday } from '@/hooks/use-clock';
+
+import { ReasonSheet } from './reason-sheet';
+
+const COMMON_REASONS = [
+  'I have an emergency',
+  'I am unwell',
+  'We could not connect',
+  'Needs an in-person examination',
+];
+
+export function CancelSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
+  const today = useToday();
+  const cancel = useCancelBooking(booking.id);
+  const refusal = useClock(({ now }) => checkCancel(booking, 'practitioner', now));
+  const offlineRefusal = useOfflineRefusal('cancel this visit');
+  return (
+    <ReasonSheet
+      title={`Cancel ${booking.patient.firstName}'s visit`}
+      subtitle={formatSlot(booking, today)}
+      commonReasons={COMMON_REASONS}
+      hint="The patient sees this reason and is refunded in full."
+      submitLabel="Cancel visit and refund"
+      refusal={refusal ?? offlineRefusal}
+      mutation={cancel}
+      onSubmit={(reason) => cancel.mutate({ reason }, { onSuccess: onClose })}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { findNextVisit } from '@loupe/domain/bookings/next-step';
+import { getInstantDate } from '@loupe/domain/time/calendar';
+import { HOUR_MS } from '@loupe/domain/time/durations';
+import { formatTime } from '@loupe/domain/time/format';
+import { router } from 'expo-router';
+
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { useUpcomingVisits } from '@/data/bookings';
+import { useClock } from '@/hooks/use-clock';
+
+type NextPatientButtonProps = Pick<ButtonProps, 'fill'> & { afterBookingId: string };
+
+/** Leads from a finished visit to today's next one, or to Home when there is none. */
+export function NextPatientButton({ afterBookingId, fill }: NextPatientButtonProps) {
+  const { data: visits = [] } = useUpcomingVisits();
+  const nextVisit = useClock(({ now, today }) => {
+    const isTodayOrSoon = (start: string) =>
+      getInstantDate(start) === today || Date.parse(start) < now + HOUR_MS;
+    const candidates = visits.filter(
+      ({ id, slot }) => id !== afterBookingId && isTodayOrSoon(slot.start),
+    );
+    return findNextVisit(candidates, now);
+  });
+
+  function openNextScreen() {
+    // Without this, the screens of every patient of the evening would pile up on the stack.
+    router.dismissTo('/');
+    if (nextVisit) router.push(`/bookings/${nextVisit.id}`);
+  }
+
+  const label = nextVisit
+    ? `Next: ${nextVisit.patient.firstName}, ${formatTime(nextVisit.slot.start)}`
+    : 'Back to Home';
+  return <Button label={label} fill={fill} onPress={openNextScreen} />;
+}

@@ -1,0 +1,15 @@
+import { describeOutcome } from '@loupe/domain/bookings/format';
+import type { Booking } from '@loupe/domain/bookings/schemas';
+
+import { Notice } from '@/components/ui/notice';
+
+/** Renders nothing for an open booking. */
+export function OutcomeNotice({ booking }: { booking: Booking }) {
+  const outcome = describeOutcome(booking);
+  if (!outcome) return null;
+  return booking.status === 'completed' ? (
+    <Notice tone="good" title={outcome.title} body={outcome.reason} />
+  ) : (
+    <Notice title={outcome.title} body={`${outcome.reason}\nThe patient is refunded in full.`} />
+  );
+}

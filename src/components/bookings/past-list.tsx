@@ -1,0 +1,116 @@
+import { type BookingFilter, MAX_SEARCH_LENGTH } from '@loupe/domain/bookings/routes';
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Icon } from '@/components/ui/icon';
+import { Notice } from '@/components/ui/notice';
+import { PagedList } from '@/components/ui/paged-list';
+import { Column, Row } from '@/components/ui/stack';
+import { TextField } from '@/components/ui/text-field';
+import { spacing } from '@/constants/theme';
+import { useBookingCounts, usePastBookings } from '@/data/bookings';
+import { useProfile } from '@/data/profile';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+
+import { BookingCard } from './booking-card';
+import { PAST_FILTER_NAMES, PAST_FILTERS, type PastFilterName } from './past-filters';
+
+const SEARCH_DELAY_MS = 250;
+
+type PastListProps = {
+  isSearching: boolean;
+  filterName: PastFilterName;
+  onFilterChange: (filterName: PastFilterName) => void;
+};
+
+export function PastList({ isSearching, filterName, onFilterChange }: PastListProps) {
+  const { status } = useProfile();
+  const dueCount = useBookingCounts()?.prescriptionDueCount ?? 0;
+  const [searchText, setSearchText] = useState('');
+  const q = useDebouncedValue(isSearching ? searchText.trim() : '', SEARCH_DELAY_MS);
+  const filter = useMemo(() => ({ ...PAST_FILTERS[filterName].filter, q }), [filterName, q]);
+
+  return (
+    <Column fill gap="sm">
+      {isSearching && (
+        <View style={styles.section}>
+          <TextField
+            label="Search by name, concern or diagnosis"
+            leading={<Icon name="search" color="secondaryText" />}
+            value={searchText}
+            onChangeText={setSearchText}
+            maxLength={MAX_SEARCH_LENGTH}
+            autoFocus
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+          />
+        </View>
+      )}
+      <View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+        >
+          <Row role="radiogroup" aria-label="Outcome" style={styles.section}>
+            {PAST_FILTER_NAMES.map((name) => (
+              <Chip
+                key={name}
+                label={
+                  PAST_FILTERS[name].label +
+                  (name === 'due' && dueCount > 0 ? ` · ${dueCount}` : '')
+                }
+                isSelected={name === filterName}
+                onPress={() => onFilterChange(name)}
+              />
+            ))}
+          </Row>
+        </ScrollView>
+      </View>
+      {status !== 'approved' && (
+        <View style={styles.section}>
+          <Notice title="While your profile is not live, you can see the last 7 days only." />
+        </View>
+      )}
+      {/* The key starts each new result at the top. */}
+      <PastResults
+        key={`${filterName}:${q}`}
+        filter={filter}
+        isFiltered={filterName !== 'all' || q !== ''}
+      />
+    </Column>
+  );
+}
+
+function PastResults({ filter, isFiltered }: { filter: BookingFilter; isFiltered: boolean }) {
+  const query = usePastBookings(filter);
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon="search"
+      title="No matching visits"
+      message="Try other words or another filter."
+    />
+  ) : (
+    <EmptyState
+      icon="time-outline"
+      title="No past visits"
+      message="A booking appears here once it is completed, cancelled, declined or expired."
+    />
+  );
+  return (
+    <PagedList
+      query={query}
+      data={query.data}
+      renderItem={({ item }) => <BookingCard booking={item} />}
+      emptyState={emptyState}
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: spacing.gutter },
+});

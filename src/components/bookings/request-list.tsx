@@ -1,0 +1,52 @@
+import type { Booking } from '@loupe/domain/bookings/schemas';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { PagedList } from '@/components/ui/paged-list';
+import { Column } from '@/components/ui/stack';
+import { useRequests } from '@/data/bookings';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+
+import { BookingCard } from './booking-card';
+import { DeclineSheet } from './decline-sheet';
+import { RequestActions } from './request-actions';
+
+const TAP_GUARD_MS = 400;
+
+export function RequestList() {
+  const { query, requests, requestCount } = useRequests();
+  const [decliningBooking, setDecliningBooking] = useState<Booking | null>(null);
+  // When a card leaves or arrives, another patient's Accept button moves under the user's thumb.
+  const hasJustShifted = useDebouncedValue(requestCount, TAP_GUARD_MS) !== requestCount;
+
+  return (
+    <Column fill>
+      <PagedList
+        query={query}
+        data={requests}
+        renderItem={({ item }) => (
+          <BookingCard booking={item}>
+            <RequestActions
+              key={item.id}
+              booking={item}
+              size="compact"
+              onDecline={() => setDecliningBooking(item)}
+            />
+          </BookingCard>
+        )}
+        emptyState={
+          <EmptyState
+            icon="people-outline"
+            title="No requests to answer"
+            message="When a patient books one of your slots, the request appears here for up to 2 hours."
+          />
+        }
+      />
+      {hasJustShifted && <Column collapsable={false} style={StyleSheet.absoluteFill} />}
+      {decliningBooking && (
+        <DeclineSheet booking={decliningBooking} onClose={() => setDecliningBooking(null)} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,89 @@
+import { useCallback, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Gallery, type GalleryRefType, type Size } from 'react-native-zoom-toolkit';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { sizes, spacing } from '@/constants/theme';
+
+import { FullPhoto } from './full-photo';
+
+// The current photo and one on each side, because each holds a full-resolution bitmap.
+const MOUNTED_PHOTO_COUNT = 3;
+
+type PhotoPagerProps = {
+  urls: string[];
+  initialIndex?: number;
+  onIndexChange?: (index: number) => void;
+};
+
+/** Photos to pinch, double-tap and swipe. The buttons do the same as a swipe. */
+export function PhotoPager({ urls, initialIndex = 0, onIndexChange }: PhotoPagerProps) {
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [index, setIndex] = useState(initialIndex);
+  const [size, setSize] = useState<Size<number>>({ width: 0, height: 0 });
+  const renderPhoto = useCallback(
+    (url: string, photoIndex: number) => (
+      <FullPhoto url={url} label={`Photo ${photoIndex + 1}`} containerSize={size} />
+    ),
+    [size],
+  );
+
+  function handleIndexChange(newIndex: number) {
+    setIndex(newIndex);
+    onIndexChange?.(newIndex);
+  }
+
+  return (
+    <Column fill>
+      <Column
+        fill
+        style={styles.viewport}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      >
+        <Gallery
+          ref={galleryRef}
+          data={urls}
+          renderItem={renderPhoto}
+          initialIndex={initialIndex}
+          onIndexChange={handleIndexChange}
+          windowSize={MOUNTED_PHOTO_COUNT}
+          gap={spacing.lg}
+          tapOnEdgeToItem={false}
+        />
+      </Column>
+      <Row justify="center" style={styles.controls}>
+        {urls.length > 1 && (
+          <>
+            <IconButton
+              icon="chevron-back"
+              label="Previous photo"
+              disabled={index === 0}
+              onPress={() => galleryRef.current?.setIndex(index - 1)}
+            />
+            <Text
+              variant="small"
+              color="inverseText"
+              maxFontSizeMultiplier={1.2}
+              aria-live="polite"
+            >
+              {index + 1} of {urls.length}
+            </Text>
+            <IconButton
+              icon="chevron-forward"
+              label="Next photo"
+              disabled={index === urls.length - 1}
+              onPress={() => galleryRef.current?.setIndex(index + 1)}
+            />
+          </>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { overflow: 'hidden' },
+  controls: { minHeight: sizes.touchTarget, marginVertical: spacing.md },
+});

@@ -1,0 +1,83 @@
+import { bookingRoutes } from '@loupe/domain/bookings/routes';
+import { SECOND_MS } from '@loupe/domain/time/durations';
+import { onlineManager } from '@tanstack/react-query';
+import { createStore } from 'zustand';
+
+import { getErrorMessage, isTransientError } from '@/api/errors';
+
+import type { AccountCore } from './account';
+import { applySavedNotes } from './booking-cache';
+
+const STORAGE_KEY = 'private-notes';
+const SAVE_DELAY_MS = SECOND_MS;
+const RETRY_DELAY_MS = 5 * SECOND_MS;
+
+type UnsavedEdit = {
+  text: string;
+  /** The server's text when the edit began. */
+  baseText: string;
+  /** Why the server refused `text`. */
+  errorMessage?: string;
+};
+type UnsavedEdits = Record<string, UnsavedEdit>;
+
+export type PrivateNotes = Awaited<ReturnType<typeof openPrivateNotes>>;
+
+/** Stores each edit on the device at once, by booking id, and keeps it until the server has it. */
+export async function openPrivateNotes({ api, storage, socket, queryClient, signal }: AccountCore) {
+  const storedJson = await storage.getItem(STORAGE_KEY);
+  const store = createStore(() => JSON.parse(storedJson ?? '{}') as UnsavedEdits);
+  store.subscribe((edits) => void storage.setItem(STORAGE_KEY, JSON.stringify(edits)));
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let lastSave = Promise.resolve();
+
+  function editNotes(bookingId: string, savedText: string, text: string): void {
+    const baseText = store.getState()[bookingId]?.baseText ?? savedText;
+    store.setState({ [bookingId]: { text, baseText } });
+    scheduleSave(SAVE_DELAY_MS);
+  }
+
+  /** Saves run in series, so an older text cannot reach the server last. */
+  function scheduleSave(delayMs: number): void {
+    clearTimeout(timer);
+    if (!signal.aborted)
+      timer = setTimeout(() => void (lastSave = lastSave.then(saveAll)), delayMs);
+  }
+
+  async function saveAll(): Promise<void> {
+    for (const bookingId of Object.keys(store.getState())) {
+      if (onlineManager.isOnline()) await saveEdit(bookingId);
+      else scheduleSave(RETRY_DELAY_MS);
+    }
+  }
+
+  async function saveEdit(id: string): Promise<void> {
+    const edit = store.getState()[id];
+    if (!edit) return;
+    try {
+      const body = { text: edit.text, baseText: edit.baseText };
+      const reply = await api.callRoute(bookingRoutes.savePrivateNotes, { params: { id }, body });
+      applySavedNotes(queryClient, id, reply.text);
+      rebaseEdit(id, edit.text, reply.text);
+    } catch (error) {
+      if (isTransientError(error)) scheduleSave(RETRY_DELAY_MS);
+      else if (store.getState()[id] === edit) {
+        store.setState({ [id]: { ...edit, errorMessage: getErrorMessage(error) } });
+      }
+    }
+  }
+
+  /** Drops a saved edit, or keeps what was typed while `sentText` was in flight. */
+  function rebaseEdit(id: string, sentText: string, savedText: string): void {
+    const { [id]: edit, ...otherEdits } = store.getState();
+    if (!edit || edit.text === sentText) return store.setState(otherEdits, true);
+    // The server puts another device's text before the text that was sent.
+    const mergedPrefix = savedText.slice(0, savedText.length - sentText.length);
+    store.setState({ [id]: { text: mergedPrefix + edit.text, baseText: savedText } });
+  }
+
+  scheduleSave(0);
+  socket.addListener('ready', () => scheduleSave(0));
+  signal.addEventListener('abort', () => clearTimeout(timer));
+  return { store, editNotes, countUnsent: () => Object.keys(store.getState()).length };
+}

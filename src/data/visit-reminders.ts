@@ -1,0 +1,46 @@
+import { getJoinWindow } from '@loupe/domain/bookings/lifecycle';
+import type { Booking } from '@loupe/domain/bookings/schemas';
+import { formatTime } from '@loupe/domain/time/format';
+import { useEffect } from 'react';
+
+import type { Reminder } from '@/lib/reminder';
+import { replaceReminders } from '@/lib/reminder-scheduler';
+
+import { useAccount } from './account-context';
+import { useUpcomingVisits } from './bookings';
+import { useNotificationSettings } from './notification-settings';
+
+// iOS keeps only the 64 soonest scheduled notifications of an app.
+const MAX_REMINDER_COUNT = 60;
+
+/** Keeps one local reminder for each accepted visit, due when its call opens. */
+export function useVisitReminders(): void {
+  const { clock, signal } = useAccount();
+  const { data: visits, dataUpdatedAt } = useUpcomingVisits();
+  const isEnabled = useNotificationSettings().data?.visitReminders;
+
+  useEffect(() => {
+    if (!visits || isEnabled === undefined) return;
+    const { now } = clock.store.getState();
+    const remindedVisits = isEnabled ? visits.slice(0, MAX_REMINDER_COUNT) : [];
+    void replaceReminders(remindedVisits.map((visit) => createReminder(visit, now)));
+    // `dataUpdatedAt` changes on every reconnection, which is when the clock is corrected.
+  }, [clock, visits, isEnabled, dataUpdatedAt]);
+
+  // Reminders must outlive the app's process, so only sign-out removes them, not unmounting.
+  useEffect(() => {
+    const removeReminders = () => void replaceReminders([]);
+    signal.addEventListener('abort', removeReminders);
+    return () => signal.removeEventListener('abort', removeReminders);
+  }, [signal]);
+}
+
+function createReminder(visit: Booking, now: number): Reminder {
+  return {
+    id: visit.id,
+    delayMs: getJoinWindow(visit).opensAt - now,
+    title: 'A visit starts in 10 minutes',
+    body: `The call for your ${formatTime(visit.slot.start)} visit is open.`,
+    targetRoute: `/bookings/${visit.id}`,
+  };
+}
