@@ -30,3 +30,8 @@ export const chatRoutes = {
     reply: z.object({ countsByBookingId: z.record(idSchema, z.int()) }),
   }),
 };
+
+/** The app path of a booking's chat screen. A booking's `chatChannelId` is its own id. */
+export function getChatPath(bookingId: string): string {
+  return `/bookings/${bookingId}/chat`;
+}

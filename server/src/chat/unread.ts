@@ -1,4 +1,5 @@
 import type { Booking } from '@loupe/domain/bookings/schemas';
+import { getChatPath } from '@loupe/domain/chat/routes';
 import type { UnreadCount } from '@loupe/domain/chat/schemas';
 import { formatWeekdayDateAndTime } from '@loupe/domain/time/format';
 
@@ -6,6 +7,7 @@ import type { User } from '../auth/authenticate';
 import { getBooking } from '../bookings/queries';
 import type { Context } from '../context';
 import { createNotification } from '../notifications/notifications';
+import { markNotificationsRead } from '../notifications/read-state';
 import { publishEvent } from '../socket/publish';
 
 export function getUnreadCounts({ db }: Context, practitionerId: string): Record<string, number> {
@@ -31,7 +33,11 @@ export function markMessagesRead(
        WHERE unreadBy = :practitionerId AND bookingId = :bookingId AND sequence <= :sequence`,
       { practitionerId: practitioner.id, bookingId, sequence },
     );
-    return publishUnreadCount(context, booking);
+    const count = publishUnreadCount(context, booking);
+    if (count.unreadCount === 0) {
+      markNotificationsRead(context, practitioner.id, { targetRoute: getChatPath(bookingId) });
+    }
+    return count;
   });
 }
 
@@ -43,7 +49,7 @@ export function announceUnreadMessage(context: Context, booking: Booking): void 
     type: 'message',
     title: 'New message from a patient',
     body: `About the visit on ${formatWeekdayDateAndTime(booking.slot.start)}.`,
-    targetRoute: `/bookings/${booking.id}/chat`,
+    targetRoute: getChatPath(booking.id),
   });
 }
 

@@ -14,10 +14,11 @@ import { z } from 'zod';
 import { findTokenOwner, type UserCaller } from '../auth/authenticate';
 import type { Context } from '../context';
 import { toRefusalError } from '../http/error-handler';
-import { createInvalidFieldError, createUnauthorizedError } from '../http/refusals';
+import { assertAllowed, createInvalidFieldError, createUnauthorizedError } from '../http/refusals';
 import { parseInput } from '../http/validation';
 import { type Connection, sendEvent } from './connections';
 import { eventHandlers, handleConnect, handleDisconnect } from './handlers';
+import { createFrameRateLimiter } from './rate-limit';
 
 const AUTH_TIMEOUT_MS = 10 * SECOND_MS;
 const clientIdSchema = z.object({ clientId: z.string().max(128) });
@@ -26,13 +27,17 @@ const clientIdSchema = z.object({ clientId: z.string().max(128) });
 export function listenForFrames(context: Context, socket: WebSocket): void {
   let connection: Connection | undefined;
   const authTimer = setTimeout(() => socket.terminate(), AUTH_TIMEOUT_MS);
+  const checkFrameRate = createFrameRateLimiter();
 
   socket.on('message', (bytes: Buffer) => {
     // ws keeps emitting frames while a close handshake, such as one after sign-out, is pending.
     if (socket.readyState !== socket.OPEN) return;
+    const rateRefusal = checkFrameRate(context.getNow());
     let frame: Frame | undefined;
     try {
+      // A frame over the limit is still parsed, so that its refusal can name its `clientId`.
       frame = parseFrame(bytes);
+      assertAllowed(rateRefusal);
       if (connection) return dispatchFrame(context, connection, frame);
       connection = { socket, user: authenticateFrame(context, frame) };
       clearTimeout(authTimer);
