@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 
+import { BlobStore } from './blob-store';
 import { deleteSecret, readSecret, writeSecret } from './secure-storage';
 
 const SECRET_NAME = 'encryption-key';
@@ -8,17 +9,20 @@ const SECRET_NAME = 'encryption-key';
 const IV_BASE64_LENGTH = 16;
 
 /**
- * One account's values in AsyncStorage, encrypted with AES-GCM under a key in secure storage.
- * The item methods have the shape that TanStack Query's and zustand's persisters expect.
+ * One account's values, encrypted with AES-GCM under a key in secure storage. Items are strings in
+ * AsyncStorage, with the methods that TanStack Query's persister expects. Blobs are large binaries.
  */
 export class EncryptedStorage {
   private lastOperation: Promise<unknown> = Promise.resolve();
   private isClosed = false;
+  private readonly blobStore: BlobStore;
 
   private constructor(
     private readonly prefix: string,
     private readonly key: AESEncryptionKey,
-  ) {}
+  ) {
+    this.blobStore = new BlobStore(`${prefix}blobs`);
+  }
 
   static async open(accountId: string): Promise<EncryptedStorage> {
     const prefix = `account.${accountId}.`;
@@ -61,6 +65,26 @@ export class EncryptedStorage {
     return this.enqueueOperation(() => AsyncStorage.removeItem(this.prefix + name));
   }
 
+  getBlobAsBase64(name: string): Promise<string | null> {
+    return this.enqueueOperation(async () => {
+      const combined = await this.blobStore.readBlob(name);
+      if (combined === null) return null;
+      return aesDecryptAsync(AESSealedData.fromCombined(combined), this.key, { output: 'base64' });
+    });
+  }
+
+  async setBlob(name: string, bytes: Uint8Array): Promise<void> {
+    if (this.isClosed) return;
+    await this.enqueueOperation(async () => {
+      const sealed = await aesEncryptAsync(bytes, this.key);
+      await this.blobStore.writeBlob(name, await sealed.combined());
+    });
+  }
+
+  removeBlob(name: string): Promise<void> {
+    return this.enqueueOperation(() => this.blobStore.deleteBlob(name));
+  }
+
   /** Ignores all later writes, such as a throttled one that fires after sign-out. */
   close(): void {
     this.isClosed = true;
@@ -71,6 +95,7 @@ export class EncryptedStorage {
       await deleteSecret(this.prefix + SECRET_NAME);
       const keys = await AsyncStorage.getAllKeys();
       await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(this.prefix)));
+      await this.blobStore.deleteAll();
     });
   }
 
