@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
+
+const BORDER_WIDTH = 1;
+const MAX_EXTRA_LINE_COUNT = 4;
+const { lineHeight } = typography.body;
+
+/** One line high, and grows with its text before it scrolls. */
+export function ComposerInput(props: Pick<TextInputProps, 'value' | 'onChangeText'>) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <TextInput
+      multiline
+      aria-label="Message"
+      placeholder="Message"
+      placeholderTextColor={colors.secondaryText}
+      cursorColor={colors.accent}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      style={[styles.input, isFocused && styles.focused]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...typography.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    maxHeight: sizes.touchTarget + MAX_EXTRA_LINE_COUNT * lineHeight,
+    paddingVertical: (sizes.touchTarget - lineHeight) / 2 - BORDER_WIDTH,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.outline,
+    backgroundColor: colors.field,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    // A phone's multiline input grows by itself. A browser's textarea needs this property.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+  focused: { borderColor: colors.accent },
+});

@@ -1,0 +1,39 @@
+import { formatRelativeDay } from '@loupe/domain/time/format';
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/components/ui/stack';
+import { Tag } from '@/components/ui/tag';
+import { spacing } from '@/constants/theme';
+import { useToday } from '@/hooks/use-clock';
+
+import { MessageBubble } from './message-bubble';
+import { PrescriptionLine } from './prescription-line';
+import { QueuedBubble } from './queued-bubble';
+import type { ThreadRow } from './thread-rows';
+
+type ThreadItemProps = { row: ThreadRow; canSend: boolean; onOpenImage: (url: string) => void };
+
+export function ThreadItem({ row, canSend, onOpenImage }: ThreadItemProps) {
+  switch (row.type) {
+    case 'day':
+      return <DayLabel date={row.at} />;
+    case 'message':
+      return <MessageBubble message={row.message} onOpenImage={onOpenImage} />;
+    case 'queued':
+      return <QueuedBubble message={row.message} canRetry={canSend} />;
+    case 'prescription':
+      return <PrescriptionLine prescription={row.prescription} sharedAt={row.at} />;
+  }
+}
+
+function DayLabel({ date }: { date: string }) {
+  return (
+    <Row justify="center" style={styles.day}>
+      <Tag label={formatRelativeDay(date, useToday())} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,88 @@
+import { formatCount } from '@loupe/domain/text/plural';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { spacing } from '@/constants/theme';
+import { useMarkRead, useUnreadCount } from '@/data/chat-unread';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
+
+import { KeyboardSpacer } from './keyboard-spacer';
+import type { ThreadRow } from './thread-rows';
+
+/** Within this many points of the bottom, the list follows new messages. */
+const BOTTOM_THRESHOLD = 80;
+const POSITION_OPTIONS = { minIndexForVisible: 0, autoscrollToTopThreshold: BOTTOM_THRESHOLD };
+const MOUNTED_SCREEN_COUNT = 7;
+
+type ThreadListProps = {
+  bookingId: string;
+  rows: ThreadRow[];
+  renderRow: (row: ThreadRow) => ReactElement;
+  topContent: ReactElement | null;
+  onTopReached: () => void;
+};
+
+/**
+ * Scrolls a thread, and marks it read while its bottom is on screen. The list is inverted, so the
+ * newest row stays put when older pages load or the keyboard opens. FlashList 2.0 cannot invert.
+ */
+export function ThreadList(props: ThreadListProps) {
+  const { bookingId, rows, renderRow, topContent, onTopReached } = props;
+  const listRef = useRef<FlatList<ThreadRow>>(null);
+  const [isAtBottom, setIsAtBottom] = useState(true);
+  const unreadCount = useUnreadCount(bookingId);
+
+  const newestSequence = rows.find((row) => row.type === 'message')?.message.sequence;
+  useMarkRead(bookingId, useIsScreenVisible() && isAtBottom ? newestSequence : undefined);
+
+  const newestQueuedKey = rows[0]?.type === 'queued' ? rows[0].key : undefined;
+  useEffect(() => {
+    if (newestQueuedKey) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestQueuedKey]);
+
+  return (
+    <>
+      <View style={styles.frame}>
+        <FlatList
+          ref={listRef}
+          role="log"
+          aria-label="Messages"
+          inverted
+          data={rows}
+          renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+          ListFooterComponent={topContent}
+          onEndReached={onTopReached}
+          onScroll={({ nativeEvent }) =>
+            setIsAtBottom(nativeEvent.contentOffset.y <= BOTTOM_THRESHOLD)
+          }
+          scrollEventThrottle={50}
+          windowSize={MOUNTED_SCREEN_COUNT}
+          maintainVisibleContentPosition={POSITION_OPTIONS}
+          // Android's default of true stops text selection in rows, and can blank an inverted list.
+          removeClippedSubviews={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+        {!isAtBottom && (
+          <Button
+            label={unreadCount > 0 ? formatCount(unreadCount, 'new message') : 'Latest'}
+            icon="arrow-down"
+            variant={unreadCount > 0 ? 'primary' : 'secondary'}
+            size="compact"
+            onPress={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
+            style={styles.latestButton}
+          />
+        )}
+      </View>
+      <KeyboardSpacer />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { paddingVertical: spacing.sm, paddingHorizontal: spacing.gutter },
+  row: { paddingVertical: spacing.xs },
+  latestButton: { position: 'absolute', alignSelf: 'center', bottom: spacing.md },
+});

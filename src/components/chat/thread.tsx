@@ -1,0 +1,55 @@
+import type { BookingDetail } from '@loupe/domain/bookings/schemas';
+import { useMemo, useState } from 'react';
+
+import { PhotoViewer } from '@/components/photos/photo-viewer';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryFallback, QueryView } from '@/components/ui/query-view';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { useMessages } from '@/data/chat-history';
+import { useQueuedMessages } from '@/data/chat-queue';
+import { useToday } from '@/hooks/use-clock';
+
+import { ThreadItem } from './thread-item';
+import { ThreadList } from './thread-list';
+import { buildThreadRows } from './thread-rows';
+
+export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: boolean }) {
+  const { id, chatChannelId, patient, prescriptions } = booking;
+  const query = useMessages(booking);
+  const { data: messages, hasNextPage: hasOlderMessages } = query;
+  const queuedMessages = useQueuedMessages(chatChannelId);
+  const today = useToday();
+  const [openImageUrl, setOpenImageUrl] = useState<string | null>(null);
+  const rows = useMemo(
+    () => buildThreadRows({ messages, hasOlderMessages, queuedMessages, prescriptions, today }),
+    [messages, hasOlderMessages, queuedMessages, prescriptions, today],
+  );
+
+  if (rows.length === 0) {
+    const message = canSend
+      ? `Ask ${patient.firstName} a question, or request a photo. Only the two of you see this chat.`
+      : 'Nothing was written while this chat was open.';
+    return (
+      <ScrollBody onRefresh={query.refetch}>
+        <QueryView query={query}>
+          {() => <EmptyState icon="chatbubbles-outline" title="No messages" message={message} />}
+        </QueryView>
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <>
+      <ThreadList
+        bookingId={id}
+        rows={rows}
+        renderRow={(row) => (
+          <ThreadItem row={row} canSend={canSend} onOpenImage={setOpenImageUrl} />
+        )}
+        topContent={!messages || hasOlderMessages ? <QueryFallback query={query} /> : null}
+        onTopReached={() => hasOlderMessages && void query.fetchNextPage({ cancelRefetch: false })}
+      />
+      {openImageUrl && <PhotoViewer urls={[openImageUrl]} onClose={() => setOpenImageUrl(null)} />}
+    </>
+  );
+}
