@@ -1,3 +1,71 @@
+import { MAX_PAGE_SIZE } from '@loupe/domain/api/page';
+import { officeTicketRoutes } from '@loupe/domain/support/routes';
+import type { Ticket } from '@loupe/domain/support/schemas';
+import { useQuery } from '@tanstack/react-query';
+
+import { OFFICE_API_KEY } from '../credentials';
+import { callAsOffice } from './api';
+import { ActionButton, ActionForm, Panel, StatusTag } from './controls';
+
+const LIST_QUERY = { status: 'open,answered', limit: MAX_PAGE_SIZE };
+
 export function TicketsPanel() {
-  return null;
+  const { data: tickets = [] } = useQuery({
+    queryKey: ['tickets'],
+    queryFn: () => callAsOffice(officeTicketRoutes.list, { query: LIST_QUERY }),
+    select: ({ items }) => items,
+  });
+  return (
+    <Panel title="Support: tickets">
+      {tickets.length === 0 && <small>No tickets to answer.</small>}
+      <ul>
+        {tickets.map((ticket) => (
+          <TicketItem key={ticket.id} ticket={ticket} />
+        ))}
+      </ul>
+    </Panel>
+  );
+}
+
+async function openFile(url: string): Promise<void> {
+  const response = await fetch(url, { headers: { Authorization: `Bearer ${OFFICE_API_KEY}` } });
+  window.open(URL.createObjectURL(await response.blob()));
+}
+
+function TicketItem({ ticket }: { ticket: Ticket }) {
+  const { id, practitioner, attachmentUrl, replies } = ticket;
+  const params = { id };
+  const sendReply = (text: string) =>
+    callAsOffice(officeTicketRoutes.reply, { params, body: { text } });
+  const closeTicket = () => callAsOffice(officeTicketRoutes.close, { params });
+
+  return (
+    <li className="stack" aria-label={ticket.subject}>
+      <div className="row">
+        <strong>{ticket.subject}</strong> <StatusTag status={ticket.status} />
+        <small>
+          {practitioner.name || practitioner.phone} · {ticket.category}
+        </small>
+      </div>
+      <p>{ticket.message}</p>
+      {replies.map(({ from, text }, index) => (
+        <p key={index}>
+          <small>{from}:</small> {text}
+        </p>
+      ))}
+      <ActionForm
+        key={replies.length}
+        submitLabel="Reply"
+        action={(getValue) => sendReply(getValue('text'))}
+      >
+        <textarea name="text" aria-label="Answer" />
+      </ActionForm>
+      <div className="row">
+        {attachmentUrl && (
+          <ActionButton label="View screenshot" action={() => openFile(attachmentUrl)} />
+        )}
+        <ActionButton label="Close ticket" action={closeTicket} />
+      </div>
+    </li>
+  );
 }

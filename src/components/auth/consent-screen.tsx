@@ -1,4 +1,3 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import { useState } from 'react';
 
 import { BrandScreen } from '@/components/shell/brand-screen';
@@ -12,6 +11,7 @@ import { TextButton } from '@/components/ui/text-button';
 import { useOfflineRefusal } from '@/data/network';
 import { useAcceptTerms } from '@/data/profile';
 import { useSession } from '@/data/session';
+import { openLegalPage } from '@/lib/legal-pages';
 
 const CONSENT_MISSING = { code: 'consent_missing', message: 'Tick the box to continue.' };
 
@@ -20,7 +20,6 @@ export function ConsentScreen() {
   const [hasConsented, setHasConsented] = useState(false);
   const acceptTerms = useAcceptTerms();
   const offlineRefusal = useOfflineRefusal('continue');
-  const openLegalPage = (name: string) => void openBrowserAsync(`${services.apiUrl}/legal/${name}`);
 
   return (
     <BrandScreen
@@ -60,8 +59,16 @@ export function ConsentScreen() {
         />
       </ListCard>
       <Row wrap justify="space-between">
-        <TextButton role="link" label="Terms of use" onPress={() => openLegalPage('terms')} />
-        <TextButton role="link" label="Privacy policy" onPress={() => openLegalPage('privacy')} />
+        <TextButton
+          role="link"
+          label="Terms of use"
+          onPress={() => openLegalPage(services.apiUrl, 'terms')}
+        />
+        <TextButton
+          role="link"
+          label="Privacy policy"
+          onPress={() => openLegalPage(services.apiUrl, 'privacy')}
+        />
         <TextButton label="Sign out" onPress={() => void signOut()} />
       </Row>
     </BrandScreen>

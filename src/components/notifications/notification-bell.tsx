@@ -9,7 +9,7 @@ export function formatUnreadCount(count: number): string {
 }
 
 export function NotificationBell() {
-  const unreadCount = useUnreadSummary()?.count ?? 0;
+  const unreadCount = useUnreadSummary().data?.count ?? 0;
   return (
     <IconButton
       icon="notifications-outline"

@@ -1,11 +1,16 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { useSession } from '@/data/session';
 
 import { AppFrame } from './app-frame';
 import { BrandScreen } from './brand-screen';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  const { reportCrash } = useSession().services;
+  useEffect(() => reportCrash?.(error), [reportCrash, error]);
+
   return (
     <AppFrame>
       <BrandScreen

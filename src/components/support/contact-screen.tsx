@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { TICKET_CATEGORIES, ticketInputSchema } from '@loupe/domain/support/schemas';
+import { Redirect } from 'expo-router';
+import { Controller, useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { DiscardGuard } from '@/components/ui/discard-guard';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { Field } from '@/components/ui/field';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { Row } from '@/components/ui/stack';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { useOfflineRefusal } from '@/data/network';
+import { useCreateTicket } from '@/data/support';
+
+import { ScreenshotField, useScreenshotUpload } from './screenshot-field';
+
+const UPLOAD_PENDING = { code: 'upload_pending', message: 'Your screenshot is still uploading.' };
+
+export function ContactScreen() {
+  const createTicket = useCreateTicket();
+  const screenshotUpload = useScreenshotUpload();
+  const offlineRefusal = useOfflineRefusal('send this');
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(ticketInputSchema),
+    defaultValues: { category: '', subject: '', message: '' },
+  });
+  const { data: attachmentUrl, isPending: isUploading } = screenshotUpload.mutation;
+  const submitForm = handleSubmit((values) => createTicket.mutate({ ...values, attachmentUrl }));
+
+  if (createTicket.data) return <Redirect href={`/help/tickets/${createTicket.data.id}`} />;
+  return (
+    <StackScreen
+      title="Contact support"
+      footer={
+        <>
+          <ErrorNotice error={createTicket.error} />
+          <Button
+            label="Send ticket"
+            refusal={offlineRefusal ?? (isUploading ? UPLOAD_PENDING : null)}
+            isLoading={createTicket.isPending}
+            onPress={() => void submitForm()}
+          />
+        </>
+      }
+    >
+      <ScrollBody>
+        <Controller
+          control={control}
+          name="category"
+          render={({ field, fieldState }) => (
+            <Field label="Category" error={fieldState.error?.message}>
+              <Row wrap role="radiogroup" aria-label="Category">
+                {TICKET_CATEGORIES.map((category) => (
+                  <Chip
+                    key={category}
+                    label={category}
+                    isSelected={field.value === category}
+                    onPress={() => field.onChange(category)}
+                  />
+                ))}
+              </Row>
+            </Field>
+          )}
+        />
+        <FormTextField control={control} name="subject" label="Subject" />
+        <FormTextField
+          control={control}
+          name="message"
+          label="Message"
+          hint="Name a visit by its date and time, not by the patient."
+          multiline
+        />
+        <ScreenshotField {...screenshotUpload} />
+      </ScrollBody>
+      <DiscardGuard
+        isActive={formState.isDirty}
+        title="Discard this ticket?"
+        message="What you wrote has not been sent."
+      />
+    </StackScreen>
+  );
+}
