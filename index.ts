@@ -8,6 +8,7 @@ import { openWebSocket } from '@/api/socket-transport';
 import { createSession } from '@/data/session';
 import { getApiUrl } from '@/lib/api-url';
 import { deviceCallMedia } from '@/lib/device-call-media';
+import { startCrashReports } from '@/lib/crash-reports';
 import { Root } from '@/root';
 
 const session = createSession({
@@ -15,6 +16,7 @@ const session = createSession({
   getDeviceTime: () => Date.now(),
   openSocket: openWebSocket,
   callMedia: deviceCallMedia,
+  reportCrash: startCrashReports(),
 });
 
 registerRootComponent(() => createElement(Root, { session, routes }));

@@ -9,6 +9,7 @@ import { Root } from '@/root';
 
 import { devCallMedia } from './call-media/dev-call-media';
 import { SignInOverlay } from './overlay/sign-in-overlay';
+import { createLocalPushGateway } from './push/local-push-gateway';
 
 const routes = require.context('../src/app', true, /\.tsx$/);
 
@@ -18,6 +19,7 @@ const session = createSession({
   getDeviceTime: () => Date.now(),
   openSocket: openWebSocket,
   callMedia: devCallMedia,
+  createPushGateway: createLocalPushGateway,
 });
 
 function DevRoot() {

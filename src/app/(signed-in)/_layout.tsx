@@ -5,6 +5,7 @@ import { useState } from 'react';
 
 import { ProfileGate } from '@/components/auth/profile-gate';
 import { SignInRedirect } from '@/components/auth/sign-in-redirect';
+import { NotificationTargetHandler } from '@/components/notifications/notification-target-handler';
 import { BannerHost } from '@/components/shell/banner-host';
 import { AccountContext } from '@/data/account-context';
 import { useSessionState } from '@/data/session';
@@ -24,6 +25,7 @@ export default function SignedInLayout() {
           <BottomSheetModalProvider>
             <Stack screenOptions={{ headerShown: false }} />
           </BottomSheetModalProvider>
+          <NotificationTargetHandler />
         </ProfileGate>
         <BannerHost />
       </QueryClientProvider>

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@loupe/domain/time/durations';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
@@ -20,15 +20,17 @@ export function BannerHost() {
   const { store, hideBanner } = useAccount().banners;
   const { banner } = useStore(store);
   const insets = useSafeAreaInsets();
+  const isTargetOpen = usePathname() === banner?.targetRoute;
 
   useEffect(() => {
     if (!banner) return;
+    if (isTargetOpen) return hideBanner();
     AccessibilityInfo.announceForAccessibility(banner.title);
     const timer = setTimeout(hideBanner, VISIBLE_MS[banner.tone]);
     return () => clearTimeout(timer);
-  }, [banner, hideBanner]);
+  }, [banner, isTargetOpen, hideBanner]);
 
-  if (!banner) return null;
+  if (!banner || isTargetOpen) return null;
   const { tone, title, body, targetRoute, onOpen } = banner;
 
   function openTarget(path: string) {

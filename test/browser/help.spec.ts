@@ -1,0 +1,81 @@
+import { answerTicket, createTicket, TICKET } from '../support/tickets';
+import { createImage } from '../support/uploads';
+import { expect, getButton, openApp, openTab, test } from './fixtures';
+
+async function fillTicketForm(page, practice) {
+  await openApp(page, practice, '/help');
+  await getButton(page, 'Contact support').click();
+  await page.getByRole('radio', { name: TICKET.category }).click();
+  await page.getByLabel('Subject').fill(TICKET.subject);
+  await page.getByLabel('Message').fill(TICKET.message);
+}
+
+test('searching the FAQ finds an answer', async ({ page, practice }) => {
+  await openApp(page, practice, '/account');
+  await getButton(page, /^Help and support/).click();
+
+  await page.getByLabel('Search questions').fill('What is the Commission?');
+  await getButton(page, /^When do I get paid/).click();
+
+  await expect(page.getByText('less 15% commission')).toBeVisible();
+  await expect(getButton(page, 'What works offline?')).toBeHidden();
+});
+
+test('a ticket reaches support with its screenshot, and is listed with the answer', async ({
+  page,
+  practice,
+}) => {
+  await fillTicketForm(page, practice);
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Add a screenshot').click();
+  const buffer = await createImage().toBuffer();
+  await (await fileChooser).setFiles({ name: 'screen.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(getButton(page, 'Remove screenshot')).toBeVisible();
+
+  await getButton(page, 'Send ticket').click();
+
+  await expect(page.getByText('Sent to support')).toBeVisible();
+  const [ticket] = (await practice.server.office.get('/office/tickets')).items;
+  expect(ticket).toMatchObject({ ...TICKET, attachmentUrl: expect.stringMatching(/^\/files\//) });
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Your tickets');
+  await answerTicket(practice, ticket.id);
+  await expect(getButton(page, /^Payout is late.*Answered.*We sent it today/)).toBeVisible();
+});
+
+test('sending again after a lost reply makes one ticket', async ({ page, practice }) => {
+  await fillTicketForm(page, practice);
+  const dropReply = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/tickets', dropReply, { times: 1 });
+  await getButton(page, 'Send ticket').click();
+  await expect(page.getByRole('alert')).toContainText("We can't reach Loupe");
+
+  await getButton(page, 'Send ticket').click();
+
+  await expect(page.getByText('Sent to support')).toBeVisible();
+  expect((await practice.practitioner.get('/tickets')).items).toHaveLength(1);
+});
+
+test('leaving an unsent ticket asks first', async ({ page, practice }) => {
+  await fillTicketForm(page, practice);
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+  await expect(page.getByLabel('Message')).toHaveValue(TICKET.message);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+
+  await expect(page.getByRole('heading', { name: 'Help and support' })).toBeVisible();
+});
+
+test('replying to an answer sends the ticket back to support', async ({ page, practice }) => {
+  const { id } = await answerTicket(practice, (await createTicket(practice)).id);
+  await openApp(page, practice, `/help/tickets/${id}`);
+
+  await page.getByLabel('Your reply').fill('Still <b>nothing</b>');
+  await getButton(page, 'Send reply').click();
+
+  await expect(page.getByText('Sent to support')).toBeVisible();
+  await expect(page.getByLabel('Your reply')).toHaveValue('');
+  await expect(page.getByText('Still <b>nothing</b>')).toBeVisible();
+});

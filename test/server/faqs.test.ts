@@ -1,0 +1,48 @@
+import { searchFaqs } from '@loupe/domain/support/faq-search';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { signIn } from '../support/practitioners';
+import { setUpServer } from '../support/test-server';
+
+async function listFaqs(testContext, options?) {
+  const practitioner = await signIn(await setUpServer(testContext, options));
+  return (await practitioner.get('/faqs?limit=100')).items;
+}
+
+test('FAQs are paged in order', async (testContext) => {
+  const practitioner = await signIn(await setUpServer(testContext));
+
+  const { nextCursor } = await practitioner.get('/faqs?limit=2');
+  const { items } = await practitioner.get(`/faqs?limit=2&cursor=${nextCursor}`);
+
+  assert.deepEqual([items[0].order, items[1].order], [3, 4]);
+});
+
+test("answers quote the deployment's commission and currency", async (testContext) => {
+  const faqs = await listFaqs(testContext, { currency: 'JPY', commissionBps: 1750 });
+
+  assert.match(JSON.stringify(faqs), /17\.5% commission.*from ¥500 up/);
+});
+
+test('search puts the answer to a typed question first', async (testContext) => {
+  const faqs = await listFaqs(testContext);
+  const expectedQuestions = {
+    '  COMMISSION ': 'When do I get paid, and what is the commission?',
+    'Why did my withdrawal fail?': 'What if a withdrawal fails?',
+    'failed withdrawals': 'What if a withdrawal fails?',
+    'patient doesn’t join': "What happens if the patient doesn't join?",
+    'no show': "What happens if the patient doesn't join?",
+    holiday: 'How do I take time off?',
+  };
+
+  for (const [query, expectedQuestion] of Object.entries(expectedQuestions)) {
+    assert.equal(searchFaqs(faqs, query)[0]?.question, expectedQuestion, query);
+  }
+});
+
+test('a blank search keeps every FAQ in order', async (testContext) => {
+  const faqs = await listFaqs(testContext);
+
+  assert.deepEqual(searchFaqs(faqs, '  '), faqs);
+});
