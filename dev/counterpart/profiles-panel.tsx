@@ -1,37 +1,130 @@
+import { formatMoney } from '@loupe/domain/money/format';
 import { reviewRoutes } from '@loupe/domain/profile/routes';
-import type { Practitioner } from '@loupe/domain/profile/schemas';
+import { hasSavedDetails } from '@loupe/domain/profile/rules';
+import { DOCUMENT_KIND_NAMES, type Practitioner } from '@loupe/domain/profile/schemas';
+import axios from 'axios';
 
+import { OFFICE_API_KEY } from '../credentials';
 import { callAsOffice } from './api';
-import { ActionButton, Panel, StatusTag } from './controls';
+import { ActionButton, ActionForm, Panel, StatusTag } from './controls';
 
-const REJECTION = { reason: 'The registration number does not match the licence.' };
-const SUSPENSION = { reason: 'We are looking into a complaint.' };
+type PractitionerProps = { practitioner: Practitioner };
 
 export function ProfilesPanel({ practitioners }: { practitioners: Practitioner[] }) {
   return (
     <Panel title="Reviewer: profiles">
       <ul>
         {practitioners.map((practitioner) => (
-          <ProfileItem key={practitioner.id} {...practitioner} />
+          <li key={practitioner.id}>
+            <details open={practitioner.status === 'pending'}>
+              <summary>
+                <strong>{practitioner.name || practitioner.phone}</strong>{' '}
+                <StatusTag status={practitioner.status} />
+              </summary>
+              <div className="stack">
+                <ProfileDetails practitioner={practitioner} />
+                <ProfileFiles practitioner={practitioner} />
+                <Decisions practitioner={practitioner} />
+              </div>
+            </details>
+          </li>
         ))}
       </ul>
     </Panel>
   );
 }
 
-function ProfileItem({ id, name, phone, status, revision }: Practitioner) {
-  const params = { id };
-  const approveProfile = () => callAsOffice(reviewRoutes.approve, { params, body: { revision } });
-  const rejectProfile = () => callAsOffice(reviewRoutes.reject, { params, body: REJECTION });
-  const suspendProfile = () => callAsOffice(reviewRoutes.suspend, { params, body: SUSPENSION });
+function ProfileDetails({ practitioner }: PractitionerProps) {
+  if (!hasSavedDetails(practitioner)) return <p>This profile has not been filled in yet.</p>;
+  const { qualifications, feeMinor, currency, slotMinutes, timeZone } = practitioner;
+  const details = {
+    Phone: practitioner.phone,
+    Specialization: practitioner.specialization,
+    'Registration number': practitioner.registrationNo,
+    Qualifications: qualifications
+      .map(({ degree, institution, year }) => `${degree}, ${institution}, ${year}`)
+      .join('; '),
+    'Years of experience': practitioner.experienceYears,
+    Languages: practitioner.languages.join(', '),
+    Visits: `${formatMoney(feeMinor, currency)} for ${slotMinutes} min, ${timeZone}`,
+    Bio: practitioner.bio || 'None',
+    'Clinic address': practitioner.clinicAddress ?? 'None',
+  };
   return (
-    <li className="row">
-      <strong>{name || phone}</strong> <StatusTag status={status} />
+    <div>
+      {Object.entries(details).map(([label, value]) => (
+        <p key={label}>
+          <small>{label}</small> {value}
+        </p>
+      ))}
+    </div>
+  );
+}
+
+function ProfileFiles({ practitioner: { documents, photoUrl, signatureUrl } }: PractitionerProps) {
+  return (
+    <div className="row">
+      {documents.map(({ id, kind, fileName, fileUrl }) => (
+        <ActionButton
+          key={id}
+          label={`${DOCUMENT_KIND_NAMES[kind]}: ${fileName}`}
+          action={() => openFile(fileUrl)}
+        />
+      ))}
+      {photoUrl && <ActionButton label="Photo" action={() => openFile(photoUrl)} />}
+      {signatureUrl && <ActionButton label="Signature" action={() => openFile(signatureUrl)} />}
+    </div>
+  );
+}
+
+/** A link cannot carry the bearer key, so the file opens in a new tab as a blob. */
+async function openFile(url: string): Promise<void> {
+  const headers = { Authorization: `Bearer ${OFFICE_API_KEY}` };
+  const { data } = await axios.get<Blob>(url, { headers, responseType: 'blob' });
+  window.open(URL.createObjectURL(data));
+}
+
+function Decisions({ practitioner: { id, status, revision } }: PractitionerProps) {
+  const params = { id };
+  return (
+    <>
       {(status === 'pending' || status === 'suspended') && (
-        <ActionButton label="Approve" action={approveProfile} />
+        <ActionButton
+          label="Approve"
+          action={() => callAsOffice(reviewRoutes.approve, { params, body: { revision } })}
+        />
       )}
-      {status === 'pending' && <ActionButton label="Reject" action={rejectProfile} />}
-      {status === 'approved' && <ActionButton label="Suspend" action={suspendProfile} />}
-    </li>
+      {status === 'pending' && (
+        <ReasonForm
+          submitLabel="Reject"
+          defaultReason="The registration number does not match the licence."
+          action={(reason) => callAsOffice(reviewRoutes.reject, { params, body: { reason } })}
+        />
+      )}
+      {status === 'approved' && (
+        <ReasonForm
+          submitLabel="Suspend"
+          defaultReason="We are looking into a complaint."
+          action={(reason) => callAsOffice(reviewRoutes.suspend, { params, body: { reason } })}
+        />
+      )}
+    </>
+  );
+}
+
+type ReasonFormProps = {
+  submitLabel: string;
+  defaultReason: string;
+  action: (reason: string) => Promise<unknown>;
+};
+
+function ReasonForm({ submitLabel, defaultReason, action }: ReasonFormProps) {
+  return (
+    <ActionForm submitLabel={submitLabel} action={(getValue) => action(getValue('reason'))}>
+      <label>
+        Reason to {submitLabel.toLowerCase()}
+        <input name="reason" defaultValue={defaultReason} />
+      </label>
+    </ActionForm>
   );
 }

@@ -1,9 +1,12 @@
 import { profileRoutes } from '@loupe/domain/profile/routes';
-import type { Practitioner } from '@loupe/domain/profile/schemas';
+import { needsSubmission } from '@loupe/domain/profile/rules';
+import type { Practitioner, ProfileInput } from '@loupe/domain/profile/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import { useAccount } from './account-context';
+import { storeProfileEdits } from './profile-edits';
+import { refreshQueries } from './query-client';
 
 export const PROFILE_KEY = ['profile'];
 
@@ -26,5 +29,36 @@ export function useAcceptTerms() {
   return useMutation({
     mutationFn: () => api.callRoute(profileRoutes.acceptTerms, {}),
     onSuccess: (profile) => queryClient.setQueryData(PROFILE_KEY, profile),
+  });
+}
+
+/** Saves the profile, and submits it for review if it is a draft or was rejected. */
+export function useSaveProfile() {
+  const { api, queryClient, socket, storage } = useAccount();
+  return useMutation({
+    async mutationFn(body: ProfileInput) {
+      const profile = await api.callRoute(profileRoutes.save, { body });
+      await storeProfileEdits(storage, {});
+      queryClient.setQueryData(PROFILE_KEY, profile);
+      // The time zone may have changed, and the reply to a ping carries its offset.
+      socket.checkConnection();
+      return needsSubmission(profile.status) ? api.callRoute(profileRoutes.submit, {}) : profile;
+    },
+    onSuccess(profile) {
+      queryClient.setQueryData(PROFILE_KEY, profile);
+      // The slot length and the time zone affect every slot and every displayed time.
+      void refreshQueries(queryClient);
+    },
+    meta: { showsErrorInline: true },
+  });
+}
+
+export function useTimeZones() {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: ['time-zones'],
+    queryFn: () => api.callRoute(profileRoutes.listTimeZones, {}),
+    staleTime: 'static',
+    meta: { isTransient: true },
   });
 }

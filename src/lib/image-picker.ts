@@ -1,17 +1,37 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import { RequestError } from '@/api/errors';
+
 import type { LocalFile } from './local-file';
+import { deleteTemporaryFile } from './temporary-file';
 
 // Keeps a 48-megapixel photo well under the upload limit, with detail to spare for zooming.
 const MAX_EDGE_PIXELS = 3000;
 const JPEG_QUALITY = 0.85;
 
-/** Re-encodes any image that the device can read, an iPhone's HEIC included, for the server. */
-export async function convertImage({ uri, name }: LocalFile): Promise<LocalFile> {
+/**
+ * Re-encodes any image that the device can read, an iPhone's HEIC included, for the server.
+ * `source` is a picker's temporary copy, and is deleted.
+ */
+export async function convertImage(
+  source: LocalFile,
+  maxEdgePixels = MAX_EDGE_PIXELS,
+): Promise<LocalFile> {
+  try {
+    return await encodeImage(source, maxEdgePixels);
+  } catch {
+    const message = `We couldn't read ${source.name} as an image. Try a JPEG or PNG copy.`;
+    throw new RequestError(422, { code: 'unreadable_image', message });
+  } finally {
+    deleteTemporaryFile(source);
+  }
+}
+
+async function encodeImage({ uri, name }: LocalFile, maxEdgePixels: number): Promise<LocalFile> {
   const manipulator = ImageManipulator.manipulate(uri);
   let image = await manipulator.renderAsync();
-  const scale = MAX_EDGE_PIXELS / Math.max(image.width, image.height);
+  const scale = maxEdgePixels / Math.max(image.width, image.height);
   if (scale < 1) {
     image = await manipulator.resize({ width: Math.round(image.width * scale) }).renderAsync();
   }
@@ -22,8 +42,11 @@ export async function convertImage({ uri, name }: LocalFile): Promise<LocalFile>
 }
 
 /** Opens the system's photo picker. Returns null if the user cancels. */
-export async function pickImage(): Promise<LocalFile | null> {
+export async function pickImage({
+  maxEdgePixels = MAX_EDGE_PIXELS,
+} = {}): Promise<LocalFile | null> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
   const asset = assets?.[0];
-  return asset ? convertImage({ uri: asset.uri, name: asset.fileName ?? 'photo' }) : null;
+  if (!asset) return null;
+  return convertImage({ uri: asset.uri, name: asset.fileName ?? 'photo' }, maxEdgePixels);
 }

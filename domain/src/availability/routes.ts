@@ -1,13 +1,19 @@
 import { createPageSchema, pageQuerySchema } from '../api/page';
 import { defineRoute } from '../api/route';
-import { availabilitySchema, scheduleUpdateSchema, slotSchema } from './schemas';
+import {
+  availabilityQuerySchema,
+  availabilitySchema,
+  scheduleUpdateSchema,
+  slotSchema,
+} from './schemas';
 
 export const availabilityRoutes = {
   get: defineRoute({
     method: 'get',
     path: '/me/availability',
-    summary: 'Read the schedule and its slots for the next 30 days',
+    summary: 'Read the schedule and its slots for the next `dayCount` days',
     roles: ['practitioner'],
+    query: availabilityQuerySchema,
     reply: availabilitySchema,
   }),
   save: defineRoute({
@@ -15,6 +21,7 @@ export const availabilityRoutes = {
     path: '/me/availability',
     summary: 'Replace the weekly rules and date overrides',
     roles: ['practitioner'],
+    query: availabilityQuerySchema,
     body: scheduleUpdateSchema,
     reply: availabilitySchema,
   }),

@@ -1,19 +1,8 @@
 import { createFieldRefusal, type Refusal } from '../api/refusal';
-import { formatMinuteOfDay, WEEKDAY_NAMES } from '../time/format';
-import type { MinuteRange, RuleInput } from './schemas';
-
-export function doRangesOverlap(first: MinuteRange, second: MinuteRange): boolean {
-  return first.startMin < second.endMin && second.startMin < first.endMin;
-}
-
-export function doesRangeContain(outer: MinuteRange, inner: MinuteRange): boolean {
-  return outer.startMin <= inner.startMin && inner.endMin <= outer.endMin;
-}
-
-/** "10:00 am–11:00 am". */
-export function formatMinuteRange({ startMin, endMin }: MinuteRange): string {
-  return `${formatMinuteOfDay(startMin)}–${formatMinuteOfDay(endMin)}`;
-}
+import { WEEKDAY_NAMES } from '../time/format';
+import { formatMinuteRange } from './format';
+import { doRangesOverlap } from './ranges';
+import type { RuleInput } from './schemas';
 
 export function checkRuleOverlap(rules: RuleInput[]): Refusal | null {
   for (const [index, rule] of rules.entries()) {

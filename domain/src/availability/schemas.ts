@@ -6,10 +6,15 @@ import { MINUTES_PER_DAY } from '../time/durations';
 const MAX_RULE_COUNT = 200;
 const MAX_OVERRIDE_COUNT = 1000;
 
-const minuteRangeSchema = z
+/** Slots are offered for this many calendar days, today included. */
+export const HORIZON_DAY_COUNT = 30;
+
+const minuteOfDaySchema = z.int('Enter a time of day.').min(0).max(MINUTES_PER_DAY);
+
+export const minuteRangeSchema = z
   .object({
-    startMin: z.int().min(0).max(MINUTES_PER_DAY),
-    endMin: z.int().min(0).max(MINUTES_PER_DAY),
+    startMin: minuteOfDaySchema,
+    endMin: minuteOfDaySchema,
   })
   .refine(({ startMin, endMin }) => startMin < endMin, {
     path: ['endMin'],
@@ -27,7 +32,7 @@ const overrideInputSchema = minuteRangeSchema.safeExtend({
 });
 export type OverrideInput = z.infer<typeof overrideInputSchema>;
 
-const scheduleSchema = z.object({
+export const scheduleSchema = z.object({
   rules: z.array(ruleInputSchema).max(MAX_RULE_COUNT, `Use at most ${MAX_RULE_COUNT} ranges.`),
   overrides: z
     .array(overrideInputSchema)
@@ -51,6 +56,23 @@ export const slotSchema = z.object({
 });
 export type Slot = z.infer<typeof slotSchema>;
 
+export const availabilityQuerySchema = z.object({
+  dayCount: z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .max(HORIZON_DAY_COUNT)
+    .default(HORIZON_DAY_COUNT),
+});
+
+const warningSchema = slotSchema.pick({ start: true, end: true, state: true }).extend({
+  bookingId: idSchema,
+  slotId: idSchema,
+  patientName: z.string(),
+  message: z.string(),
+});
+export type ScheduleWarning = z.infer<typeof warningSchema>;
+
 const ownedFields = { id: idSchema, practitionerId: idSchema };
 
 export const availabilitySchema = z.object({
@@ -58,8 +80,11 @@ export const availabilitySchema = z.object({
   overrides: z.array(overrideInputSchema.safeExtend(ownedFields)),
   /** Increases with every change to the rules or overrides. */
   revision: z.int(),
+  /** The dates for which slots were generated, starting with today. */
+  dates: z.array(dateSchema),
+  /** The open and blocked slots of `dates`, and every held or booked one that has not ended. */
   slots: z.array(slotSchema),
   /** One for each held or booked slot that the schedule no longer covers. */
-  warnings: z.array(z.object({ bookingId: idSchema, slotId: idSchema, message: z.string() })),
+  warnings: z.array(warningSchema),
 });
 export type Availability = z.infer<typeof availabilitySchema>;

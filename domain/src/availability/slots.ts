@@ -1,15 +1,12 @@
 import { addCalendarDays, getWeekday } from '../time/calendar';
 import { MINUTE_MS } from '../time/durations';
 import { resolveLocalTime, toLocalDate } from '../time/zone';
-import { doRangesOverlap } from './rules';
-import type { MinuteRange, Schedule } from './schemas';
-
-/** Slots are offered for this many calendar days, today included. */
-const HORIZON_DAYS = 30;
+import { doRangesOverlap, splitRange, subtractRange } from './ranges';
+import { HORIZON_DAY_COUNT, type MinuteRange, type Schedule } from './schemas';
 
 export type Interval = { startAt: number; endAt: number };
 export type GeneratedSlot = Interval & { isBlocked: boolean };
-export type SlotSettings = Schedule & { slotMinutes: number; timeZone: string };
+type SlotSettings = Schedule & { slotMinutes: number; timeZone: string };
 
 export function doIntervalsOverlap(first: Interval, second: Interval): boolean {
   return first.startAt < second.endAt && second.startAt < first.endAt;
@@ -17,7 +14,7 @@ export function doIntervalsOverlap(first: Interval, second: Interval): boolean {
 
 export function listBookableDates(now: number, timeZone: string): string[] {
   const today = toLocalDate(now, timeZone);
-  return Array.from({ length: HORIZON_DAYS }, (_, index) => addCalendarDays(today, index));
+  return Array.from({ length: HORIZON_DAY_COUNT }, (_, index) => addCalendarDays(today, index));
 }
 
 function getRangesOnDate({ rules, overrides }: Schedule, date: string) {
@@ -37,39 +34,43 @@ function getRangesOnDate({ rules, overrides }: Schedule, date: string) {
 export function generateSlots(settings: SlotSettings, date: string): GeneratedSlot[] {
   const { slotMinutes, timeZone } = settings;
   const { openRanges, blockedRanges } = getRangesOnDate(settings, date);
-  const slots: GeneratedSlot[] = [];
+  const candidates = openRanges
+    .flatMap((range) => splitRange(range, slotMinutes))
+    .flatMap((piece) => {
+      const interval = resolveRange(date, piece, timeZone);
+      const isBlocked = blockedRanges.some((block) => doRangesOverlap(block, piece));
+      return interval ? [{ ...interval, isBlocked }] : [];
+    });
 
-  for (const piece of openRanges.flatMap((range) => splitRange(range, slotMinutes))) {
-    const startAt = resolveLocalTime(date, piece.startMin, timeZone);
-    if (startAt === null) continue;
-    const slot = {
-      startAt,
-      endAt: startAt + slotMinutes * MINUTE_MS,
-      isBlocked: blockedRanges.some((block) => doRangesOverlap(block, piece)),
-    };
-    if (!slots.some((other) => doIntervalsOverlap(other, slot))) slots.push(slot);
+  // Open candidates come first, so that a blocked slot never displaces a bookable one.
+  const openCandidates = candidates.filter(({ isBlocked }) => !isBlocked);
+  const blockedCandidates = candidates.filter(({ isBlocked }) => isBlocked);
+  const slots: GeneratedSlot[] = [];
+  for (const candidate of [...openCandidates, ...blockedCandidates]) {
+    if (!slots.some((slot) => doIntervalsOverlap(slot, candidate))) slots.push(candidate);
   }
   return slots.sort((first, second) => first.startAt - second.startAt);
 }
 
-/** Cuts `range` into pieces of `lengthMinutes` and drops the remainder. */
-function splitRange(range: MinuteRange, lengthMinutes: number): MinuteRange[] {
-  const pieces: MinuteRange[] = [];
-  for (
-    let endMin = range.startMin + lengthMinutes;
-    endMin <= range.endMin;
-    endMin += lengthMinutes
-  ) {
-    pieces.push({ startMin: endMin - lengthMinutes, endMin });
-  }
-  return pieces;
+/** Returns null if a clock change skips the first or the last minute of the range. */
+function resolveRange(
+  date: string,
+  { startMin, endMin }: MinuteRange,
+  timeZone: string,
+): Interval | null {
+  const startAt = resolveLocalTime(date, startMin, timeZone);
+  if (startAt === null || resolveLocalTime(date, endMin - 1, timeZone) === null) return null;
+  return { startAt, endAt: startAt + (endMin - startMin) * MINUTE_MS };
 }
 
 /** Whether `range` lies inside the working hours of `date` and outside its blocks. */
 export function isWithinSchedule(schedule: Schedule, date: string, range: MinuteRange): boolean {
   const { openRanges, blockedRanges } = getRangesOnDate(schedule, date);
+  let uncoveredRanges = [range];
+  for (const openRange of openRanges) {
+    uncoveredRanges = uncoveredRanges.flatMap((part) => subtractRange(part, openRange));
+  }
   return (
-    openRanges.some((open) => open.startMin <= range.startMin && range.endMin <= open.endMin) &&
-    !blockedRanges.some((block) => doRangesOverlap(block, range))
+    uncoveredRanges.length === 0 && !blockedRanges.some((block) => doRangesOverlap(block, range))
   );
 }

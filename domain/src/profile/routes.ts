@@ -10,6 +10,7 @@ import {
   practitionerStatusSchema,
   profileInputSchema,
   publicPractitionerSchema,
+  timeZoneOptionSchema,
 } from './schemas';
 
 export const profileRoutes = {
@@ -57,6 +58,13 @@ export const profileRoutes = {
     summary: 'Remove a credential document',
     roles: ['practitioner'],
     reply: emptyReplySchema,
+  }),
+  listTimeZones: defineRoute({
+    method: 'get',
+    path: '/time-zones',
+    summary: 'Read the time zones that a profile can use',
+    roles: ['practitioner'],
+    reply: z.object({ timeZones: z.array(timeZoneOptionSchema) }),
   }),
   listPublic: defineRoute({
     method: 'get',

@@ -1,5 +1,5 @@
 import { createFieldRefusal, type Refusal } from '../api/refusal';
-import type { Practitioner, PractitionerStatus, ProfileInput } from './schemas';
+import type { Practitioner, PractitionerStatus } from './schemas';
 
 /** `action` completes the sentence "You can … once your profile is approved". */
 export function checkApproved(status: PractitionerStatus, action: string): Refusal | null {
@@ -12,7 +12,7 @@ export function checkApproved(status: PractitionerStatus, action: string): Refus
 }
 
 export function checkQualificationYears(
-  qualifications: ProfileInput['qualifications'],
+  qualifications: { year: number }[],
   today: string,
 ): Refusal | null {
   const currentYear = Number(today.slice(0, 4));
@@ -20,6 +20,11 @@ export function checkQualificationYears(
   if (index === -1) return null;
   const message = `Enter a year no later than ${currentYear}.`;
   return createFieldRefusal('invalid_input', `qualifications.${index}.year`, message);
+}
+
+/** Whether the next step is the practitioner's: the profile reaches a reviewer only once submitted. */
+export function needsSubmission(status: PractitionerStatus): boolean {
+  return status === 'draft' || status === 'rejected';
 }
 
 /** The profile is saved whole or not at all, so one required field stands for all of them. */

@@ -19,6 +19,8 @@ export const SPECIALIZATIONS = [
   'Skin care',
 ] as const;
 
+export const SLOT_LENGTHS = [15, 20, 30] as const;
+export const MAX_QUALIFICATION_COUNT = 20;
 const MIN_QUALIFICATION_YEAR = 1950;
 const MAX_FEE_MINOR = 1_000_000_000;
 
@@ -34,7 +36,11 @@ export type PractitionerStatus = z.infer<typeof practitionerStatusSchema>;
 /** An IANA name. The server checks that the zone exists. */
 export const timeZoneSchema = createRequiredTextSchema(64, 'Choose your time zone.');
 
-const qualificationSchema = z.object({
+/** `id` is the IANA name, and `name` reads like "India Standard Time". */
+export const timeZoneOptionSchema = z.object({ id: z.string(), name: z.string() });
+export type TimeZoneOption = z.infer<typeof timeZoneOptionSchema>;
+
+export const qualificationSchema = z.object({
   degree: createRequiredTextSchema(100, 'Enter the degree.'),
   institution: createRequiredTextSchema(200, 'Enter the institution.'),
   year: z
@@ -49,7 +55,7 @@ export const profileInputSchema = z.object({
   qualifications: z
     .array(qualificationSchema)
     .min(1, 'Add at least one qualification.')
-    .max(20, 'List at most 20 qualifications.'),
+    .max(MAX_QUALIFICATION_COUNT, `List at most ${MAX_QUALIFICATION_COUNT} qualifications.`),
   registrationNo: createRequiredTextSchema(60, 'Enter your registration number.'),
   experienceYears: z
     .int('Enter your experience in whole years.')
@@ -63,7 +69,7 @@ export const profileInputSchema = z.object({
     .int('Enter your fee.')
     .positive('The fee must be more than 0.')
     .max(MAX_FEE_MINOR, 'That fee is too high.'),
-  slotMinutes: z.literal([15, 20, 30], 'Choose 15, 20 or 30 minutes.'),
+  slotMinutes: z.literal(SLOT_LENGTHS, 'Choose 15, 20 or 30 minutes.'),
   bio: createTextSchema(2000),
   timeZone: timeZoneSchema,
   clinicAddress: createTextSchema(300).nullish(),
@@ -73,6 +79,12 @@ export type ProfileInput = z.infer<typeof profileInputSchema>;
 
 export const documentKindSchema = z.enum(['license', 'degree', 'id']);
 export type DocumentKind = z.infer<typeof documentKindSchema>;
+
+export const DOCUMENT_KIND_NAMES: Record<DocumentKind, string> = {
+  license: 'Medical licence',
+  degree: 'Degree certificate',
+  id: 'Identity document',
+};
 
 export const credentialDocumentSchema = z.object({
   id: idSchema,

@@ -5,13 +5,13 @@ import { saveSchedule } from './schedule';
 import { getAvailability, listOpenSlots } from './slots';
 
 export const availabilityEndpoints = [
-  implementRoute(availabilityRoutes.get, (context, { caller }) =>
-    getAvailability(context, caller.id),
+  implementRoute(availabilityRoutes.get, (context, { caller, query }) =>
+    getAvailability(context, caller.id, query.dayCount),
   ),
 
-  implementRoute(availabilityRoutes.save, (context, { caller, body }) => {
+  implementRoute(availabilityRoutes.save, (context, { caller, query, body }) => {
     saveSchedule(context, caller.id, body);
-    return getAvailability(context, caller.id);
+    return getAvailability(context, caller.id, query.dayCount);
   }),
 
   implementRoute(availabilityRoutes.listOpenSlots, (context, { params, query }) =>

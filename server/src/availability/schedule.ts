@@ -1,4 +1,5 @@
-import { checkRuleOverlap, doesRangeContain } from '@loupe/domain/availability/rules';
+import { doesRangeContain } from '@loupe/domain/availability/ranges';
+import { checkRuleOverlap } from '@loupe/domain/availability/rules';
 import type {
   Availability,
   OverrideInput,

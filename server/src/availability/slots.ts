@@ -1,6 +1,12 @@
 // Combines the slots that a schedule generates with the intervals that bookings occupy.
 import type { Page, PageQuery } from '@loupe/domain/api/page';
-import type { Availability, Schedule, Slot } from '@loupe/domain/availability/schemas';
+import {
+  type Availability,
+  HORIZON_DAY_COUNT,
+  type Schedule,
+  type ScheduleWarning,
+  type Slot,
+} from '@loupe/domain/availability/schemas';
 import {
   doIntervalsOverlap,
   type GeneratedSlot,
@@ -17,34 +23,40 @@ import { toLocalDate } from '@loupe/domain/time/zone';
 
 import type { Context } from '../context';
 import { buildPage, getPageParams } from '../db/paging';
+import { getPatient } from '../patients/patients';
 import { getPractitionerRow, type PractitionerRow } from '../profile/practitioners';
 import { getSchedule } from './schedule';
 import { type SlotKey, toSlot } from './slot-id';
 
 const MAX_SLOT_LENGTH_MS = 30 * MINUTE_MS;
 
-type OccupyingBooking = SlotKey & { id: string; status: BookingStatus };
+type OccupyingBooking = SlotKey & { id: string; patientId: string; status: BookingStatus };
 
-export function getAvailability(context: Context, practitionerId: string): Availability {
-  const practitioner = getPractitionerRow(context, practitionerId);
-  const { timeZone } = practitioner;
+export function getAvailability(
+  context: Context,
+  id: string,
+  dayCount = HORIZON_DAY_COUNT,
+): Availability {
+  const practitioner = getPractitionerRow(context, id);
+  const { timeZone, scheduleRevision } = practitioner;
   const schedule = getSchedule(context, practitioner);
+  const dates = listBookableDates(context.getNow(), timeZone).slice(0, dayCount);
 
-  const slots = listBookableDates(context.getNow(), timeZone)
+  const slots = dates
     .flatMap((date) => listUnoccupiedSlots(context, practitioner, schedule, date))
     .map((slot) =>
-      toSlot({ ...slot, practitionerId }, slot.isBlocked ? 'blocked' : 'open', timeZone),
+      toSlot({ ...slot, practitionerId: id }, slot.isBlocked ? 'blocked' : 'open', timeZone),
     );
-  const warnings: Availability['warnings'] = [];
-  for (const booking of listOccupyingBookings(context, practitionerId, context.getNow())) {
+  const warnings: ScheduleWarning[] = [];
+  for (const booking of listOccupyingBookings(context, id, context.getNow())) {
     const slot = toSlot(booking, booking.status === 'requested' ? 'held' : 'booked', timeZone);
     slots.push(slot);
     if (!isFinalStatus(booking.status) && !isSlotCovered(schedule, slot)) {
-      warnings.push({ bookingId: booking.id, slotId: slot.id, message: formatWarning(slot) });
+      warnings.push(createWarning(context, booking, slot));
     }
   }
   slots.sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
-  return { ...schedule, revision: practitioner.scheduleRevision, slots, warnings };
+  return { ...schedule, revision: scheduleRevision, dates, slots, warnings };
 }
 
 export function listOpenSlots(context: Context, id: string, query: PageQuery): Page<Slot> {
@@ -100,7 +112,7 @@ function listOccupyingBookings(
   to = Number.MAX_SAFE_INTEGER,
 ): OccupyingBooking[] {
   return db.getRows<OccupyingBooking>(
-    `SELECT id, practitionerId, status, startAt, endAt FROM bookings
+    `SELECT id, practitionerId, patientId, status, startAt, endAt FROM bookings
      WHERE practitionerId = :practitionerId AND isOccupying
        AND startAt > :earliestStartAt AND startAt < :to AND endAt > :from`,
     { practitionerId, from, to, earliestStartAt: from - MAX_SLOT_LENGTH_MS },
@@ -113,8 +125,16 @@ function isSlotCovered(schedule: Schedule, { start, end }: Slot): boolean {
   return isWithinSchedule(schedule, getInstantDate(start), { startMin, endMin });
 }
 
-function formatWarning({ start, state }: Slot): string {
-  const bookingName = state === 'held' ? 'request for' : 'visit on';
-  const time = formatWeekdayDateAndTime(start);
-  return `The ${bookingName} ${time} is outside these hours and still stands.`;
+function createWarning(context: Context, booking: OccupyingBooking, slot: Slot): ScheduleWarning {
+  const { id: slotId, start, end, state } = slot;
+  const subject = state === 'held' ? 'The request for' : 'The visit on';
+  return {
+    bookingId: booking.id,
+    slotId,
+    start,
+    end,
+    state,
+    patientName: getPatient(context, booking.patientId).firstName,
+    message: `${subject} ${formatWeekdayDateAndTime(start)} is outside these hours and still stands.`,
+  };
 }

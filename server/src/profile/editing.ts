@@ -1,10 +1,16 @@
-import { checkProfileComplete, checkQualificationYears } from '@loupe/domain/profile/rules';
+import {
+  checkProfileComplete,
+  checkQualificationYears,
+  needsSubmission,
+} from '@loupe/domain/profile/rules';
 import type { Practitioner, ProfileInput } from '@loupe/domain/profile/schemas';
 import { isKnownTimeZone, toLocalDate } from '@loupe/domain/time/zone';
 
 import type { Context } from '../context';
 import { attachFile, type Reader } from '../files/access';
+import { FILE_URL_PREFIX } from '../files/storage';
 import { assertAllowed, createConflictError, createInvalidFieldError } from '../http/refusals';
+import { createNotification } from '../notifications/notifications';
 import { getPractitioner, getPractitionerRow } from './practitioners';
 
 const IMAGE_READERS: Record<'photoUrl' | 'signatureUrl', Reader[]> = {
@@ -35,6 +41,9 @@ export function saveProfile(context: Context, id: string, input: ProfileInput): 
       const owner = { role: 'practitioner', id } as const;
       if (url) attachFile(context, { url, field, owner, readers: IMAGE_READERS[field] });
     }
+    if (current.photoUrl && current.photoUrl !== columns.photoUrl) {
+      unpublishPhoto(context, current.photoUrl);
+    }
     if (input.registrationNo !== current.registrationNo) recordCredentialChange(context, id);
     context.db.runStatement(
       `UPDATE practitioners SET
@@ -62,9 +71,9 @@ export function submitProfile(context: Context, id: string): Practitioner {
       throw createConflictError('suspended', 'Your account is suspended. Please contact support.');
     }
     assertAllowed(checkProfileComplete(practitioner));
+    if (!needsSubmission(practitioner.status)) return practitioner;
     context.db.runStatement(
-      `UPDATE practitioners SET status = 'pending', statusReason = NULL
-       WHERE id = :id AND status IN ('draft', 'rejected')`,
+      "UPDATE practitioners SET status = 'pending', statusReason = NULL WHERE id = :id",
       { id },
     );
     return getPractitioner(context, id);
@@ -72,11 +81,29 @@ export function submitProfile(context: Context, id: string): Practitioner {
 }
 
 /** Invalidates any review in progress, and sends an approved profile back to review. */
-export function recordCredentialChange({ db }: Context, id: string): void {
-  db.runStatement(
+export function recordCredentialChange(context: Context, id: string): void {
+  const wasApproved = getPractitionerRow(context, id).status === 'approved';
+  context.db.runStatement(
     `UPDATE practitioners
      SET revision = revision + 1, status = IIF(status = 'approved', 'pending', status)
      WHERE id = :id`,
     { id },
+  );
+  if (wasApproved) {
+    createNotification(context, id, {
+      type: 'account',
+      title: 'Your profile is back in review',
+      body: 'Your credentials changed, so a reviewer will check them again.',
+      targetRoute: '/profile',
+    });
+  }
+}
+
+/** Patients and the platform can no longer read a photo that was replaced or removed. */
+function unpublishPhoto({ db }: Context, photoUrl: string): void {
+  db.runStatement(
+    `DELETE FROM file_grants
+     WHERE fileId = :fileId AND readerRole IN ('patient', 'platform') AND readerId = '*'`,
+    { fileId: photoUrl.slice(FILE_URL_PREFIX.length) },
   );
 }

@@ -10,6 +10,7 @@ import {
   toPublicPractitioner,
 } from './practitioners';
 import { approvePractitioner, rejectPractitioner, suspendPractitioner } from './review';
+import { listTimeZones } from './time-zones';
 
 export const profileEndpoints = [
   implementRoute(profileRoutes.get, (context, { caller }) => getPractitioner(context, caller.id)),
@@ -32,6 +33,8 @@ export const profileEndpoints = [
     await removeDocument(context, caller.id, params.id);
     return {};
   }),
+
+  implementRoute(profileRoutes.listTimeZones, () => ({ timeZones: listTimeZones() })),
 
   implementRoute(profileRoutes.listPublic, (context, { query }) =>
     listPractitioners(context, { ...query, status: ['approved'] }, toPublicPractitioner),

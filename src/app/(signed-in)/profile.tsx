@@ -1,5 +1,1 @@
-import { StackScreen } from '@/components/ui/stack-screen';
-
-export default function ProfileRoute() {
-  return <StackScreen title="Profile setup" />;
-}
+export { ProfileScreen as default } from '@/components/profile/profile-screen';

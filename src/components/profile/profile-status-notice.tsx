@@ -1,3 +1,4 @@
+import { hasLicense } from '@loupe/domain/profile/rules';
 import type { Practitioner } from '@loupe/domain/profile/schemas';
 import type { ComponentProps } from 'react';
 
@@ -22,7 +23,9 @@ function describeStatus(profile: Practitioner): ComponentProps<typeof Notice> {
       return {
         tone: 'caution',
         title: 'Pending review',
-        body: "A reviewer is checking your credentials. Patients can't book you until that is done.",
+        body: hasLicense(profile)
+          ? "A reviewer is checking your credentials. Patients can't book you until that is done."
+          : "Add your medical licence. A reviewer can't approve your profile without it.",
       };
     case 'approved':
       return { tone: 'good', title: 'Live', body: 'Patients can see your profile and book you.' };

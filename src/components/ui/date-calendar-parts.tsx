@@ -2,7 +2,7 @@
 // "today" from the device instead of from the practitioner's time zone.
 import { getMonthName, getWeekdayName, WEEKDAY_NAMES } from '@loupe/domain/time/format';
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
 import { type ColorName, colors, radii, sizes } from '@/constants/theme';
@@ -18,13 +18,16 @@ const COLUMN_NAMES = [
   ...WEEKDAY_NAMES.slice(0, FIRST_WEEKDAY),
 ];
 
-type CalendarState = {
-  today: string;
-  from?: string;
-  to?: string;
+/** A dot under a date. Screen readers read `label` after the date. */
+export type DateMarker = { color: ColorName; label: string };
+
+export type CalendarOptions = {
   minDate?: string;
   maxDate?: string;
+  markers?: Record<string, DateMarker>;
 };
+
+type CalendarState = CalendarOptions & { today: string; from?: string; to?: string };
 
 export const CalendarContext = createContext<CalendarState>({ today: '' });
 
@@ -78,7 +81,7 @@ export function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
 type CalendarDayProps = { date?: DateData; onPress?: (date: DateData) => void };
 
 export function CalendarDay({ date, onPress }: CalendarDayProps) {
-  const { today, from, to, minDate, maxDate } = use(CalendarContext);
+  const { today, from, to, minDate, maxDate, markers } = use(CalendarContext);
   if (!date) return null;
 
   const { dateString, day, year } = date;
@@ -86,12 +89,13 @@ export function CalendarDay({ date, onPress }: CalendarDayProps) {
   const isEndpoint = dateString === from || dateString === to;
   const isDisabled = dateString < (minDate ?? dateString) || dateString > (maxDate ?? dateString);
   const textColor: ColorName = isEndpoint ? 'inverseText' : 'text';
+  const marker = markers?.[dateString];
   const label = `${getWeekdayName(dateString)} ${day} ${getMonthName(dateString)} ${year}`;
 
   return (
     <Touchable
       role="checkbox"
-      aria-label={label}
+      aria-label={marker ? `${label}, ${marker.label}` : label}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress?.(date)}
@@ -106,6 +110,14 @@ export function CalendarDay({ date, onPress }: CalendarDayProps) {
       <Text weight={isEndpoint ? 'bold' : 'medium'} color={textColor} maxFontSizeMultiplier={1.4}>
         {day}
       </Text>
+      {marker && (
+        <View
+          style={[
+            styles.marker,
+            { backgroundColor: colors[isEndpoint ? textColor : marker.color] },
+          ]}
+        />
+      )}
     </Touchable>
   );
 }
@@ -119,6 +131,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.field,
   },
+  marker: { position: 'absolute', bottom: 4, width: 6, height: 6, borderRadius: radii.pill },
   today: { borderWidth: 1, borderColor: colors.accent },
   selected: { backgroundColor: colors.tint },
   endpoint: { backgroundColor: colors.accent },

@@ -1,0 +1,31 @@
+// Arithmetic on ranges of minutes within one day. A range includes its start but not its end.
+import type { MinuteRange } from './schemas';
+
+export function doRangesOverlap(first: MinuteRange, second: MinuteRange): boolean {
+  return first.startMin < second.endMin && second.startMin < first.endMin;
+}
+
+export function doesRangeContain(outer: MinuteRange, inner: MinuteRange): boolean {
+  return outer.startMin <= inner.startMin && inner.endMin <= outer.endMin;
+}
+
+/** Cuts `range` into pieces of `lengthMinutes` and drops the remainder. */
+export function splitRange(range: MinuteRange, lengthMinutes: number): MinuteRange[] {
+  const pieceCount = Math.floor((range.endMin - range.startMin) / lengthMinutes);
+  return Array.from({ length: pieceCount }, (_, index) => {
+    const startMin = range.startMin + index * lengthMinutes;
+    return { startMin, endMin: startMin + lengthMinutes };
+  });
+}
+
+/** The zero, one or two parts of `range` that lie outside `removed`. */
+export function subtractRange<Range extends MinuteRange>(
+  range: Range,
+  removed: MinuteRange,
+): Range[] {
+  if (!doRangesOverlap(range, removed)) return [range];
+  return [
+    { ...range, endMin: removed.startMin },
+    { ...range, startMin: removed.endMin },
+  ].filter(({ startMin, endMin }) => startMin < endMin);
+}

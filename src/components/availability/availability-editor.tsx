@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryView } from '@/components/ui/query-view';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { spacing } from '@/constants/theme';
+import { useAvailability } from '@/data/availability';
+
+import { DateOverrides } from './date-overrides';
+import { ScheduleWarnings } from './schedule-warnings';
+import { SlotPreview } from './slot-preview';
+import { WeeklyHours } from './weekly-hours';
+
+type Segment = 'weekly' | 'dates' | 'preview';
+
+const SEGMENTS: { value: Segment; label: string }[] = [
+  { value: 'weekly', label: 'Weekly' },
+  { value: 'dates', label: 'Dates' },
+  { value: 'preview', label: 'Preview' },
+];
+
+export function AvailabilityEditor() {
+  const query = useAvailability();
+  const [segment, setSegment] = useState<Segment>('weekly');
+  return (
+    <>
+      <View style={styles.segments}>
+        <SegmentedControl segments={SEGMENTS} value={segment} onChange={setSegment} />
+      </View>
+      <ScrollBody key={segment} onRefresh={query.refetch}>
+        <QueryView query={query}>
+          {(availability) => (
+            <>
+              <ScheduleWarnings warnings={availability.warnings} />
+              {segment === 'weekly' && <WeeklyHours availability={availability} />}
+              {segment === 'dates' && <DateOverrides availability={availability} />}
+              {segment === 'preview' && <SlotPreview availability={availability} />}
+            </>
+          )}
+        </QueryView>
+      </ScrollBody>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});

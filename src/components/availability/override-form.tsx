@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { addPeriod } from '@loupe/domain/availability/edits';
+import {
+  type Availability,
+  type MinuteRange,
+  minuteRangeSchema,
+  type OverrideInput,
+} from '@loupe/domain/availability/schemas';
+import { MINUTES_PER_DAY } from '@loupe/domain/time/durations';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/button';
+import { Checkbox } from '@/components/ui/checkbox';
+import type { DateRange } from '@/components/ui/date-calendar';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { useSaveSchedule } from '@/data/availability';
+import { useOfflineRefusal } from '@/data/network';
+
+import { DEFAULT_RANGE, RangeFields } from './range-fields';
+
+const ALL_DAY: MinuteRange = { startMin: 0, endMin: MINUTES_PER_DAY };
+
+type OverrideFormProps = {
+  availability: Availability;
+  kind: OverrideInput['kind'];
+  dates: DateRange;
+  onSaved: () => void;
+};
+
+export function OverrideForm({ availability, kind, dates, onSaved }: OverrideFormProps) {
+  const isBlock = kind === 'block';
+  const save = useSaveSchedule(availability);
+  const offlineRefusal = useOfflineRefusal('change your hours');
+  const [isAllDay, setIsAllDay] = useState(isBlock);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(minuteRangeSchema),
+    defaultValues: DEFAULT_RANGE,
+  });
+
+  function saveRange(range: MinuteRange) {
+    const overrides = addPeriod(availability.overrides, { kind, ...dates, ...range });
+    save.mutate({ overrides }, { onSuccess: onSaved });
+  }
+
+  return (
+    <>
+      {isBlock && <Checkbox label="All day" isChecked={isAllDay} onChange={setIsAllDay} />}
+      {!isAllDay && <RangeFields control={control} showsSlots={!isBlock} />}
+      <ErrorNotice error={save.error} />
+      <Button
+        label={isBlock ? 'Block' : 'Save hours'}
+        refusal={offlineRefusal}
+        isLoading={save.isPending}
+        onPress={() => (isAllDay ? saveRange(ALL_DAY) : void handleSubmit(saveRange)())}
+      />
+    </>
+  );
+}

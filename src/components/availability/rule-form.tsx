@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { checkRuleOverlap } from '@loupe/domain/availability/rules';
+import {
+  type Availability,
+  type MinuteRange,
+  minuteRangeSchema,
+  type RuleInput,
+} from '@loupe/domain/availability/schemas';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { useSaveSchedule } from '@/data/availability';
+import { useOfflineRefusal } from '@/data/network';
+
+import { DEFAULT_RANGE, RangeFields } from './range-fields';
+
+type RuleFormProps = {
+  availability: Availability;
+  weekday: number;
+  /** The rule to edit. Without it, the form adds one. */
+  rule?: RuleInput;
+  onSaved: () => void;
+};
+
+export function RuleForm({ availability, weekday, rule, onSaved }: RuleFormProps) {
+  const save = useSaveSchedule(availability);
+  const removal = useSaveSchedule(availability);
+  const offlineRefusal = useOfflineRefusal('change your hours');
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(minuteRangeSchema),
+    defaultValues: rule ?? DEFAULT_RANGE,
+  });
+  // A rule gets a new id on every save, so its weekday and start identify it.
+  const otherRules = availability.rules.filter(
+    (other) => other.weekday !== weekday || other.startMin !== rule?.startMin,
+  );
+
+  function saveRange(range: MinuteRange) {
+    const rules = [...otherRules, { ...range, weekday }];
+    const overlap = checkRuleOverlap(rules);
+    if (overlap) setError('endMin', { message: overlap.message });
+    else save.mutate({ rules }, { onSuccess: onSaved });
+  }
+
+  return (
+    <>
+      <RangeFields control={control} showsSlots />
+      <ErrorNotice error={save.error ?? removal.error} />
+      <Button
+        label="Save hours"
+        refusal={offlineRefusal}
+        disabled={removal.isPending}
+        isLoading={save.isPending}
+        onPress={() => void handleSubmit(saveRange)()}
+      />
+      {rule && (
+        <Button
+          label="Remove these hours"
+          variant="secondary"
+          disabled={offlineRefusal !== null || save.isPending}
+          isLoading={removal.isPending}
+          onPress={() => removal.mutate({ rules: otherRules }, { onSuccess: onSaved })}
+        />
+      )}
+    </>
+  );
+}

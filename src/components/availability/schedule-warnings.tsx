@@ -1,0 +1,58 @@
+import type { ScheduleWarning } from '@loupe/domain/availability/schemas';
+import { formatCount } from '@loupe/domain/text/plural';
+import { formatTimeRange, formatWeekdayAndDate } from '@loupe/domain/time/format';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Avatar } from '@/components/ui/avatar';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { Column } from '@/components/ui/stack';
+import { TextButton } from '@/components/ui/text-button';
+
+/** The bookings that the schedule no longer covers. Their list opens when an edit adds to it. */
+export function ScheduleWarnings({ warnings }: { warnings: ScheduleWarning[] }) {
+  const bookingIds = warnings.map(({ bookingId }) => bookingId);
+  const [dismissedIds, setDismissedIds] = useState(bookingIds);
+  if (warnings.length === 0) return null;
+
+  const isListOpen = bookingIds.some((id) => !dismissedIds.includes(id));
+  const closeList = () => setDismissedIds(bookingIds);
+
+  function openBooking(id: string) {
+    closeList();
+    router.push(`/bookings/${id}`);
+  }
+
+  return (
+    <>
+      <Notice
+        tone="caution"
+        icon="warning"
+        title={`${formatCount(warnings.length, 'booking is', 'bookings are')} outside your hours`}
+      >
+        <TextButton label="See the list" onPress={() => setDismissedIds([])} />
+      </Notice>
+      {isListOpen && (
+        <Sheet
+          title="These bookings still stand"
+          subtitle="Changing your hours cancels nothing. Open a booking to cancel or decline it."
+          onClose={closeList}
+        >
+          <Column>
+            {warnings.map(({ bookingId, patientName, start, end, state }) => (
+              <ListRow
+                key={bookingId}
+                leading={<Avatar name={patientName} />}
+                title={state === 'held' ? `${patientName} (request)` : patientName}
+                subtitle={`${formatWeekdayAndDate(start)}, ${formatTimeRange(start, end)}`}
+                onPress={() => openBooking(bookingId)}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
+}

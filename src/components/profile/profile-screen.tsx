@@ -1,0 +1,36 @@
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { useProfile } from '@/data/profile';
+
+import { AboutSection } from './about-section';
+import { ConsultationSection } from './consultation-section';
+import { CredentialsSection } from './credentials-section';
+import { DocumentsSection } from './documents-section';
+import { LetterheadSection } from './letterhead-section';
+import { ProfileActions } from './profile-actions';
+import { ProfileStatusNotice } from './profile-status-notice';
+import { useProfileForm } from './use-profile-form';
+
+export function ProfileScreen() {
+  const { status } = useProfile();
+  const { form, hasEdits, discardEdits } = useProfileForm();
+  const { control, formState } = form;
+  const title = status === 'draft' ? 'Profile setup' : 'Edit profile';
+
+  if (formState.isLoading) return <StackScreen title={title} />;
+  return (
+    <StackScreen
+      title={title}
+      footer={<ProfileActions form={form} hasEdits={hasEdits} onDiscard={discardEdits} />}
+    >
+      <ScrollBody>
+        <ProfileStatusNotice />
+        <AboutSection control={control} />
+        <CredentialsSection control={control} />
+        <DocumentsSection />
+        <ConsultationSection control={control} />
+        <LetterheadSection control={control} />
+      </ScrollBody>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import { SPECIALIZATIONS } from '@loupe/domain/profile/schemas';
+import { useController } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+
+import { Field } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
+import { pickerStyles } from '@/components/ui/picker-field';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { colors, radii, shadows, sizes, spacing, typography } from '@/constants/theme';
+
+import type { ProfileControlProps } from './use-profile-form';
+
+const LABEL = 'Specialization';
+const PLACEHOLDER = 'Choose one';
+
+type Option = { name: string };
+const OPTIONS: Option[] = SPECIALIZATIONS.map((name) => ({ name }));
+
+export function SpecializationField({ control }: ProfileControlProps) {
+  const { field, fieldState } = useController({ control, name: 'specialization' });
+  return (
+    <Field label={LABEL} error={fieldState.error?.message}>
+      <Dropdown
+        data={OPTIONS}
+        labelField="name"
+        valueField="name"
+        value={field.value}
+        placeholder={PLACEHOLDER}
+        onChange={({ name }: Option) => field.onChange(name)}
+        onFocus={() => Keyboard.dismiss()}
+        autoScroll={false}
+        inverted={false}
+        maxHeight={OPTIONS.length * sizes.control}
+        renderItem={renderOption}
+        renderRightIcon={() => <Icon name="chevron-down" color="secondaryText" />}
+        // The library's own wrappers take no role, so the elements inside them carry one.
+        selectedTextProps={{
+          role: 'button',
+          'aria-label': `${LABEL}, ${field.value || PLACEHOLDER}`,
+        }}
+        flatListProps={{ role: 'radiogroup', accessibilityLabel: LABEL }}
+        activeColor={colors.tint}
+        style={[pickerStyles.frame, fieldState.invalid && pickerStyles.invalid]}
+        containerStyle={styles.menu}
+        selectedTextStyle={styles.value}
+        placeholderStyle={[styles.value, styles.placeholder]}
+      />
+    </Field>
+  );
+}
+
+function renderOption({ name }: Option, isSelected = false) {
+  return (
+    <Row role="radio" aria-label={name} aria-checked={isSelected} accessible style={styles.option}>
+      <Column fill>
+        <Text>{name}</Text>
+      </Column>
+      {isSelected && <Icon name="checkmark" color="accentDark" />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { ...typography.body, paddingVertical: spacing.md, color: colors.text },
+  placeholder: { color: colors.secondaryText },
+  menu: {
+    overflow: 'hidden',
+    borderRadius: radii.field,
+    borderColor: colors.outline,
+    boxShadow: shadows.raised,
+  },
+  option: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+});
