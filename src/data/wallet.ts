@@ -1,19 +1,68 @@
 import { walletRoutes } from '@loupe/domain/wallet/routes';
-import { useQuery } from '@tanstack/react-query';
+import type { Wallet } from '@loupe/domain/wallet/schemas';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import type { Account } from './account';
 import { useAccount } from './account-context';
-import { refreshQueries } from './query-client';
+import { createPagedQueryOptions, refreshQueries } from './query-client';
 
-const WALLET_KEY = ['wallet'];
+/** Every wallet query is under this key, so that all amounts on a screen refresh together. */
+export const WALLET_KEY = ['wallet'];
+const BALANCES_KEY = [...WALLET_KEY, 'balances'];
+
+// A visit is two entries and one row, so this is about 25 rows.
+const TRANSACTION_PAGE_SIZE = 50;
 
 export function useWallet() {
   const { api } = useAccount();
-  return useQuery({ queryKey: WALLET_KEY, queryFn: () => api.callRoute(walletRoutes.get, {}) });
+  return useQuery({ queryKey: BALANCES_KEY, queryFn: () => api.callRoute(walletRoutes.get, {}) });
 }
 
-export function subscribeToWallet({ socket, queryClient }: Account): void {
+export function useTransactions(month: string) {
+  const { api } = useAccount();
+  return useInfiniteQuery(
+    createPagedQueryOptions([...WALLET_KEY, 'transactions', month], (cursor) =>
+      api.callRoute(walletRoutes.listTransactions, {
+        query: { month, cursor, limit: TRANSACTION_PAGE_SIZE },
+      }),
+    ),
+  );
+}
+
+export function usePendingEarnings() {
+  const { api } = useAccount();
+  return useInfiniteQuery(
+    createPagedQueryOptions([...WALLET_KEY, 'pending'], (cursor) =>
+      api.callRoute(walletRoutes.listPending, { query: { cursor } }),
+    ),
+  );
+}
+
+export function useMonthlyHistory(lastMonth: string) {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: [...WALLET_KEY, 'months', lastMonth],
+    queryFn: () => api.callRoute(walletRoutes.getMonths, { query: { lastMonth } }),
+  });
+}
+
+export function useRefreshWallet(): () => Promise<void> {
+  const { queryClient } = useAccount();
+  return () => refreshQueries(queryClient, WALLET_KEY);
+}
+
+export function subscribeToWallet({ socket, clock, queryClient }: Account): void {
+  const refreshWallet = () => void refreshQueries(queryClient, WALLET_KEY);
+
+  socket.addListener('withdrawal.updated', refreshWallet);
+  // Completing a visit posts its earning, and a refunded visit stays completed.
   socket.addListener('booking.updated', ({ status }) => {
-    if (status === 'completed') void refreshQueries(queryClient, WALLET_KEY);
+    if (status === 'completed') refreshWallet();
+  });
+  clock.store.subscribe(({ now }) => {
+    const balances = queryClient.getQueryState<Wallet>(BALANCES_KEY);
+    // `isInvalidated` stays set until a refetch succeeds, so later ticks do not restart it.
+    if (!balances?.data?.nextReleaseAt || balances.isInvalidated) return;
+    if (now >= Date.parse(balances.data.nextReleaseAt)) refreshWallet();
   });
 }

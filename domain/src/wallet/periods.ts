@@ -47,7 +47,12 @@ export function getFinancialYear(date: string, currency: string): Period {
   return { from: `${startYear}-${start}`, to: addCalendarDays(`${startYear + 1}-${start}`, -1) };
 }
 
-/** "January 2027". */
+/** Ends a period that is still running at `today`, so that no closing balance is dated ahead. */
+export function truncatePeriod({ from, to }: Period, today: string): Period {
+  return { from, to: from <= today && today < to ? today : to };
+}
+
+/** "January 2027". Accepts a month or a date. */
 export function formatMonth(month: string): string {
   return `${getMonthName(month)} ${month.slice(0, 4)}`;
 }

@@ -1,28 +1,37 @@
-import { HeroCard } from '@/components/ui/card';
-import { QueryView } from '@/components/ui/query-view';
+import { router } from 'expo-router';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { QueryFallback } from '@/components/ui/query-view';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { TabScreen } from '@/components/ui/tab-screen';
-import { Text } from '@/components/ui/text';
+import { WalletOverview } from '@/components/wallet/wallet-overview';
 import { useWallet } from '@/data/wallet';
-import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
 export default function WalletRoute() {
   const query = useWallet();
-  const formatAmount = useMoneyFormatter();
+  const actions = (
+    <>
+      <IconButton
+        icon="business-outline"
+        label="Bank accounts"
+        onPress={() => router.push('/wallet/bank-accounts')}
+      />
+      <IconButton
+        icon="download-outline"
+        label="Statement"
+        onPress={() => router.push('/wallet/statement')}
+      />
+    </>
+  );
   return (
-    <TabScreen title="Wallet">
-      <ScrollBody onRefresh={query.refetch}>
-        <QueryView query={query}>
-          {({ availableMinor }) => (
-            <HeroCard>
-              <Text color="inverseText">Available</Text>
-              <Text variant="display" color="inverseText">
-                {formatAmount(availableMinor)}
-              </Text>
-            </HeroCard>
-          )}
-        </QueryView>
-      </ScrollBody>
+    <TabScreen title="Wallet" actions={actions}>
+      {query.data ? (
+        <WalletOverview wallet={query.data} />
+      ) : (
+        <ScrollBody onRefresh={query.refetch}>
+          <QueryFallback query={query} />
+        </ScrollBody>
+      )}
     </TabScreen>
   );
 }

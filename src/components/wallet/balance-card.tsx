@@ -1,0 +1,84 @@
+import type { Wallet } from '@loupe/domain/wallet/schemas';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { HeroCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { sizes } from '@/constants/theme';
+import { useMoneyFormatter } from '@/hooks/use-money-formatter';
+
+import { useWithdrawRefusal } from './use-withdraw-refusal';
+
+// The number of characters in display type that fit on one line of a 320-point screen.
+const MAX_DISPLAY_LENGTH = 11;
+
+export function BalanceCard({ wallet, onWithdraw }: { wallet: Wallet; onWithdraw: () => void }) {
+  const formatAmount = useMoneyFormatter();
+  const refusal = useWithdrawRefusal(wallet);
+  const available = formatAmount(wallet.availableMinor);
+  const pending = formatAmount(wallet.pendingMinor);
+  const lifetime = formatAmount(wallet.lifetimeMinor);
+
+  return (
+    <HeroCard>
+      <Column role="group" accessible aria-label={`Available ${available}`}>
+        <Text variant="small" color="inverseText">
+          Available
+        </Text>
+        <Text
+          variant={available.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+          color="inverseText"
+          maxFontSizeMultiplier={1.3}
+        >
+          {available}
+        </Text>
+      </Column>
+      <Row wrap gap="lg">
+        <Touchable
+          aria-label={`Pending ${pending}`}
+          onPress={() => router.push('/wallet/pending')}
+          style={styles.figure}
+        >
+          <Row gap="xs">
+            <Text variant="caption" color="inverseText">
+              Pending
+            </Text>
+            <Icon name="chevron-forward" size={13} color="inverseText" />
+          </Row>
+          <Text variant="subheading" color="inverseText">
+            {pending}
+          </Text>
+        </Touchable>
+        <Column role="group" accessible aria-label={`Lifetime ${lifetime}`} style={styles.figure}>
+          <Text variant="caption" color="inverseText">
+            Lifetime
+          </Text>
+          <Text variant="subheading" color="inverseText">
+            {lifetime}
+          </Text>
+        </Column>
+        <Button
+          label="Withdraw"
+          variant="inverse"
+          size="compact"
+          fill
+          disabled={refusal !== null}
+          onPress={onWithdraw}
+        />
+      </Row>
+      {refusal && (
+        <Text variant="caption" color="inverseText">
+          {refusal.message}
+        </Text>
+      )}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 2, justifyContent: 'center', minHeight: sizes.touchTarget, maxWidth: '100%' },
+});

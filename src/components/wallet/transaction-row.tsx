@@ -1,0 +1,103 @@
+import { formatMoney, formatSignedMoney } from '@loupe/domain/money/format';
+import { formatRelativeDay, formatWeekdayAndDate } from '@loupe/domain/time/format';
+import type { Transaction } from '@loupe/domain/wallet/schemas';
+import { useWindowDimensions } from 'react-native';
+
+import { Avatar } from '@/components/ui/avatar';
+import type { IconName } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import type { Tone } from '@/constants/theme';
+import { useProfile } from '@/data/profile';
+import { useToday } from '@/hooks/use-clock';
+
+import { formatMaskedNumber } from './labels';
+
+// Below this width, at the user's text size, the text needs the space that the icon would take.
+const MIN_WIDTH_FOR_ICON = 360;
+
+const WITHDRAWAL_STATE_LABELS: Partial<Record<Transaction['state'], string>> = {
+  pending: 'On its way',
+  paid: 'Paid',
+  failed: 'Failed',
+};
+
+type RowContent = {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  subtitle: string;
+  amountMinor: number;
+  /** Replaces the posting date under the amount. */
+  note?: string;
+};
+
+function getRowContent(transaction: Transaction, currency: string): RowContent {
+  const { type, state, visit, amountMinor } = transaction;
+  if (visit && type === 'earning') {
+    const fee = formatMoney(visit.feeMinor, currency);
+    const isAwaitingRelease = state === 'pending' && visit.refundedAt === null;
+    return {
+      icon: 'videocam-outline',
+      title: `Visit with ${visit.patientFirstName}`,
+      subtitle: `${fee} − ${formatMoney(visit.commissionMinor, currency)} commission`,
+      amountMinor: visit.netMinor,
+      note: isAwaitingRelease ? `from ${formatWeekdayAndDate(visit.releaseAt)}` : undefined,
+    };
+  }
+  if (visit) {
+    const subtitle = `Visit with ${visit.patientFirstName}`;
+    return { icon: 'arrow-undo-outline', tone: 'caution', title: 'Refund', subtitle, amountMinor };
+  }
+  const account = formatMaskedNumber(transaction);
+  if (type === 'reversal') {
+    const title = 'Withdrawal returned';
+    return {
+      icon: 'arrow-down',
+      tone: 'good',
+      title,
+      subtitle: `Not paid to ${account}`,
+      amountMinor,
+    };
+  }
+  return {
+    icon: 'arrow-up',
+    tone: state === 'failed' ? 'bad' : 'accent',
+    title: 'Withdrawal',
+    subtitle: `To ${account} · ${WITHDRAWAL_STATE_LABELS[state]}`,
+    amountMinor,
+  };
+}
+
+export type TransactionRowProps = { transaction: Transaction; onPress: () => void };
+
+export function TransactionRow({ transaction, onPress }: TransactionRowProps) {
+  const { currency } = useProfile();
+  const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
+  const { icon, tone, title, subtitle, amountMinor, note } = getRowContent(transaction, currency);
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={width / fontScale >= MIN_WIDTH_FOR_ICON && <Avatar icon={icon} tone={tone} />}
+      trailing={
+        <Column>
+          <Text
+            weight="semibold"
+            color={amountMinor > 0 ? 'good' : 'text'}
+            align="right"
+            maxFontSizeMultiplier={1.4}
+          >
+            {formatSignedMoney(amountMinor, currency)}
+          </Text>
+          <Text variant="caption" color="secondaryText" align="right" maxFontSizeMultiplier={1.4}>
+            {note ?? formatRelativeDay(transaction.postedOn, today)}
+          </Text>
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { Withdrawal, WithdrawalStatus } from '@loupe/domain/wallet/schemas';
+import { router } from 'expo-router';
+
+import { Card, ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Row } from '@/components/ui/stack';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { useMoneyFormatter } from '@/hooks/use-money-formatter';
+
+import { DetailRow } from './detail-row';
+import { getWithdrawalTag } from './labels';
+import { PayeeDetails } from './payee-details';
+import { WithdrawalSteps } from './withdrawal-steps';
+
+const NEXT_STEPS: Record<WithdrawalStatus, string> = {
+  requested: "This amount has left your available balance. We'll tell you when it is paid.",
+  processing: "We are sending this to your bank, and we'll tell you when it is paid.",
+  paid: "If you can't see it in your account, give your bank the bank reference below.",
+  failed:
+    "The full amount went back to your available balance. Check the account's details or choose another account, then withdraw again.",
+};
+
+export function WithdrawalDetails({ withdrawal }: { withdrawal: Withdrawal }) {
+  const { status, amountMinor, reference, bankReference, failureReason } = withdrawal;
+  const formatAmount = useMoneyFormatter();
+  return (
+    <>
+      <Card>
+        <Row wrap justify="space-between">
+          <Text variant="title">{formatAmount(amountMinor)}</Text>
+          <Tag {...getWithdrawalTag(withdrawal)} />
+        </Row>
+        {failureReason !== null && <Notice tone="bad" title={failureReason} />}
+        <Text color="secondaryText">{NEXT_STEPS[status]}</Text>
+      </Card>
+      {status === 'failed' && (
+        <ListCard>
+          <ListRow
+            title="Check bank accounts"
+            onPress={() => router.push('/wallet/bank-accounts')}
+          />
+          <ListRow title="Contact support" onPress={() => router.push('/help/contact')} />
+        </ListCard>
+      )}
+      <WithdrawalSteps withdrawal={withdrawal} />
+      <Card>
+        <PayeeDetails payee={withdrawal} />
+        {bankReference !== null && <DetailRow label="Bank reference" value={bankReference} />}
+        <DetailRow label="Loupe reference" value={reference} />
+      </Card>
+    </>
+  );
+}
