@@ -23,7 +23,11 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real server app on loopback, with in-memory SQLite and a clock that only the test moves. */
 export async function startTestServer({ isPersistent, ...overrides }: TestServerOptions = {}) {
-  const httpServer = createServer((request, response) => app.handleRequest(request, response));
+  const httpServer = createServer((request, response) => {
+    // After a restart, fetch would reuse a pooled connection that the server has closed.
+    if (isPersistent) response.setHeader('connection', 'close');
+    app.handleRequest(request, response);
+  });
   httpServer.on('upgrade', (request, stream, head) => app.handleUpgrade(request, stream, head));
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
   const { port } = httpServer.address();
