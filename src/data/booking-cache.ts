@@ -80,7 +80,7 @@ function recordRevision(queryClient: QueryClient, { id, revision }: Booking): bo
   return true;
 }
 
-function updateQuery<Data>(
+export function updateQuery<Data>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   update: (data: Data) => Data,

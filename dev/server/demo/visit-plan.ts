@@ -21,6 +21,7 @@ export type PlannedVisit = {
   /** Defaults to five hours before the start. */
   requestedAt?: number;
   photos?: { count: number; spotColor: string; spotCount: number };
+  privateNotes?: string;
 };
 
 export function planVisits(now: number): PlannedVisit[] {
@@ -36,6 +37,7 @@ export function planVisits(now: number): PlannedVisit[] {
       startAt: getStartOnDay(now, -26, 10),
       status: 'completed',
       photos: { count: 2, spotColor: RED, spotCount: 12 },
+      privateNotes: 'Washes dishes without gloves. Consider a patch test if it comes back.',
     },
     { patient: kabir, startAt: getStartIn(-40), status: 'completed' },
     {

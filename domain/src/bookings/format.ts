@@ -53,7 +53,7 @@ export function formatTimelineEvent({ type, by }: Pick<TimelineEvent, 'type' | '
 export function describeOutcome(booking: Booking): { title: string; reason: string } | null {
   const { status, outcome, attendance } = booking;
   if (!outcome || !isFinalStatus(status)) return null;
-  const completionReason = attendance.met ? 'Held by video.' : 'Held another way, not by video.';
+  const completionReason = attendance.met ? 'Held by video.' : 'Held another way.';
   const defaultReason = {
     completed:
       outcome.by === 'system' ? 'The call lasted at least half the slot.' : completionReason,

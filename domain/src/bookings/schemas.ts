@@ -88,7 +88,7 @@ const timelineEventSchema = z.object({
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
 
 const earlierVisitSchema = bookingSchema
-  .pick({ id: true, concern: true, photoUrls: true, prescriptionSummary: true })
+  .pick({ id: true, photoUrls: true, prescriptionSummary: true })
   .extend({ start: instantSchema, privateNotes: z.string() });
 export type EarlierVisit = z.infer<typeof earlierVisitSchema>;
 

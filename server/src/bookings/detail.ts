@@ -46,10 +46,9 @@ function listEarlierVisits(context: Context, booking: Booking): EarlierVisit[] {
       limit: MAX_EARLIER_VISIT_COUNT,
     },
   );
-  return rows.map(toBooking).map(({ id, slot, concern, photoUrls, prescriptionSummary }) => ({
+  return rows.map(toBooking).map(({ id, slot, photoUrls, prescriptionSummary }) => ({
     id,
     start: slot.start,
-    concern,
     photoUrls,
     prescriptionSummary,
     privateNotes: getPrivateNotes(context, id),

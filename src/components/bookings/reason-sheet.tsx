@@ -4,7 +4,7 @@ import type { Refusal } from '@loupe/domain/api/refusal';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Dialog } from '@/components/ui/dialog';
 import { ErrorNotice } from '@/components/ui/error-notice';
@@ -16,8 +16,9 @@ type ReasonFormProps = {
   commonReasons: string[];
   hint: string;
   submitLabel: string;
+  submitVariant?: ButtonProps['variant'];
   refusal: Refusal | null;
-  mutation: { isPending: boolean; error: Error | null };
+  mutation?: { isPending: boolean; error: Error | null };
   onSubmit: (reason: string) => void;
 };
 
@@ -27,7 +28,7 @@ type ReasonSheetProps = PropsWithChildren<ReasonFormProps> & {
   onClose: () => void;
 };
 
-/** Asks why a booking is being ended. `children` appear above the reasons. */
+/** Asks for the reason that an action needs. `children` appear above the reasons. */
 export function ReasonSheet({
   title,
   subtitle,
@@ -93,12 +94,12 @@ function ReasonForm(
         ))}
       </Row>
       <FormTextField control={control} name="reason" label="Reason" hint={hint} multiline />
-      <ErrorNotice error={mutation.error} />
+      <ErrorNotice error={mutation?.error ?? null} />
       <Button
         label={submitLabel}
-        variant="danger"
-        refusal={mutation.isPending ? null : refusal}
-        isLoading={mutation.isPending}
+        variant={props.submitVariant ?? 'danger'}
+        refusal={mutation?.isPending ? null : refusal}
+        isLoading={mutation?.isPending}
         onPress={() => void submitForm()}
       />
     </>

@@ -62,7 +62,7 @@ function Tile({
         </Text>
         <Text variant="title">{value}</Text>
         <Row>
-          <Text variant="small" color={noteColor} style={styles.note}>
+          <Text variant="caption" color={noteColor} style={styles.note}>
             {note}
           </Text>
         </Row>

@@ -57,5 +57,5 @@ function ComparisonPane({ title, photos }: { title: string; photos: DatedPhoto[]
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row' },
+  sideBySide: { flexDirection: 'row', maxHeight: 440, marginVertical: 'auto' },
 });
