@@ -1,7 +1,14 @@
+import type { TestContext } from 'node:test';
+
 import type { ApiClient } from './api-client';
-import { createAcceptedBooking, createPatientClient, type Practice } from './bookings';
+import {
+  createAcceptedBooking,
+  createPatientClient,
+  type Practice,
+  setUpPractice,
+} from './bookings';
 import { connectSocket } from './socket';
-import type { TestServer } from './test-server';
+import type { TestServer, TestServerOptions } from './test-server';
 
 /** An accepted booking, with the clock moved to the start of its slot. */
 export async function createJoinableBooking(practice: Practice, options?: object) {
@@ -35,4 +42,11 @@ export async function joinCallTogether({ server, practitioner }: Practice, booki
   const patientCall = await joinCall(server, patient, booking.id);
   await practitionerCall.readEvent('call.peer');
   return { practitionerCall, patientCall };
+}
+
+/** A practice whose practitioner and patient are both in a call, at the start of a 20-minute slot. */
+export async function setUpCall(testContext: TestContext, options?: TestServerOptions) {
+  const practice = await setUpPractice(testContext, options);
+  const booking = await createJoinableBooking(practice);
+  return { ...practice, booking, ...(await joinCallTogether(practice, booking)) };
 }

@@ -1,0 +1,20 @@
+import type { BookingDetail } from '@loupe/domain/bookings/schemas';
+import { formatPatient } from '@loupe/domain/patients/format';
+import { formatTimeRange } from '@loupe/domain/time/format';
+
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+
+/** What the patient sent, and the private notes, without leaving the call. */
+export function VisitSheet({ booking, onClose }: { booking: BookingDetail; onClose: () => void }) {
+  const { patient, slot, concern } = booking;
+  return (
+    <Sheet
+      title={formatPatient(patient)}
+      subtitle={formatTimeRange(slot.start, slot.end)}
+      onClose={onClose}
+    >
+      <Text>{concern}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,13 @@
+import { Linking } from 'react-native';
+
+export type PermissionSettings = {
+  /** Completes the sentence "Allow them in …". */
+  location: string;
+  open?: () => void;
+};
+
+/** Where the user can reverse a denied permission. */
+export const permissionSettings: PermissionSettings = {
+  location: 'Settings',
+  open: () => void Linking.openSettings(),
+};

@@ -1,0 +1,95 @@
+import type { Page } from '@playwright/test';
+
+import type { Practice } from '../support/bookings';
+import { expect, getButton, openApp } from './fixtures';
+
+export function openCall(page: Page, practice: Practice, booking: { id: string }) {
+  return openApp(page, practice, `/bookings/${booking.id}/call`);
+}
+
+export async function connectCall(page: Page, patientPage: Page, practice: Practice, booking: any) {
+  await getButton(patientPage, 'Join call').click();
+  await openCall(page, practice, booking);
+  await expect(page.getByRole('timer')).toBeVisible();
+}
+
+/** The statistics of the page's newest peer connection. */
+export function getStats(page: Page) {
+  return page.evaluate(async () => [...(await window.peerConnections.at(-1).getStats()).values()]);
+}
+
+async function getReceivedMedia(page: Page) {
+  const inboundStats = (await getStats(page)).filter(({ type }) => type === 'inbound-rtp');
+  const audio = inboundStats.find(({ kind }) => kind === 'audio');
+  const video = inboundStats.find(({ kind }) => kind === 'video');
+  return {
+    frameCount: video?.framesDecoded ?? 0,
+    audioEnergy: audio?.totalAudioEnergy ?? 0,
+    audioSeconds: audio?.totalSamplesDuration ?? 0,
+  };
+}
+
+// The synthetic microphone beeps twice a second, and one beep adds far more energy than this.
+const MAX_SILENCE_ENERGY = 0.0001;
+
+/** Waits until `page` has decoded more video frames, and played more sound, than it has so far. */
+export async function expectMediaReceived(page: Page) {
+  await expect(async () => {
+    const { frameCount, audioEnergy } = await measureOneSecond(page);
+    expect(frameCount).toBeGreaterThan(0);
+    expect(audioEnergy).toBeGreaterThan(MAX_SILENCE_ENERGY);
+  }).toPass();
+}
+
+export async function expectSilence(page: Page) {
+  await expect
+    .poll(async () => (await measureOneSecond(page)).audioEnergy)
+    .toBeLessThan(MAX_SILENCE_ENERGY);
+}
+
+export function expectMediaBothWays(page: Page, patientPage: Page) {
+  return Promise.all([page, patientPage].map(expectMediaReceived));
+}
+
+/** What arrives while the page plays one second of audio, however long the machine takes. */
+async function measureOneSecond(page: Page) {
+  const start = await getReceivedMedia(page);
+  await expect
+    .poll(async () => (await getReceivedMedia(page)).audioSeconds, { intervals: [200] })
+    .toBeGreaterThan(start.audioSeconds + 1);
+  const end = await getReceivedMedia(page);
+  return {
+    frameCount: end.frameCount - start.frameCount,
+    audioEnergy: end.audioEnergy - start.audioEnergy,
+  };
+}
+
+export async function expectCaptureReleased(page: Page) {
+  const getTrackStates = () =>
+    page.evaluate(() => [...new Set(window.capturedTracks.map((track) => track.readyState))]);
+  await expect.poll(getTrackStates).toEqual(['ended']);
+}
+
+/** Closing a peer connection raises no event in its own page, like a network that goes silent. */
+export function cutMedia(page: Page) {
+  return page.evaluate(() => window.peerConnections.at(-1).close());
+}
+
+/** Call before the app loads. Returns the controls that cut and restore its socket and media. */
+export async function interceptConnection(page: Page) {
+  let isCut = false;
+  let openSockets = [];
+  await page.routeWebSocket('**/ws', (socket) => {
+    if (isCut) return socket.close();
+    openSockets = [socket.connectToServer(), socket];
+  });
+  return {
+    async cutConnection() {
+      isCut = true;
+      await Promise.all(openSockets.map((socket) => socket.close()));
+      await cutMedia(page);
+      await expect(page.getByText('Reconnecting…')).toBeVisible();
+    },
+    restoreConnection: () => void (isCut = false),
+  };
+}

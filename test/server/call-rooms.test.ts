@@ -1,0 +1,105 @@
+import { MINUTE_MS } from '@loupe/domain/time/durations';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createAcceptedBooking } from '../support/bookings';
+import { joinCall, setUpCall } from '../support/calls';
+
+const OFFER = { description: { type: 'offer', sdp: 'v=0' } };
+const MUTED = { media: { isMuted: true, isCameraOn: true } };
+
+test('signals are relayed in both directions', async (t) => {
+  const { practitionerCall, patientCall } = await setUpCall(t);
+  const { negotiationId } = patientCall.presence;
+
+  practitionerCall.sendEvent('call.signal', { ...OFFER, negotiationId });
+  patientCall.sendEvent('call.signal', MUTED);
+
+  assert.deepEqual(await patientCall.readEvent('call.signal'), { ...OFFER, negotiationId });
+  assert.deepEqual(await practitionerCall.readEvent('call.signal'), { ...MUTED, negotiationId });
+});
+
+test('a signal of an earlier negotiation is dropped', async (t) => {
+  const { practitionerCall, patientCall } = await setUpCall(t);
+  const staleNegotiationId = patientCall.presence.negotiationId;
+  patientCall.sendEvent('call.join', { token: patientCall.token });
+  const { negotiationId } = await practitionerCall.readEvent('call.peer');
+
+  practitionerCall.sendEvent('call.signal', { ...OFFER, negotiationId: staleNegotiationId });
+  practitionerCall.sendEvent('call.signal', { ...MUTED, negotiationId });
+
+  assert.deepEqual(await patientCall.readEvent('call.signal'), { ...MUTED, negotiationId });
+});
+
+test('a malformed signal is refused', async (t) => {
+  const { patientCall } = await setUpCall(t);
+
+  patientCall.sendEvent('call.signal', { description: { type: 'offer', sdp: 7 } });
+
+  assert.equal((await patientCall.readEvent('error')).code, 'invalid_input');
+});
+
+test('a closed socket leaves the room', async (t) => {
+  const { practitionerCall, patientCall } = await setUpCall(t);
+
+  patientCall.close();
+
+  assert.equal((await practitionerCall.readEvent('call.peer')).isPresent, false);
+});
+
+test('a second device replaces the first, so one practitioner is in the room', async (t) => {
+  const { server, practitioner, booking, practitionerCall, patientCall } = await setUpCall(t);
+
+  const secondCall = await joinCall(server, practitioner, booking.id);
+  assert.equal((await practitionerCall.readEvent('call.leave')).code, 'call_replaced');
+  await practitionerCall.leaveCall();
+
+  patientCall.sendEvent('call.signal', MUTED);
+  assert.deepEqual((await secondCall.readEvent('call.signal')).media, MUTED.media);
+});
+
+test("joining the next patient's call leaves the current one", async (t) => {
+  const { server, practitioner, practitionerCall, patientCall } = await setUpCall(t);
+  const nextBooking = await createAcceptedBooking(
+    { server, practitioner },
+    { patientId: 'patient-2' },
+  );
+  server.setTime(nextBooking.slot.start);
+
+  const { token } = await practitioner.post(`/bookings/${nextBooking.id}/call-token`);
+  practitionerCall.sendEvent('call.join', { token });
+
+  assert.equal((await patientCall.readEvent('call.peer')).isPresent, false);
+  assert.equal((await practitionerCall.readEvent('call.peer')).bookingId, nextBooking.id);
+});
+
+test('cancelling the booking closes the room for both', async (t) => {
+  const { server, booking, practitionerCall, patientCall } = await setUpCall(t);
+
+  await server.office.post(`/office/bookings/${booking.id}/cancel`, { reason: 'Duplicate' });
+  server.advanceTime(1);
+
+  for (const call of [practitionerCall, patientCall]) {
+    assert.equal((await call.readEvent('call.leave')).code, 'booking_cancelled');
+    call.sendEvent('call.signal', OFFER);
+    assert.equal((await call.readEvent('error')).code, 'not_found');
+  }
+});
+
+test('a call outlasts the access token, completion and the join window', async (t) => {
+  const { server, practitionerCall, patientCall } = await setUpCall(t);
+
+  server.advanceTime(60 * MINUTE_MS);
+  practitionerCall.sendEvent('call.signal', MUTED);
+
+  assert.deepEqual((await patientCall.readEvent('call.signal')).media, MUTED.media);
+});
+
+test('someone who is alone after the join window is removed', async (t) => {
+  const { server, practitionerCall, patientCall } = await setUpCall(t);
+  await patientCall.leaveCall();
+
+  server.advanceTime(35 * MINUTE_MS);
+
+  assert.equal((await practitionerCall.readEvent('call.leave')).code, 'call_closed');
+});
