@@ -11,7 +11,9 @@ import type { Context } from '@loupe/server/context';
 import { prepareImage } from '@loupe/server/files/content';
 import { getFileUrl, storeFile } from '@loupe/server/files/storage';
 
+import { DEMO_PATIENTS } from '../../demo-patients';
 import { drawSkinPhoto } from './drawings';
+import { shareDemoPrescription } from './prescriptions';
 import { requestVisit } from './scheduling';
 import type { SeedStep } from './seed';
 import type { PlannedVisit } from './visit-plan';
@@ -36,6 +38,12 @@ export async function createVisitSteps(
     at: startAt + 12 * MINUTE_MS,
     run: () => completeBooking(context, practitioner, id),
   };
+  const prescribe = {
+    at: startAt + 15 * MINUTE_MS,
+    run: () => shareDemoPrescription(context, practitioner, id),
+  };
+  // Kabir's visit has just ended, and his prescription is left for the user to write.
+  const prescriptionSteps = visit.patient.id === DEMO_PATIENTS.kabir.id ? [] : [prescribe];
   const decline = {
     at: answeredAt,
     run: () => declineBooking(context, practitioner, id, 'This needs an in-person examination.'),
@@ -49,7 +57,7 @@ export async function createVisitSteps(
   return {
     requested: [request],
     accepted: [request, accept],
-    completed: [request, accept, complete],
+    completed: [request, accept, complete, ...prescriptionSteps],
     declined: [request, decline],
     cancelled: [request, accept, cancel],
     no_show: [request, accept, createSweepStep(startAt + 15 * MINUTE_MS)],

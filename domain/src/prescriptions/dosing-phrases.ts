@@ -41,3 +41,7 @@ export function isWeekdayMissing(frequency: string): boolean {
 export function addWeekday(frequency: string, weekdayName: string): string {
   return `${isWeekdayMissing(frequency) ? frequency.trim() : 'once a week'} on ${weekdayName}`;
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -10,7 +10,7 @@ export function listDuplicateWarnings(lines: MedicineLine[]): (string | null)[] 
   const keys = lines.map(({ name }) => getMedicineKey(name));
   return keys.map((key, index) => {
     const otherIndex = keys.findIndex((other, position) => position !== index && other === key);
-    return key && otherIndex !== -1 ? `Listed twice: also medicine ${otherIndex + 1}` : null;
+    return key && otherIndex !== -1 ? `Listed twice, also as number ${otherIndex + 1}` : null;
   });
 }
 
@@ -28,4 +28,14 @@ export function listLineWarnings(line: MedicineLine): string[] {
   if (steps.some(({ frequency }) => isWeekdayMissing(frequency))) warnings.push('Name the weekday');
   if (notations.length > 0) warnings.push(`${[...new Set(notations)].join(', ')} can be misread`);
   return warnings;
+}
+
+/** The warnings of every line, each with the line's number. */
+export function listPrescriptionWarnings(lines: MedicineLine[]): string[] {
+  const duplicateWarnings = listDuplicateWarnings(lines);
+  return lines.flatMap((line, index) =>
+    [...listLineWarnings(line), duplicateWarnings[index]]
+      .filter(Boolean)
+      .map((warning) => `Medicine ${index + 1}: ${warning}.`),
+  );
 }

@@ -4,7 +4,14 @@ import type { Booking } from '../bookings/schemas';
 import { checkApproved } from '../profile/rules';
 import type { PractitionerStatus } from '../profile/schemas';
 import { listDosingSteps } from './medicine-line';
-import type { MedicineLine, Prescription, PrescriptionContent, Treatment } from './schemas';
+import {
+  MAX_MEDICINE_COUNT,
+  MEDICINE_COUNT_MESSAGE,
+  type MedicineLine,
+  type Prescription,
+  type PrescriptionContent,
+  type Treatment,
+} from './schemas';
 
 export const STALE_REVISION: Refusal = {
   code: 'stale_revision',
@@ -72,6 +79,11 @@ export function listMissingFields(line: MedicineLine): { path: string; label: st
     ),
   );
   return isBlank(line.name) ? [{ path: 'name', label: 'name' }, ...stepFields] : stepFields;
+}
+
+export function checkAddMedicine(lines: MedicineLine[]): Refusal | null {
+  if (lines.length < MAX_MEDICINE_COUNT) return null;
+  return { code: 'too_many_medicines', message: MEDICINE_COUNT_MESSAGE };
 }
 
 export function checkHasTreatment({ medicines, advice }: Treatment): Refusal | null {

@@ -11,6 +11,7 @@ import {
 import { patientSchema } from '../patients/schemas';
 
 export const MAX_MEDICINE_COUNT = 50;
+export const MEDICINE_COUNT_MESSAGE = `A prescription holds at most ${MAX_MEDICINE_COUNT} medicines.`;
 export const MAX_FURTHER_STEP_COUNT = 11;
 
 /** The maximum length of each text field. */
@@ -73,7 +74,7 @@ export const treatmentSchema = z.object({
   diagnosis: createDraftTextSchema('diagnosis'),
   medicines: z
     .array(medicineLineSchema)
-    .max(MAX_MEDICINE_COUNT, `A prescription holds at most ${MAX_MEDICINE_COUNT} medicines.`)
+    .max(MAX_MEDICINE_COUNT, MEDICINE_COUNT_MESSAGE)
     .default([]),
   advice: createDraftTextSchema('advice'),
   investigations: createDraftTextSchema('investigations'),

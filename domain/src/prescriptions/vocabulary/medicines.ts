@@ -1,6 +1,6 @@
 // The vocabulary is model-compiled and has not been clinically reviewed. It holds names, forms and
 // strengths only. A strength is listed only if RxTerms, by the US National Library of Medicine, has
-// it for the same ingredients and form.
+// it for the same ingredients and form. RxTerms does not name salts or esters.
 import type { Product } from '../medicine-line';
 import { SYSTEMIC_TABLE } from './systemic';
 import { TOPICAL_TABLE } from './topical';

@@ -23,7 +23,7 @@ Cefalexin = cephalexin | capsule: 250 mg, 500 mg | oral suspension: 125 mg/5 mL,
 Cefixime | capsule: 400 mg | tablet
 Cefuroxime | tablet: 250 mg, 500 mg
 Certolizumab pegol | injection
-Cetirizine | tablet: 5 mg, 10 mg | oral solution
+Cetirizine | tablet: 5 mg, 10 mg | oral solution: 5 mg/5 mL
 Chloroquine | tablet
 Chlorphenamine = chlorpheniramine | tablet: 4 mg
 Ciclosporin = cyclosporine | capsule: 25 mg, 50 mg, 100 mg

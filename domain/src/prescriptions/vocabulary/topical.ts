@@ -8,9 +8,9 @@ Adapalene + clindamycin | gel
 Alclometasone | cream: 0.05% | ointment: 0.05%
 Aluminium chloride = aluminum chloride | topical solution: 20%
 Amcinonide | cream: 0.1% | ointment: 0.1%
-Ammonium lactate | cream | lotion
+Ammonium lactate | cream: 12% | lotion: 12%
 Amorolfine | nail lacquer | cream
-Azelaic acid | cream | gel | foam
+Azelaic acid | cream: 20% | gel: 15% | foam: 15%
 Bacitracin | ointment
 Bacitracin + polymyxin B | ointment
 Beclometasone = beclomethasone | cream | lotion
@@ -19,8 +19,8 @@ Benzoyl peroxide | gel: 2.5%, 5%, 10% | wash: 5%, 10%
 Benzoyl peroxide + clindamycin | gel: 5% + 1%
 Benzoyl peroxide + erythromycin | gel: 5% + 3%
 Benzyl benzoate | lotion
-Betamethasone dipropionate | cream | ointment | lotion
-Betamethasone valerate | cream | ointment | lotion
+Betamethasone dipropionate | cream: 0.05% | ointment: 0.05% | lotion: 0.05%
+Betamethasone valerate | cream: 0.1% | ointment: 0.1% | lotion: 0.1%
 Betamethasone + calcipotriol = betamethasone + calcipotriene | ointment | gel | foam
 Betamethasone + clotrimazole | cream: 0.05% + 1%
 Betamethasone + fusidic acid | cream
@@ -81,8 +81,8 @@ Glycolic acid | cream
 Halcinonide | cream: 0.1%
 Halometasone | cream
 Hydrocortisone | cream: 0.5%, 1%, 2.5% | ointment: 1%, 2.5% | lotion: 1%, 2.5%
-Hydrocortisone butyrate | cream | ointment
-Hydrocortisone valerate | cream | ointment
+Hydrocortisone butyrate | cream: 0.1% | ointment: 0.1%
+Hydrocortisone valerate | cream: 0.2% | ointment: 0.2%
 Hydrocortisone + miconazole | cream
 Hydrocortisone + pramocaine = hydrocortisone + pramoxine | cream: 1% + 1%, 2.5% + 1%
 Hydroquinone | cream: 2%, 4%

@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { BookingLoader, FallbackScreen } from '@/components/prescriptions/booking-loader';
+import { SharedPrescriptionScreen } from '@/components/prescriptions/document/shared-prescription-screen';
+import { usePrescription } from '@/data/prescriptions';
+
+export default function PrescriptionRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = usePrescription(id);
+  const prescription = query.data;
+  if (!prescription) return <FallbackScreen query={query} />;
+
+  return (
+    <BookingLoader bookingId={prescription.bookingId}>
+      {(booking) => (
+        <SharedPrescriptionScreen
+          booking={booking}
+          // The socket keeps the booking's copy up to date.
+          prescription={booking.prescriptions.find((other) => other.id === id) ?? prescription}
+        />
+      )}
+    </BookingLoader>
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  type PrescriptionDocument,
+  RESPONSIBILITY_NOTICE,
+} from '@loupe/domain/prescriptions/document/model';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { colors, radii, spacing } from '@/constants/theme';
+
+import { DocumentBody } from './document-body';
+import { SignOff } from './sign-off';
+
+/** The printed prescription's words, laid out to be read on a phone. */
+export function DocumentView({ document }: { document: PrescriptionDocument }) {
+  const { prescriber, credentials, patientName, patientDetails, date } = document;
+  return (
+    <Card role="article" aria-label="Prescription document" style={styles.paper}>
+      <Column style={styles.letterhead}>
+        <Text variant="heading" color="accentDark">
+          {prescriber.name}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {[credentials, prescriber.clinicAddress].filter(Boolean).join('\n')}
+        </Text>
+      </Column>
+      <Row align="flex-start">
+        <Column fill>
+          <Text>
+            <Text weight="bold">{patientName}</Text>, {patientDetails}
+          </Text>
+        </Column>
+        <Text>{date}</Text>
+      </Row>
+      <DocumentBody document={document} />
+      <SignOff document={document} />
+      <Divider />
+      <Text variant="caption" color="secondaryText">
+        {RESPONSIBILITY_NOTICE}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: { borderRadius: radii.field },
+  letterhead: { paddingBottom: spacing.md, borderBottomWidth: 2, borderColor: colors.accent },
+});

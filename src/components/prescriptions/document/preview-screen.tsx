@@ -1,0 +1,85 @@
+import type { BookingDetail } from '@loupe/domain/bookings/schemas';
+import { listPrescriptionWarnings } from '@loupe/domain/prescriptions/line-warnings';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { Notice } from '@/components/ui/notice';
+import { RefusalNote } from '@/components/ui/refusal-note';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { Row } from '@/components/ui/stack';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { useOfflineRefusal } from '@/data/network';
+import { useDraft, useReconciledDraft } from '@/data/prescription-draft-hooks';
+import { useShareDraft } from '@/data/prescriptions';
+
+import { useShareRefusal } from '../use-share-refusal';
+import { DocumentView } from './document-view';
+import { useDraftDocument } from './use-draft-document';
+
+const MAX_BUTTON_NAME_LENGTH = 20;
+
+/** The confirmation before sharing: there is no further dialog. */
+export function PreviewScreen({ booking }: { booking: BookingDetail }) {
+  const { id, patient, prescriptions } = booking;
+  const hasDraft =
+    useReconciledDraft(booking) || prescriptions.some(({ state }) => state === 'draft');
+  const document = useDraftDocument(booking);
+  const content = useDraft(id, (draft) => draft.content);
+  const warnings = listPrescriptionWarnings(content.medicines);
+  const share = useShareDraft(id);
+  const shareRefusal = useShareRefusal(booking);
+  const refusal = useOfflineRefusal('share') ?? shareRefusal;
+
+  const closePreview = useCallback(() => router.dismissTo(`/bookings/${id}/prescription`), [id]);
+  // Once the draft is shared, from here or from another device, the screen below shows the result.
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasDraft) closePreview();
+    }, [hasDraft, closePreview]),
+  );
+  if (!hasDraft) return <StackScreen title="Preview" />;
+
+  const footer = (
+    <>
+      {refusal ? <RefusalNote refusal={refusal} /> : <ErrorNotice error={share.error} />}
+      <Row>
+        <Button
+          label="Edit"
+          variant="secondary"
+          disabled={share.isPending}
+          onPress={closePreview}
+        />
+        <Button
+          fill
+          label={
+            patient.firstName.length > MAX_BUTTON_NAME_LENGTH
+              ? 'Share with patient'
+              : `Share with ${patient.firstName}`
+          }
+          icon="paper-plane"
+          disabled={refusal !== null}
+          isLoading={share.isPending}
+          onPress={() => share.mutate(content)}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <StackScreen title="Preview" subtitle="Locked once shared" footer={footer}>
+      <ScrollBody>
+        {warnings.length > 0 && (
+          <Notice
+            tone="caution"
+            icon="warning"
+            title="Check before you share"
+            body={warnings.join('\n')}
+          />
+        )}
+        <DocumentView document={document} />
+      </ScrollBody>
+    </StackScreen>
+  );
+}

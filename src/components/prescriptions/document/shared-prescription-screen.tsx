@@ -1,0 +1,96 @@
+import type { BookingDetail } from '@loupe/domain/bookings/schemas';
+import { toDocument } from '@loupe/domain/prescriptions/document/model';
+import type { Prescription } from '@loupe/domain/prescriptions/schemas';
+import { formatWeekdayDateAndTime } from '@loupe/domain/time/format';
+import { router } from 'expo-router';
+
+import { NextPatientButton } from '@/components/bookings/next-patient-button';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { RefusalNote } from '@/components/ui/refusal-note';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { Column, Row } from '@/components/ui/stack';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { TextButton } from '@/components/ui/text-button';
+import { useOfflineRefusal } from '@/data/network';
+import { useSharePdf } from '@/data/prescriptions';
+
+import { StateTag } from '../state-tag';
+import { CorrectionButton } from './correction-button';
+import { DocumentView } from './document-view';
+import { VoidButton } from './void-button';
+
+type SharedPrescriptionScreenProps = {
+  booking: BookingDetail;
+  prescription: Prescription;
+  /** True at the end of a visit, and false when an earlier prescription is being looked up. */
+  offersNextPatient?: boolean;
+};
+
+export function SharedPrescriptionScreen(props: SharedPrescriptionScreenProps) {
+  const { booking, prescription, offersNextPatient = false } = props;
+  const { state, serialNumber, patient, sharedAt, replacesId, replacedById } = prescription;
+  const document = toDocument(prescription);
+  const sharePdf = useSharePdf(prescription);
+  const offlineRefusal = useOfflineRefusal('get the PDF');
+
+  const footer = (
+    <>
+      <RefusalNote refusal={offlineRefusal} />
+      <Row>
+        <Button
+          label={offersNextPatient ? 'PDF' : 'Print or send the PDF'}
+          accessibilityLabel="Print or send the PDF"
+          icon="share-outline"
+          variant={offersNextPatient ? 'secondary' : 'primary'}
+          fill={!offersNextPatient}
+          disabled={offlineRefusal !== null}
+          isLoading={sharePdf.isPending}
+          onPress={sharePdf.mutate}
+        />
+        {offersNextPatient && (
+          <Column fill>
+            <NextPatientButton afterBookingId={booking.id} />
+          </Column>
+        )}
+      </Row>
+    </>
+  );
+
+  return (
+    <StackScreen
+      title="Prescription"
+      subtitle={serialNumber}
+      actions={<StateTag state={state} />}
+      footer={footer}
+    >
+      <ScrollBody>
+        {document.warning && (
+          <Notice tone="bad" title={document.warning}>
+            {replacedById && <VersionLink id={replacedById} label="Open the correction" />}
+          </Notice>
+        )}
+        {!document.warning && sharedAt && (
+          <Notice
+            tone="good"
+            title={`Shared with ${patient.firstName} on ${formatWeekdayDateAndTime(sharedAt)}.`}
+          />
+        )}
+        <DocumentView document={document} />
+        {replacesId && <VersionLink id={replacesId} label="Open the earlier version" />}
+        {state === 'current' && <CorrectionButton booking={booking} prescription={prescription} />}
+        {state !== 'void' && <VoidButton prescription={prescription} />}
+      </ScrollBody>
+    </StackScreen>
+  );
+}
+
+function VersionLink({ id, label }: { id: string; label: string }) {
+  return (
+    <TextButton
+      label={label}
+      icon="document-text-outline"
+      onPress={() => router.push(`/prescriptions/${id}`)}
+    />
+  );
+}

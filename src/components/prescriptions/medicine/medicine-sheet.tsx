@@ -1,0 +1,57 @@
+import type { Patient } from '@loupe/domain/patients/schemas';
+import { listMissingFields } from '@loupe/domain/prescriptions/rules';
+import type { MedicineLine } from '@loupe/domain/prescriptions/schemas';
+import { Keyboard } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { useDraft, useDraftActions } from '@/data/prescription-draft-hooks';
+
+import { AllergyNotice } from '../allergy-notice';
+import { MedicineForm } from './medicine-form';
+import { MedicineSearch } from './medicine-search';
+import { ReadBack } from './read-back';
+
+type MedicineSheetProps = {
+  bookingId: string;
+  patient: Patient;
+  /** The line to edit. One past the last line starts with the search, which adds it. */
+  index: number;
+  onClose: () => void;
+};
+
+/** Every change goes straight into the draft, so closing the sheet loses nothing. */
+export function MedicineSheet({ bookingId, patient, index, onClose }: MedicineSheetProps) {
+  const line = useDraft(bookingId, ({ content }) => content.medicines[index]);
+  const { updateLines } = useDraftActions(bookingId);
+
+  function addLine(newLine: MedicineLine) {
+    Keyboard.dismiss();
+    // A second tap while the sheet slides away must not add a second line.
+    updateLines((lines) => (lines.length > index ? lines : [...lines, newLine]));
+    if (listMissingFields(newLine).length === 0) onClose();
+  }
+
+  const footer = line && (
+    <>
+      <ReadBack line={line} />
+      <Button label="Done" onPress={onClose} />
+    </>
+  );
+
+  return (
+    <Sheet
+      hasForm
+      title={line ? line.name.trim() || 'Medicine' : 'Add medicine'}
+      pinned={<AllergyNotice patient={patient} />}
+      footer={footer}
+      onClose={onClose}
+    >
+      {line ? (
+        <MedicineForm bookingId={bookingId} index={index} />
+      ) : (
+        <MedicineSearch onChoose={addLine} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Refusal } from '@loupe/domain/api/refusal';
+import { templateNameSchema } from '@loupe/domain/prescriptions/schemas';
+import { useForm } from 'react-hook-form';
+
+import { getErrorMessage } from '@/api/errors';
+import { Button } from '@/components/ui/button';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { useOfflineRefusal } from '@/data/network';
+
+type TemplateNameFormProps = {
+  label: string;
+  hint?: string;
+  initialName?: string;
+  submitLabel: string;
+  refusal?: Refusal | null;
+  onSubmit: (name: string) => Promise<unknown>;
+};
+
+export function TemplateNameForm(props: TemplateNameFormProps) {
+  const { label, hint, initialName = '', submitLabel, refusal, onSubmit } = props;
+  const offlineRefusal = useOfflineRefusal('change your templates');
+  const { control, handleSubmit, reset, setError, formState } = useForm({
+    resolver: zodResolver(templateNameSchema),
+    defaultValues: { name: initialName },
+  });
+
+  const submitForm = handleSubmit(async ({ name }) => {
+    try {
+      await onSubmit(name);
+      reset();
+    } catch (error) {
+      setError('name', { message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <>
+      <FormTextField control={control} name="name" label={label} hint={hint} />
+      <Button
+        label={submitLabel}
+        size="compact"
+        refusal={offlineRefusal ?? refusal}
+        isLoading={formState.isSubmitting}
+        onPress={() => void submitForm()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { checkHasTreatment } from '@loupe/domain/prescriptions/rules';
+import { treatmentSchema } from '@loupe/domain/prescriptions/schemas';
+
+import { Divider } from '@/components/ui/divider';
+import { Heading } from '@/components/ui/heading';
+import { QueryView } from '@/components/ui/query-view';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useDraft } from '@/data/prescription-draft-hooks';
+import { useCreateTemplate, usePrescriptionLibrary } from '@/data/prescription-library';
+
+import { TemplateNameForm } from './template-name-form';
+import { TemplateRow } from './template-row';
+
+export function TemplatesSheet({ bookingId, onClose }: { bookingId: string; onClose: () => void }) {
+  const content = useDraft(bookingId, (draft) => draft.content);
+  const library = usePrescriptionLibrary();
+  const create = useCreateTemplate();
+
+  return (
+    <Sheet hasForm title="Templates" onClose={onClose}>
+      <TemplateNameForm
+        label="Save this prescription as"
+        hint="Keeps the diagnosis, medicines, advice and investigations. Notes and dates are left out."
+        submitLabel="Save template"
+        refusal={checkHasTreatment(content)}
+        onSubmit={(name) => create.mutateAsync({ ...treatmentSchema.parse(content), name })}
+      />
+      <Divider />
+      <Heading title="Your templates" variant="subheading" />
+      <QueryView query={library}>
+        {({ templates }) =>
+          templates.length === 0 ? (
+            <Text color="secondaryText">
+              None yet. Each one you save appears at the top of the editor.
+            </Text>
+          ) : (
+            templates.map((template) => <TemplateRow key={template.id} template={template} />)
+          )
+        }
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Refusal } from '@loupe/domain/api/refusal';
+import type { Booking } from '@loupe/domain/bookings/schemas';
+import { checkPrescribe, checkShareable } from '@loupe/domain/prescriptions/rules';
+
+import { useDraft } from '@/data/prescription-draft-hooks';
+import { useProfile } from '@/data/profile';
+import { useClock, useToday } from '@/hooks/use-clock';
+
+/** Why the booking's draft cannot be shared as it stands, apart from being offline. */
+export function useShareRefusal(booking: Booking): Refusal | null {
+  const { status } = useProfile();
+  const today = useToday();
+  const bookingRefusal = useClock(({ now }) => checkPrescribe(booking, status, now));
+  const { content, refusal, pendingSave } = useDraft(booking.id, (draft) => draft);
+  const saveRefusal = pendingSave ? null : refusal;
+  return bookingRefusal ?? saveRefusal ?? checkShareable(content, today);
+}
