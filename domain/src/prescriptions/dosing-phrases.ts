@@ -13,6 +13,13 @@ const DOSE_PHRASES_BY_FORM: [form: RegExp, phrases: string[]][] = [
   ],
 ];
 
+const WEEKLY = /\bweekly\b|(\b(?<!for )(a|per|every|each|other) |\/ ?)(week|wk)\b/i;
+const WEEKDAY = /\b(sun|mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?)(days?)?\b/gi;
+const DAYS_PER_WEEK: [frequency: RegExp, dayCount: number][] = [
+  [/\b(twice|(two|2) ?(times|x))\b/i, 2],
+  [/\b(thrice|(three|3) ?(times|x))\b/i, 3],
+];
+
 export const FREQUENCY_PHRASES = [
   'every morning',
   'at night',
@@ -29,17 +36,21 @@ export function listDosePhrases(form: string): string[] {
   return DOSE_PHRASES_BY_FORM.find(([pattern]) => pattern.test(form))?.[1] ?? [];
 }
 
-/** A weekly medicine that is taken daily by mistake can be fatal, so it names its weekday. */
+function countWeekdays(frequency: string): number {
+  return frequency.match(WEEKDAY)?.length ?? 0;
+}
+
+/** A weekly medicine that is taken daily by mistake can be fatal, so it names its weekdays. */
 export function isWeekdayMissing(frequency: string): boolean {
-  const isWeekly = /\bweekly\b|(\b(a|per|every|each|other) |\/ ?)(week|wk)\b/i.test(frequency);
-  return (
-    isWeekly && !/\b(sun|mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?)(days?)?\b/i.test(frequency)
-  );
+  if (!WEEKLY.test(frequency)) return false;
+  const dayCount = DAYS_PER_WEEK.find(([pattern]) => pattern.test(frequency))?.[1] ?? 1;
+  return countWeekdays(frequency) < dayCount;
 }
 
 /** Completes a typed weekly frequency with `weekdayName`, or replaces any other frequency. */
 export function addWeekday(frequency: string, weekdayName: string): string {
-  return `${isWeekdayMissing(frequency) ? frequency.trim() : 'once a week'} on ${weekdayName}`;
+  if (!isWeekdayMissing(frequency)) return `once a week on ${weekdayName}`;
+  return `${frequency.trim()} ${countWeekdays(frequency) > 0 ? 'and' : 'on'} ${weekdayName}`;
 }
 
 export function capitalizeText(text: string): string {
