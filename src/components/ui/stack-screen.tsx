@@ -72,6 +72,6 @@ export function StackScreen({ title, subtitle, actions, footer, children }: Stac
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   header: { paddingTop: spacing.lg, paddingBottom: spacing.sm, paddingHorizontal: spacing.gutter },
-  subtitle: { flexShrink: 1 },
+  subtitle: { flexShrink: 1, maxWidth: '100%' },
   footer: { paddingTop: spacing.md, paddingBottom: spacing.lg, paddingHorizontal: spacing.gutter },
 });

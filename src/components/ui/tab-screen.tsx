@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
 });
