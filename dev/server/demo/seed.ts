@@ -5,6 +5,7 @@ import { TEST_LOGINS } from '../../credentials';
 import { createChatSteps } from './chat';
 import { createInboxSteps } from './inbox';
 import { createDemoPractitioner } from './practitioners';
+import { createTemplateSteps } from './prescriptions';
 import { HISTORY_DAYS, planVisits } from './visit-plan';
 import { createVisitSteps } from './visit-steps';
 import { createWithdrawalSteps } from './withdrawals';
@@ -28,6 +29,7 @@ export async function seedDemoData(context: Context, setTime: (time: number) => 
   const steps = [
     ...visitSteps.flat(),
     ...createWithdrawalSteps(context, id, now),
+    ...createTemplateSteps(context, id, now),
     ...createChatSteps(context, id, now),
     ...createInboxSteps(context, id, now),
   ].sort((first, second) => first.at - second.at);
