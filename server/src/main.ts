@@ -31,6 +31,8 @@ function buildConfig(settings: Settings): ServerConfig {
     webDirectory: path.join(__dirname, 'web'),
     trustProxy: settings.TRUST_PROXY,
     turn: TURN_URLS && TURN_SECRET ? { urls: TURN_URLS, secret: TURN_SECRET } : undefined,
+    legalFiles: { terms: settings.TERMS_FILE, privacy: settings.PRIVACY_FILE },
+    sentryDsn: settings.SENTRY_DSN,
   };
 }
 

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { openSettings } from 'expo-linking';
 
 export type PermissionSettings = {
   /** Completes the sentence "Allow them in …". */
@@ -9,5 +9,5 @@ export type PermissionSettings = {
 /** Where the user can reverse a denied permission. */
 export const permissionSettings: PermissionSettings = {
   location: 'Settings',
-  open: () => void Linking.openSettings(),
+  open: () => void openSettings(),
 };

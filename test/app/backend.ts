@@ -2,5 +2,6 @@
 export { WebSocket } from 'ws';
 
 export * from '../support/bookings';
+export * from '../support/calls';
 export * from '../support/practitioners';
 export * from '../support/test-server';

@@ -2,12 +2,15 @@ import type { BookingDetail } from '@loupe/domain/bookings/schemas';
 import { formatPatient } from '@loupe/domain/patients/format';
 import { formatTimeRange } from '@loupe/domain/time/format';
 
+import { AllergyTag } from '@/components/bookings/booking-tags';
+import { PrivateNotesField } from '@/components/bookings/private-notes';
+import { PhotoGrid } from '@/components/photos/photo-grid';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 
 /** What the patient sent, and the private notes, without leaving the call. */
 export function VisitSheet({ booking, onClose }: { booking: BookingDetail; onClose: () => void }) {
-  const { patient, slot, concern } = booking;
+  const { patient, slot, concern, photoUrls } = booking;
   return (
     <Sheet
       title={formatPatient(patient)}
@@ -15,6 +18,9 @@ export function VisitSheet({ booking, onClose }: { booking: BookingDetail; onClo
       onClose={onClose}
     >
       <Text>{concern}</Text>
+      <PhotoGrid urls={photoUrls} />
+      <AllergyTag patient={patient} />
+      <PrivateNotesField booking={booking} />
     </Sheet>
   );
 }
