@@ -12,6 +12,8 @@ const PAGE_SIZE = 50;
 
 type History = InfiniteData<Page<Message>>;
 
+const EMPTY_PAGE: Page<Message> = { items: [], nextCursor: null };
+
 function getHistoryKey(channelId: string) {
   return ['chat', 'messages', channelId];
 }
@@ -44,16 +46,14 @@ function dropOlderPages(queryClient: QueryClient, channelId: string): void {
 export async function addToHistory(queryClient: QueryClient, message: Message): Promise<void> {
   const queryKey = getHistoryKey(message.channelId);
   const history = queryClient.getQueryData<History>(queryKey);
-  const [firstPage, ...olderPages] = history?.pages ?? [];
-  const expectedSequence = (firstPage?.items[0]?.sequence ?? 0) + 1;
+  const [firstPage = EMPTY_PAGE, ...olderPages] = history?.pages ?? [];
+  const expectedSequence = (firstPage.items[0]?.sequence ?? 0) + 1;
 
   if (message.sequence < expectedSequence) return;
-  if (!history || !firstPage || message.sequence > expectedSequence) {
-    return refreshQueries(queryClient, queryKey);
-  }
+  if (message.sequence > expectedSequence) return refreshQueries(queryClient, queryKey);
 
   const pages = [{ ...firstPage, items: [message, ...firstPage.items] }, ...olderPages];
-  queryClient.setQueryData<History>(queryKey, { ...history, pages });
+  queryClient.setQueryData<History>(queryKey, { pages, pageParams: history?.pageParams ?? [null] });
   // A fetch in flight began before this message, and its result would overwrite it.
   if (queryClient.isFetching({ queryKey }) > 0) void refreshQueries(queryClient, queryKey);
 }

@@ -3,7 +3,9 @@ import type { Booking, BookingDetail } from '@loupe/domain/bookings/schemas';
 import { checkSendMessage } from '@loupe/domain/chat/rules';
 import { formatPatient } from '@loupe/domain/patients/format';
 import { formatDayAndTime, formatDuration } from '@loupe/domain/time/format';
+import { router } from 'expo-router';
 
+import { IconButton } from '@/components/ui/icon-button';
 import { StackScreen } from '@/components/ui/stack-screen';
 import type { ClockReading } from '@/data/server-clock';
 import { useClock } from '@/hooks/use-clock';
@@ -20,9 +22,16 @@ export function ChatScreen({ booking }: { booking: BookingDetail }) {
   ) : (
     <Composer booking={booking} />
   );
+  // A notification opens the chat directly, so Back does not always lead to the booking.
+  const openBooking = () => router.dismissTo(`/bookings/${booking.id}`);
 
   return (
-    <StackScreen title={formatPatient(booking.patient)} subtitle={subtitle} footer={footer}>
+    <StackScreen
+      title={formatPatient(booking.patient)}
+      subtitle={subtitle}
+      actions={<IconButton icon="reader-outline" label="Open booking" onPress={openBooking} />}
+      footer={footer}
+    >
       <Thread booking={booking} canSend={!refusal} />
     </StackScreen>
   );

@@ -20,6 +20,7 @@ type ThreadListProps = {
   rows: ThreadRow[];
   renderRow: (row: ThreadRow) => ReactElement;
   topContent: ReactElement | null;
+  bottomContent: ReactElement | null;
   onTopReached: () => void;
 };
 
@@ -28,7 +29,7 @@ type ThreadListProps = {
  * newest row stays put when older pages load or the keyboard opens. FlashList 2.0 cannot invert.
  */
 export function ThreadList(props: ThreadListProps) {
-  const { bookingId, rows, renderRow, topContent, onTopReached } = props;
+  const { bookingId, rows, renderRow, topContent, bottomContent, onTopReached } = props;
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const [isAtBottom, setIsAtBottom] = useState(true);
   const unreadCount = useUnreadCount(bookingId);
@@ -51,6 +52,7 @@ export function ThreadList(props: ThreadListProps) {
           inverted
           data={rows}
           renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+          ListHeaderComponent={bottomContent}
           ListFooterComponent={topContent}
           onEndReached={onTopReached}
           onScroll={({ nativeEvent }) =>

@@ -3,8 +3,10 @@ import { useMemo, useState } from 'react';
 
 import { PhotoViewer } from '@/components/photos/photo-viewer';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
 import { QueryFallback, QueryView } from '@/components/ui/query-view';
 import { ScrollBody } from '@/components/ui/scroll-body';
+import { TextButton } from '@/components/ui/text-button';
 import { useMessages } from '@/data/chat-history';
 import { useQueuedMessages } from '@/data/chat-queue';
 import { useToday } from '@/hooks/use-clock';
@@ -28,7 +30,7 @@ export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: 
   if (rows.length === 0) {
     const message = canSend
       ? `Ask ${patient.firstName} a question, or request a photo. Only the two of you see this chat.`
-      : 'Nothing was written while this chat was open.';
+      : 'Nothing has been written in this chat.';
     return (
       <ScrollBody onRefresh={query.refetch}>
         <QueryView query={query}>
@@ -47,9 +49,20 @@ export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: 
           <ThreadItem row={row} canSend={canSend} onOpenImage={setOpenImageUrl} />
         )}
         topContent={!messages || hasOlderMessages ? <QueryFallback query={query} /> : null}
+        bottomContent={
+          query.isRefetchError ? <StaleNotice onRetry={() => void query.refetch()} /> : null
+        }
         onTopReached={() => hasOlderMessages && void query.fetchNextPage({ cancelRefetch: false })}
       />
       {openImageUrl && <PhotoViewer urls={[openImageUrl]} onClose={() => setOpenImageUrl(null)} />}
     </>
+  );
+}
+
+function StaleNotice({ onRetry }: { onRetry: () => void }) {
+  return (
+    <Notice tone="caution" title="The newest messages may be missing">
+      <TextButton label="Retry" onPress={onRetry} />
+    </Notice>
   );
 }
