@@ -29,7 +29,7 @@ export function buildPrivacyPolicy({ publicUrl }: ServerConfig): LegalDocument {
         heading: 'Calls, camera and photos',
         paragraphs: [
           "Loupe does not record calls. Sound and video travel encrypted between you and the patient, directly or through our relay. On a direct connection, each device learns the other's network address.",
-          'Loupe uses the camera and the microphone only when you start something that needs them, and reads only the photos and files that you choose. Location data is removed from every uploaded image.',
+          'Loupe uses the camera and the microphone only for a call that you open, and reads only the photos and files that you choose. Location data is removed from every uploaded image.',
         ],
       },
       {

@@ -1,11 +1,12 @@
-import { getMinorUnitsPerMajor } from '@loupe/domain/money/currency';
+import { formatCommissionRate } from '@loupe/domain/money/commission';
 import { formatMoney } from '@loupe/domain/money/format';
+import { EARNING_HOLD_HOURS, getMinimumWithdrawal } from '@loupe/domain/wallet/rules';
 
 import type { ServerConfig } from '../context';
 import type { LegalDocument } from './page';
 
 export function buildTerms({ commissionBps, currency, publicUrl }: ServerConfig): LegalDocument {
-  const minimumText = formatMoney(500 * getMinorUnitsPerMajor(currency), currency);
+  const minimumText = formatMoney(getMinimumWithdrawal(currency), currency);
   return {
     title: 'Terms of use',
     introduction: `These terms are between you, the practitioner, and the operator of the Loupe service at ${publicUrl} (“we”). By using Loupe you accept them and the privacy policy.`,
@@ -42,7 +43,7 @@ export function buildTerms({ commissionBps, currency, publicUrl }: ServerConfig)
       {
         heading: 'Fees and withdrawals',
         paragraphs: [
-          `You set your fee in ${currency}. We keep a commission of ${commissionBps / 100}% on each completed visit. The fee and the rate are fixed when the patient makes the request. The rest becomes available 48 hours after the visit is complete.`,
+          `You set your fee in ${currency}. We keep a commission of ${formatCommissionRate(commissionBps)} on each completed visit. The fee and the rate are fixed when the patient makes the request. The rest becomes available ${EARNING_HOLD_HOURS} hours after the visit is complete.`,
           `While your profile is approved you can withdraw from ${minimumText} up to your available balance, one withdrawal at a time. You are responsible for the bank details that you give. A failed withdrawal returns to your balance.`,
           'If we later refund a completed visit, what you earned from it is taken back. That can take your balance below zero, and later earnings then make it up. You are responsible for your own taxes.',
         ],

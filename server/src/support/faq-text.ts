@@ -1,7 +1,8 @@
 // These answers restate rules in `@loupe/domain`, so they ship with the code and change with it.
-import { getMinorUnitsPerMajor } from '@loupe/domain/money/currency';
+import { formatCommissionRate } from '@loupe/domain/money/commission';
 import { formatMoney } from '@loupe/domain/money/format';
 import type { Faq } from '@loupe/domain/support/schemas';
+import { EARNING_HOLD_HOURS, getMinimumWithdrawal } from '@loupe/domain/wallet/rules';
 
 import type { ServerConfig } from '../context';
 
@@ -83,11 +84,11 @@ const PRESCRIPTION_FAQS: FaqEntry[] = [
 ];
 
 function buildMoneyFaqs({ commissionBps, currency }: ServerConfig): FaqEntry[] {
-  const minimumText = formatMoney(500 * getMinorUnitsPerMajor(currency), currency);
+  const minimumText = formatMoney(getMinimumWithdrawal(currency), currency);
   return [
     {
       question: 'When do I get paid, and what is the commission?',
-      answer: `Your fee, less ${commissionBps / 100}% commission, is pending from the moment a visit is complete and available 48 hours later. The fee and the rate are fixed when the patient makes the request.`,
+      answer: `Your fee, less ${formatCommissionRate(commissionBps)} commission, is pending from the moment a visit is complete and available ${EARNING_HOLD_HOURS} hours later. The fee and the rate are fixed when the patient makes the request.`,
       keywords: 'balance earnings money wallet',
     },
     {
@@ -132,7 +133,7 @@ const ACCOUNT_FAQS: FaqEntry[] = [
   {
     question: 'What works offline?',
     answer:
-      'You can read what Loupe last loaded and work on a prescription draft. Chat messages wait and are sent when you reconnect. Accepting, declining, sharing, withdrawing and calls need a connection.',
+      'You can read what Loupe last loaded, and work on prescription drafts and private notes. Chat messages wait and are sent when you reconnect. Accepting, declining, sharing, withdrawing and calls need a connection.',
     keywords: 'internet network signal',
   },
   {

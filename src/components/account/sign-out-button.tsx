@@ -3,9 +3,10 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
-import type { Account } from '@/data/account';
 import { useAccount } from '@/data/account-context';
 import { useSession } from '@/data/session';
+
+import { getSignOutWarning } from './sign-out-warning';
 
 export function SignOutButton() {
   const { signOut } = useSession();
@@ -17,7 +18,7 @@ export function SignOutButton() {
         label="Sign out"
         variant="secondary"
         icon="log-out-outline"
-        onPress={() => setWarning(describeSignOut(account))}
+        onPress={() => void getSignOutWarning(account).then(setWarning)}
       />
       {warning && (
         <Dialog
@@ -29,18 +30,4 @@ export function SignOutButton() {
       )}
     </>
   );
-}
-
-function describeSignOut({ drafts, chatQueue }: Account): string {
-  const unsentTexts = [
-    { count: drafts.countUnsent(), noun: 'prescription draft' },
-    { count: chatQueue.countUnsent(), noun: 'chat message' },
-  ]
-    .filter(({ count }) => count > 0)
-    .map(({ count, noun }) => formatCount(count, noun));
-
-  if (unsentTexts.length > 0) {
-    return `You will lose ${unsentTexts.join(' and ')} that this phone has not sent yet. Signing out wipes everything that Loupe keeps on it.`;
-  }
-  return 'Everything that Loupe keeps on this phone is wiped, and visit reminders stop. Your bookings and hours stay as they are.';
 }

@@ -15,9 +15,9 @@ type SettingName = keyof NotificationSettings;
 const LABELS: Record<SettingName, { title: string; subtitle: string }> = {
   requestSms: { title: 'Text me new requests', subtitle: 'At most one text in 15 minutes' },
   visitReminders: { title: 'Visit reminders', subtitle: 'On your phone, 10 minutes before' },
-  bookingAlerts: { title: 'Bookings', subtitle: 'Requests, cancellations, a waiting patient' },
+  bookingAlerts: { title: 'Bookings', subtitle: 'Requests, changes and arrivals' },
   messageAlerts: { title: 'Messages', subtitle: 'New chat messages from patients' },
-  payoutAlerts: { title: 'Payouts', subtitle: 'Paid and failed withdrawals' },
+  payoutAlerts: { title: 'Payouts', subtitle: 'Withdrawals and refunded visits' },
 };
 
 export function NotificationToggles({ settings }: { settings: NotificationSettings }) {

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { TICKET_CATEGORIES, ticketInputSchema } from '@loupe/domain/support/schemas';
 import { Redirect } from 'expo-router';
 import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
@@ -13,22 +14,22 @@ import { ScrollBody } from '@/components/ui/scroll-body';
 import { Row } from '@/components/ui/stack';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useOfflineRefusal } from '@/data/network';
+import { useIsUploading } from '@/data/profile-files';
 import { useCreateTicket } from '@/data/support';
 
-import { ScreenshotField, useScreenshotUpload } from './screenshot-field';
+import { ScreenshotField } from './screenshot-field';
 
 const UPLOAD_PENDING = { code: 'upload_pending', message: 'Your screenshot is still uploading.' };
 
 export function ContactScreen() {
   const createTicket = useCreateTicket();
-  const screenshotUpload = useScreenshotUpload();
+  const isUploading = useIsUploading();
   const offlineRefusal = useOfflineRefusal('send this');
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(ticketInputSchema),
-    defaultValues: { category: '', subject: '', message: '' },
+    defaultValues: { category: '', subject: '', message: '', attachmentUrl: null },
   });
-  const { data: attachmentUrl, isPending: isUploading } = screenshotUpload.mutation;
-  const submitForm = handleSubmit((values) => createTicket.mutate({ ...values, attachmentUrl }));
+  const submitForm = handleSubmit((values) => createTicket.mutate(values));
 
   if (createTicket.data) return <Redirect href={`/help/tickets/${createTicket.data.id}`} />;
   return (
@@ -72,8 +73,13 @@ export function ContactScreen() {
           label="Message"
           hint="Name a visit by its date and time, not by the patient."
           multiline
+          style={styles.message}
         />
-        <ScreenshotField {...screenshotUpload} />
+        <Controller
+          control={control}
+          name="attachmentUrl"
+          render={({ field }) => <ScreenshotField url={field.value} onChange={field.onChange} />}
+        />
       </ScrollBody>
       <DiscardGuard
         isActive={formState.isDirty}
@@ -83,3 +89,7 @@ export function ContactScreen() {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { minHeight: 160 },
+});
