@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
@@ -7,6 +8,8 @@ import { createErrorHandler } from './error-handler';
 import { createNotFoundError } from './refusals';
 import { createWebAppRouter } from './web-app';
 
+// Compressing an ordinary page costs more CPU than building it.
+const MIN_COMPRESSED_SIZE = '32kb';
 // The web app reads authenticated images and picked files through blob and data URLs.
 const LOCAL_SOURCES = ["'self'", 'data:', 'blob:'];
 
@@ -27,6 +30,7 @@ export function createRequestHandler(context: Context): Express {
       },
     }),
   );
+  app.use(compression({ threshold: MIN_COMPRESSED_SIZE }));
 
   if (webDirectory) {
     app.get('/', (_request, response) => response.redirect('/app/'));
