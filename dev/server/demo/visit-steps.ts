@@ -6,7 +6,9 @@ import {
   completeBooking,
   declineBooking,
 } from '@loupe/server/bookings/actions';
+import { recordAttendance } from '@loupe/server/bookings/attendance';
 import { applyDueDeadlines } from '@loupe/server/bookings/deadlines';
+import { savePrivateNotes } from '@loupe/server/bookings/private-notes';
 import type { Context } from '@loupe/server/context';
 import { prepareImage } from '@loupe/server/files/content';
 import { getFileUrl, storeFile } from '@loupe/server/files/storage';
@@ -34,9 +36,17 @@ export async function createVisitSteps(
     run: () => ({ id } = requestVisit(context, practitioner.id, { ...visit, photoUrls })),
   };
   const accept = { at: answeredAt, run: () => acceptBooking(context, practitioner, id) };
+  const meet = {
+    at: startAt,
+    run: () => recordAttendance(context, id, { practitioner: true, patient: true }),
+  };
   const complete = {
     at: startAt + 12 * MINUTE_MS,
-    run: () => completeBooking(context, practitioner, id),
+    run() {
+      completeBooking(context, practitioner, id);
+      if (visit.privateNotes)
+        savePrivateNotes(context, practitioner, id, { text: visit.privateNotes });
+    },
   };
   const prescribe = {
     at: startAt + 15 * MINUTE_MS,
@@ -57,7 +67,7 @@ export async function createVisitSteps(
   return {
     requested: [request],
     accepted: [request, accept],
-    completed: [request, accept, complete, ...prescriptionSteps],
+    completed: [request, accept, meet, complete, ...prescriptionSteps],
     declined: [request, decline],
     cancelled: [request, accept, cancel],
     no_show: [request, accept, createSweepStep(startAt + 15 * MINUTE_MS)],

@@ -12,8 +12,6 @@ import { useProfile } from '@/data/profile';
 import { useClock } from '@/hooks/use-clock';
 
 const COMMON_REASONS = ['Dose changed', 'Medicine changed', 'Not in stock', 'Typing mistake'];
-// Starting a correction only changes the phone's draft, so it neither waits nor fails.
-const NO_REQUEST = { isPending: false, error: null };
 
 type CorrectionButtonProps = { booking: BookingDetail; prescription: Prescription };
 
@@ -47,7 +45,7 @@ export function CorrectionButton({ booking, prescription }: CorrectionButtonProp
           hint={`${booking.patient.firstName} sees this on the new prescription.`}
           submitLabel="Start the correction"
           refusal={refusal}
-          mutation={NO_REQUEST}
+          submitVariant="primary"
           onSubmit={startCorrection}
           onClose={() => setIsAsking(false)}
         />

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '@/api/errors';
 import { Button } from '@/components/ui/button';
+import { useReportUnsavedText } from '@/components/ui/form-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useOfflineRefusal } from '@/data/network';
 
@@ -24,6 +25,7 @@ export function TemplateNameForm(props: TemplateNameFormProps) {
     resolver: zodResolver(templateNameSchema),
     defaultValues: { name: initialName },
   });
+  useReportUnsavedText(formState.isDirty);
 
   const submitForm = handleSubmit(async ({ name }) => {
     try {

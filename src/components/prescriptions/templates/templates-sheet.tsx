@@ -2,9 +2,9 @@ import { checkHasTreatment } from '@loupe/domain/prescriptions/rules';
 import { treatmentSchema } from '@loupe/domain/prescriptions/schemas';
 
 import { Divider } from '@/components/ui/divider';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { Heading } from '@/components/ui/heading';
 import { QueryView } from '@/components/ui/query-view';
-import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useDraft } from '@/data/prescription-draft-hooks';
 import { useCreateTemplate, usePrescriptionLibrary } from '@/data/prescription-library';
@@ -18,7 +18,7 @@ export function TemplatesSheet({ bookingId, onClose }: { bookingId: string; onCl
   const create = useCreateTemplate();
 
   return (
-    <Sheet hasForm title="Templates" onClose={onClose}>
+    <FormSheet title="Templates" onClose={onClose}>
       <TemplateNameForm
         label="Save this prescription as"
         hint="Keeps the diagnosis, medicines, advice and investigations. Notes and dates are left out."
@@ -39,6 +39,6 @@ export function TemplatesSheet({ bookingId, onClose }: { bookingId: string; onCl
           )
         }
       </QueryView>
-    </Sheet>
+    </FormSheet>
   );
 }
