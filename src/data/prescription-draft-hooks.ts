@@ -16,7 +16,7 @@ export function useDraft<Value>(bookingId: string, selector: (draft: LocalDraft)
 /** Keeps the phone's draft in step with `booking`, and returns whether there is a draft. */
 export function useReconciledDraft({ id, prescriptions }: BookingPrescriptions): boolean {
   const { drafts } = useAccount();
-  useLayoutEffect(() => drafts.reconcileDraft({ id, prescriptions }), [drafts, id, prescriptions]);
+  useLayoutEffect(() => drafts.reconcileDraft(id), [drafts, id, prescriptions]);
   return useDraft(id, (draft) => draft !== BLANK_DRAFT);
 }
 

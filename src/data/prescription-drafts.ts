@@ -3,6 +3,7 @@ import { findPrescription, STALE_REVISION } from '@loupe/domain/prescriptions/ru
 import type { Prescription, PrescriptionContent } from '@loupe/domain/prescriptions/schemas';
 
 import type { AccountCore } from './account';
+import { getBookingKey } from './booking-cache';
 import { BLANK_DRAFT, isUnsent, type LocalDraft, openDraftStore } from './prescription-draft-store';
 import { startDraftSync } from './prescription-draft-sync';
 import { prefetchPrescriptionLibrary } from './prescription-library';
@@ -45,8 +46,13 @@ export async function openPrescriptionDrafts(account: AccountCore) {
   }
 
   /** Follows a newer revision on the server, unless that would lose unsent changes. */
-  function reconcileDraft(booking: BookingPrescriptions): void {
-    const draft = getDraft(booking.id);
+  function reconcileDraft(bookingId: string): void {
+    // Read from the cache, because a component's props can still hold a draft that was just discarded.
+    const booking = account.queryClient.getQueryData<BookingPrescriptions>(
+      getBookingKey(bookingId),
+    );
+    if (!booking) return;
+    const draft = getDraft(bookingId);
     const baseRevision = draft.base?.revision ?? 0;
     const isOutdated = booking.prescriptions.some(({ state, revision }) =>
       state === 'draft' ? revision > baseRevision : draft.base && revision >= baseRevision,
