@@ -1,31 +1,30 @@
 import { withdrawalRoutes } from '@loupe/domain/wallet/routes';
 import type { Withdrawal, WithdrawalRequest } from '@loupe/domain/wallet/schemas';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useAccount } from './account-context';
-import { createPagedQueryOptions } from './query-client';
 import { useRefreshWallet, WALLET_KEY } from './wallet';
 
 const WITHDRAWALS_KEY = [...WALLET_KEY, 'withdrawals'];
 
-export function useWithdrawals() {
+function useRecentWithdrawals(): Withdrawal[] {
   const { api } = useAccount();
-  return useInfiniteQuery(
-    createPagedQueryOptions(WITHDRAWALS_KEY, (cursor) =>
-      api.callRoute(withdrawalRoutes.list, { query: { cursor } }),
-    ),
-  );
+  const { data } = useQuery({
+    queryKey: WITHDRAWALS_KEY,
+    queryFn: () => api.callRoute(withdrawalRoutes.list, {}),
+  });
+  return data?.items ?? [];
 }
 
 export function useLatestWithdrawal(): Withdrawal | undefined {
-  return useWithdrawals().data?.[0];
+  return useRecentWithdrawals()[0];
 }
 
 export function useWithdrawal(id: string) {
   const { api } = useAccount();
-  const listedWithdrawal = useWithdrawals().data?.find((withdrawal) => withdrawal.id === id);
+  const listedWithdrawal = useRecentWithdrawals().find((withdrawal) => withdrawal.id === id);
   return useQuery({
     queryKey: [...WITHDRAWALS_KEY, id],
     queryFn: () => api.callRoute(withdrawalRoutes.get, { params: { id } }),

@@ -16,7 +16,7 @@ export function describeEntry({ type, commissionBps, accountLast4 }: StatementEn
     case 'withdrawal':
       return `Withdrawal to account ending ${accountLast4}`;
     case 'reversal':
-      return accountLast4 ? 'Withdrawal returned' : 'Visit refunded, less its commission';
+      return accountLast4 ? 'Withdrawal returned' : 'Visit refunded less commission';
   }
 }
 

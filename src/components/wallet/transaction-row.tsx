@@ -1,5 +1,5 @@
 import { formatMoney, formatSignedMoney } from '@loupe/domain/money/format';
-import { formatRelativeDay, formatWeekdayAndDate } from '@loupe/domain/time/format';
+import { formatDayAndMonth, formatRelativeDay } from '@loupe/domain/time/format';
 import type { Transaction } from '@loupe/domain/wallet/schemas';
 import { useWindowDimensions } from 'react-native';
 
@@ -29,8 +29,8 @@ type RowContent = {
   title: string;
   subtitle: string;
   amountMinor: number;
-  /** Replaces the posting date under the amount. */
-  note?: string;
+  /** Replaces the posting date while the amount is pending. */
+  releaseNote?: string;
 };
 
 function getRowContent(transaction: Transaction, currency: string): RowContent {
@@ -43,7 +43,7 @@ function getRowContent(transaction: Transaction, currency: string): RowContent {
       title: `Visit with ${visit.patientFirstName}`,
       subtitle: `${fee} − ${formatMoney(visit.commissionMinor, currency)} commission`,
       amountMinor: visit.netMinor,
-      note: isAwaitingRelease ? `from ${formatWeekdayAndDate(visit.releaseAt)}` : undefined,
+      releaseNote: isAwaitingRelease ? `from ${formatDayAndMonth(visit.releaseAt)}` : undefined,
     };
   }
   if (visit) {
@@ -76,7 +76,10 @@ export function TransactionRow({ transaction, onPress }: TransactionRowProps) {
   const { currency } = useProfile();
   const today = useToday();
   const { width, fontScale } = useWindowDimensions();
-  const { icon, tone, title, subtitle, amountMinor, note } = getRowContent(transaction, currency);
+  const { icon, tone, title, subtitle, amountMinor, releaseNote } = getRowContent(
+    transaction,
+    currency,
+  );
   return (
     <ListRow
       title={title}
@@ -92,8 +95,13 @@ export function TransactionRow({ transaction, onPress }: TransactionRowProps) {
           >
             {formatSignedMoney(amountMinor, currency)}
           </Text>
-          <Text variant="caption" color="secondaryText" align="right" maxFontSizeMultiplier={1.4}>
-            {note ?? formatRelativeDay(transaction.postedOn, today)}
+          <Text
+            variant="caption"
+            color={releaseNote ? 'caution' : 'secondaryText'}
+            align="right"
+            maxFontSizeMultiplier={1.4}
+          >
+            {releaseNote ?? formatRelativeDay(transaction.postedOn, today)}
           </Text>
         </Column>
       }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Column } from '@/components/ui/stack';
+import { useBankAccounts } from '@/data/bank-accounts';
 import { useTransactions } from '@/data/wallet';
 import { useLatestWithdrawal } from '@/data/withdrawals';
 import { useToday } from '@/hooks/use-clock';
@@ -23,6 +24,8 @@ export function WalletOverview({ wallet }: { wallet: Wallet }) {
   const month = pastMonth ?? currentMonth;
   const transactionsQuery = useTransactions(month);
   const latestWithdrawal = useLatestWithdrawal();
+  // Loaded ahead, so that the withdraw sheet opens complete on a weak connection.
+  useBankAccounts();
 
   const header = (
     <Column gap="md">
