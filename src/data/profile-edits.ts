@@ -15,3 +15,13 @@ export async function loadProfileEdits(storage: EncryptedStorage): Promise<Profi
 export function storeProfileEdits(storage: EncryptedStorage, edits: ProfileEdits): Promise<void> {
   return storage.setItem(STORAGE_KEY, JSON.stringify(edits));
 }
+
+/** Keeps the stored edits if the user typed more while `savedEdits` was being sent. */
+export async function clearSavedEdits(
+  storage: EncryptedStorage,
+  savedEdits: ProfileEdits,
+): Promise<void> {
+  const storedEdits = await loadProfileEdits(storage);
+  if (JSON.stringify(storedEdits) === JSON.stringify(savedEdits))
+    await storage.removeItem(STORAGE_KEY);
+}

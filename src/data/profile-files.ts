@@ -2,10 +2,11 @@ import { fileRoutes } from '@loupe/domain/files/routes';
 import { profileRoutes } from '@loupe/domain/profile/routes';
 import type { CredentialDocument, DocumentKind } from '@loupe/domain/profile/schemas';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { LocalFile } from '@/lib/local-file';
 import { openRemotePdf } from '@/lib/remote-pdf';
+import { deleteTemporaryFile } from '@/lib/temporary-file';
 
 import { useAccount } from './account-context';
 import { PROFILE_KEY } from './profile';
@@ -24,14 +25,17 @@ export type ProfileUpload = ReturnType<typeof useUpload>;
 function useUpload(sendFile: SendFile) {
   const [file, setFile] = useState<LocalFile | null>(null);
   const [progress, setProgress] = useState(0);
+  // The picked file is unencrypted, so it lives only as long as a retry could need it.
+  useEffect(() => (file ? () => deleteTemporaryFile(file) : undefined), [file]);
+
   const { mutate, isPending, error } = useMutation({
     mutationKey: UPLOAD_KEY,
     async mutationFn(pickFile: PickFile) {
-      setFile(null);
       setProgress(0);
       const pickedFile = await pickFile();
       setFile(pickedFile);
       if (pickedFile) await sendFile(pickedFile, setProgress);
+      setFile(null);
     },
     meta: { showsErrorInline: true },
   });

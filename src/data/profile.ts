@@ -5,7 +5,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import { useAccount } from './account-context';
-import { storeProfileEdits } from './profile-edits';
+import { clearSavedEdits, loadProfileEdits } from './profile-edits';
 import { refreshQueries } from './query-client';
 
 export const PROFILE_KEY = ['profile'];
@@ -37,8 +37,9 @@ export function useSaveProfile() {
   const { api, queryClient, socket, storage } = useAccount();
   return useMutation({
     async mutationFn(body: ProfileInput) {
+      const sentEdits = await loadProfileEdits(storage);
       const profile = await api.callRoute(profileRoutes.save, { body });
-      await storeProfileEdits(storage, {});
+      await clearSavedEdits(storage, sentEdits);
       queryClient.setQueryData(PROFILE_KEY, profile);
       // The time zone may have changed, and the reply to a ping carries its offset.
       socket.checkConnection();

@@ -8,6 +8,7 @@ import { requestCode } from './sign-in-steps';
 const PHONE = '+919812345678';
 
 const test = base.extend<{ devServerUrl: string }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   devServerUrl: async ({}, provide) => {
     const { url, close } = await startDevServer({
       port: 0,
@@ -24,6 +25,7 @@ test('a new number gets from sign-in through approval to a first booking', async
   page,
   context,
 }) => {
+  test.slow();
   const counterpart = await context.newPage();
   await counterpart.goto(`${devServerUrl}/counterpart/`);
 

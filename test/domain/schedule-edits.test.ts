@@ -67,6 +67,12 @@ test('hours that are added on a blocked day are cut out of the block', () => {
   ]);
 });
 
+test('removing hours that were added on a day off blocks the whole day again', () => {
+  const dayOff = addPeriod([], createPeriod('block', '00:00-24:00', '2027-02-28'));
+  const extraHours = createPeriod('add', '10:00-11:00', '2027-02-28');
+  assert.deepEqual(removePeriod(addPeriod(dayOff, extraHours), extraHours), dayOff);
+});
+
 test('a gap of one day separates two periods', () => {
   const laterDay = createPeriod('block', '00:00-24:00', '2027-03-03');
   assert.deepEqual(groupIntoPeriods(addPeriod(addPeriod([], HOLIDAY), laterDay)), [

@@ -1,6 +1,6 @@
 // The edits that the app offers. Each returns a new list and leaves its arguments unchanged.
 import { addCalendarDays } from '../time/calendar';
-import { doesRangeContain, subtractRange } from './ranges';
+import { ALL_DAY, isRangeCovered, subtractRange } from './ranges';
 import type { OverrideInput, RuleInput } from './schemas';
 
 /** The same override on every date from `from` to `to`, such as a holiday. */
@@ -24,23 +24,30 @@ export function copyRules(
  * would otherwise give no open slot. Added hours replace the earlier ones that they contain.
  */
 export function addPeriod(overrides: OverrideInput[], period: OverridePeriod): OverrideInput[] {
-  const { from, to, ...fields } = period;
-  const result = overrides.flatMap((override) => {
+  const { kind, startMin, endMin } = period;
+  const keptOverrides = overrides.flatMap((override) => {
     if (!isDateInPeriod(override.date, period)) return [override];
     if (override.kind === 'block') return subtractRange(override, period);
-    return period.kind === 'add' && doesRangeContain(period, override) ? [] : [override];
+    return period.kind === 'add' && isRangeCovered(override, [period]) ? [] : [override];
   });
-  for (let date = from; date <= to; date = addCalendarDays(date, 1)) {
-    result.push({ ...fields, date });
-  }
-  return result;
+  return [...keptOverrides, ...listDates(period).map((date) => ({ date, kind, startMin, endMin }))];
 }
 
+/** Removing the hours that were cut out of a day off makes it a whole day off again. */
 export function removePeriod(overrides: OverrideInput[], period: OverridePeriod): OverrideInput[] {
-  return overrides.filter(
+  let result = overrides.filter(
     (override) =>
       !isDateInPeriod(override.date, period) || getGroupKey(override) !== getGroupKey(period),
   );
+  if (period.kind === 'block') return result;
+
+  for (const date of listDates(period)) {
+    const blocks = result.filter((override) => override.date === date && override.kind === 'block');
+    if (blocks.length > 0 && isRangeCovered(ALL_DAY, [...blocks, period])) {
+      result = addPeriod(result, { ...ALL_DAY, kind: 'block', from: date, to: date });
+    }
+  }
+  return result;
 }
 
 /** Joins equal overrides on consecutive dates. `overrides` must be sorted by date. */
@@ -63,6 +70,12 @@ export function groupIntoPeriods(overrides: OverrideInput[]): OverridePeriod[] {
 
 function getGroupKey({ kind, startMin, endMin }: Omit<OverrideInput, 'date'>): string {
   return `${kind}:${startMin}:${endMin}`;
+}
+
+function listDates({ from, to }: OverridePeriod): string[] {
+  const dates: string[] = [];
+  for (let date = from; date <= to; date = addCalendarDays(date, 1)) dates.push(date);
+  return dates;
 }
 
 function isDateInPeriod(date: string, { from, to }: OverridePeriod): boolean {

@@ -1,12 +1,20 @@
 // Arithmetic on ranges of minutes within one day. A range includes its start but not its end.
+import { MINUTES_PER_DAY } from '../time/durations';
 import type { MinuteRange } from './schemas';
+
+export const ALL_DAY: MinuteRange = { startMin: 0, endMin: MINUTES_PER_DAY };
 
 export function doRangesOverlap(first: MinuteRange, second: MinuteRange): boolean {
   return first.startMin < second.endMin && second.startMin < first.endMin;
 }
 
-export function doesRangeContain(outer: MinuteRange, inner: MinuteRange): boolean {
-  return outer.startMin <= inner.startMin && inner.endMin <= outer.endMin;
+/** Whether every minute of `range` lies in one of `covers`. */
+export function isRangeCovered(range: MinuteRange, covers: MinuteRange[]): boolean {
+  let uncoveredParts = [range];
+  for (const cover of covers) {
+    uncoveredParts = uncoveredParts.flatMap((part) => subtractRange(part, cover));
+  }
+  return uncoveredParts.length === 0;
 }
 
 /** Cuts `range` into pieces of `lengthMinutes` and drops the remainder. */

@@ -32,7 +32,7 @@ const overrideInputSchema = minuteRangeSchema.safeExtend({
 });
 export type OverrideInput = z.infer<typeof overrideInputSchema>;
 
-export const scheduleSchema = z.object({
+const scheduleSchema = z.object({
   rules: z.array(ruleInputSchema).max(MAX_RULE_COUNT, `Use at most ${MAX_RULE_COUNT} ranges.`),
   overrides: z
     .array(overrideInputSchema)

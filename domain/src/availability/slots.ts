@@ -1,7 +1,7 @@
 import { addCalendarDays, getWeekday } from '../time/calendar';
 import { MINUTE_MS } from '../time/durations';
 import { resolveLocalTime, toLocalDate } from '../time/zone';
-import { doRangesOverlap, splitRange, subtractRange } from './ranges';
+import { doRangesOverlap, isRangeCovered, splitRange } from './ranges';
 import { HORIZON_DAY_COUNT, type MinuteRange, type Schedule } from './schemas';
 
 export type Interval = { startAt: number; endAt: number };
@@ -34,13 +34,14 @@ function getRangesOnDate({ rules, overrides }: Schedule, date: string) {
 export function generateSlots(settings: SlotSettings, date: string): GeneratedSlot[] {
   const { slotMinutes, timeZone } = settings;
   const { openRanges, blockedRanges } = getRangesOnDate(settings, date);
-  const candidates = openRanges
-    .flatMap((range) => splitRange(range, slotMinutes))
-    .flatMap((piece) => {
-      const interval = resolveRange(date, piece, timeZone);
-      const isBlocked = blockedRanges.some((block) => doRangesOverlap(block, piece));
-      return interval ? [{ ...interval, isBlocked }] : [];
-    });
+  // Added ranges can overlap, and resolving a time on the day of a clock change is slow.
+  const pieces = openRanges.flatMap((range) => splitRange(range, slotMinutes));
+  const distinctPieces = new Map(pieces.map((piece) => [piece.startMin, piece])).values();
+  const candidates = [...distinctPieces].flatMap((piece) => {
+    const interval = resolveRange(date, piece, timeZone);
+    const isBlocked = blockedRanges.some((block) => doRangesOverlap(block, piece));
+    return interval ? [{ ...interval, isBlocked }] : [];
+  });
 
   // Open candidates come first, so that a blocked slot never displaces a bookable one.
   const openCandidates = candidates.filter(({ isBlocked }) => !isBlocked);
@@ -66,11 +67,8 @@ function resolveRange(
 /** Whether `range` lies inside the working hours of `date` and outside its blocks. */
 export function isWithinSchedule(schedule: Schedule, date: string, range: MinuteRange): boolean {
   const { openRanges, blockedRanges } = getRangesOnDate(schedule, date);
-  let uncoveredRanges = [range];
-  for (const openRange of openRanges) {
-    uncoveredRanges = uncoveredRanges.flatMap((part) => subtractRange(part, openRange));
-  }
   return (
-    uncoveredRanges.length === 0 && !blockedRanges.some((block) => doRangesOverlap(block, range))
+    isRangeCovered(range, openRanges) &&
+    !blockedRanges.some((block) => doRangesOverlap(block, range))
   );
 }

@@ -1,4 +1,4 @@
-import { normalizeSearchText, splitSearchTerms } from '../text/search';
+import { splitSearchTerms } from '../text/search';
 import type { TimeZoneOption } from './schemas';
 
 // ICU, and so Node and many phones, still identifies these zones by a city's former name.
@@ -19,20 +19,22 @@ export function formatTimeZone(timeZone: string): string {
   return CURRENT_CITY_NAMES[city] ?? city;
 }
 
-/** Matches the city, the zone's name and its IANA name. Whole-word matches come first. */
+/** Matches the start of words. Matches in the displayed text come before those in the IANA name. */
 export function searchTimeZones(options: TimeZoneOption[], query: string): TimeZoneOption[] {
-  const terms = splitSearchTerms(replaceSeparators(query));
-  const wordMatches: TimeZoneOption[] = [];
-  const partialMatches: TimeZoneOption[] = [];
-  for (const option of options) {
-    const { id, name } = option;
-    const text = normalizeSearchText(replaceSeparators(`${formatTimeZone(id)} ${name} ${id}`));
-    if (terms.every((term) => text.split(' ').includes(term))) wordMatches.push(option);
-    else if (terms.every((term) => text.includes(term))) partialMatches.push(option);
+  const terms = splitWords(query);
+
+  function matchesQuery(text: string): boolean {
+    const words = splitWords(text);
+    return terms.every((term) => words.some((word) => word.startsWith(term)));
   }
-  return [...wordMatches, ...partialMatches];
+
+  const textMatches = options.filter(({ id, name }) =>
+    matchesQuery(`${formatTimeZone(id)} ${name}`),
+  );
+  const idMatches = options.filter(({ id }) => matchesQuery(id));
+  return [...new Set([...textMatches, ...idMatches])];
 }
 
-function replaceSeparators(text: string): string {
-  return text.replace(/[/_-]/g, ' ');
+function splitWords(text: string): string[] {
+  return splitSearchTerms(text.replace(/[/_-]/g, ' '));
 }

@@ -1,4 +1,4 @@
-import { doesRangeContain } from '@loupe/domain/availability/ranges';
+import { isRangeCovered } from '@loupe/domain/availability/ranges';
 import { checkRuleOverlap } from '@loupe/domain/availability/rules';
 import type {
   Availability,
@@ -71,11 +71,10 @@ export function blockRestOfDay(context: Context, practitionerId: string): void {
     const now = toInstant(context.getNow(), practitioner.timeZone);
     const date = getInstantDate(now);
     const range = { startMin: getMinuteOfDay(now), endMin: MINUTES_PER_DAY };
-    const isBlocked = getSchedule(context, practitioner).overrides.some(
-      (override) =>
-        override.kind === 'block' && override.date === date && doesRangeContain(override, range),
+    const blocks = getSchedule(context, practitioner).overrides.filter(
+      (override) => override.kind === 'block' && override.date === date,
     );
-    if (isBlocked) return;
+    if (isRangeCovered(range, blocks)) return;
     insertOverride(context, practitionerId, { ...range, date, kind: 'block' });
     incrementRevision(context, practitionerId);
   });

@@ -5,7 +5,10 @@ let timeZones: TimeZoneOption[] | undefined;
 
 /** The server supplies this list because Hermes has no `Intl.supportedValuesOf`. */
 export function listTimeZones(): TimeZoneOption[] {
-  timeZones ??= Intl.supportedValuesOf('timeZone').map((id) => ({ id, name: getZoneName(id) }));
+  timeZones ??= [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])].map((id) => ({
+    id,
+    name: getZoneName(id),
+  }));
   return timeZones;
 }
 

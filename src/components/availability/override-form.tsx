@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addPeriod } from '@loupe/domain/availability/edits';
+import { ALL_DAY } from '@loupe/domain/availability/ranges';
 import {
   type Availability,
   type MinuteRange,
   minuteRangeSchema,
   type OverrideInput,
 } from '@loupe/domain/availability/schemas';
-import { MINUTES_PER_DAY } from '@loupe/domain/time/durations';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -18,8 +18,6 @@ import { useSaveSchedule } from '@/data/availability';
 import { useOfflineRefusal } from '@/data/network';
 
 import { DEFAULT_RANGE, RangeFields } from './range-fields';
-
-const ALL_DAY: MinuteRange = { startMin: 0, endMin: MINUTES_PER_DAY };
 
 type OverrideFormProps = {
   availability: Availability;
