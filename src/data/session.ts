@@ -13,6 +13,7 @@ import {
   saveCredentials,
 } from '@/lib/credentials';
 import type { AppServices } from '@/lib/services';
+import { deleteAllTemporaryFiles } from '@/lib/temporary-file';
 import { getDeviceTimeZone } from '@/lib/time-zone';
 
 import { type Account, openAccount } from './account';
@@ -96,6 +97,7 @@ export function createSession(services: AppServices) {
     store.setState(SIGNED_OUT_STATE);
     account.close();
     await Promise.all([deleteCredentials(), account.storage.deleteAll()]);
+    deleteAllTemporaryFiles();
   }
 
   /** Deletes the cached patient data, but keeps drafts and unsent messages for the next sign-in. */
@@ -105,6 +107,7 @@ export function createSession(services: AppServices) {
     store.setState({ ...SIGNED_OUT_STATE, hasExpired: true });
     account.close();
     await Promise.all([deleteCredentials(), account.storage.removeItem(OFFLINE_CACHE_KEY)]);
+    deleteAllTemporaryFiles();
   }
 
   startNetworkMonitor(services.apiUrl);

@@ -13,3 +13,7 @@ export async function readTemporaryFile({ uri }: LocalFile): Promise<Uint8Array>
 export function deleteTemporaryFile({ uri }: LocalFile): void {
   URL.revokeObjectURL(uri);
 }
+
+export function deleteAllTemporaryFiles(): void {
+  // A blob URL is never written to disk, and cannot be reached once its holder is gone.
+}

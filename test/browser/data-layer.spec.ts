@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@loupe/domain/time/durations';
 import { createRequestedBooking } from '../support/bookings';
 import { expect, getButton, openApp, test } from './fixtures';
 import { blockApi, expectOfflineTag, waitForOfflineCache } from './offline-steps';
+import { waitForSocket } from './socket-steps';
 
 test.use({ serverOptions: { isPersistent: true } });
 
@@ -21,10 +22,7 @@ test('a new request appears without a refresh', async ({ page, practice }) => {
 
 test("a new notification's banner opens its target", async ({ page, practice }) => {
   await openApp(page, practice);
-  const user = { role: 'practitioner', id: practice.practitioner.id };
-  await expect
-    .poll(() => practice.server.getContext().connections.listConnections(user))
-    .toHaveLength(1);
+  await waitForSocket(practice);
 
   await createRequestedBooking(practice);
   await getButton(page, /^New booking request/).click();
