@@ -7,6 +7,8 @@ import { createSession } from '@/data/session';
 import { saveCredentials } from '@/lib/credentials';
 import { Root } from '@/root';
 
+import { createLoopbackMedia } from './loopback-media';
+
 export const { backend } = globalThis;
 
 let server;
@@ -32,6 +34,7 @@ export function renderApp(services = {}) {
     apiUrl: server.url,
     getDeviceTime: () => Date.now(),
     openSocket: openWebSocket,
+    callMedia: createLoopbackMedia(),
     ...services,
   });
   render(<Root session={session} routes={getMockContext('src/app')} />);

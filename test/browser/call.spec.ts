@@ -77,6 +77,7 @@ test.describe('in a connected call', () => {
     await getButton(page, 'Hang up').click();
 
     await expect(page).toHaveURL(new RegExp(`/bookings/${booking.id}/prescription$`));
+    await expect(page.getByRole('textbox', { name: 'Diagnosis' })).toBeVisible();
     await expectCaptureReleased(page);
   });
 

@@ -26,16 +26,18 @@ export function ActiveCall({ booking, call, onHangUp }: ActiveCallProps) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { firstName } = booking.patient;
+  const isConnected = state.status.phase === 'connected';
 
-  // A notification can open another screen over the call, which continues beneath it.
+  // Chat or a notification can open another screen over the call, which continues beneath it.
   useEffect(() => {
     if (isFocused || call.store.getState().status.phase === 'idle') return;
     banners.showBanner({
       tone: 'accent',
-      title: 'Your call is still on',
+      title: isConnected ? `You're in the call with ${firstName}` : 'Your call is still on',
       body: 'Go back to return to it.',
     });
-  }, [isFocused, call, banners]);
+  }, [isFocused, isConnected, firstName, call, banners]);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -57,7 +59,9 @@ export function ActiveCall({ booking, call, onHangUp }: ActiveCallProps) {
         </Column>
         <CallControls call={call} onHangUp={onHangUp} />
       </Column>
-      {isSheetOpen && <VisitSheet booking={booking} onClose={() => setIsSheetOpen(false)} />}
+      {isFocused && isSheetOpen && (
+        <VisitSheet booking={booking} onClose={() => setIsSheetOpen(false)} />
+      )}
     </View>
   );
 }

@@ -36,8 +36,7 @@ export function CallControls({ call, onHangUp }: { call: Call; onHangUp: () => v
         onPress={() => call.setLocalMedia({ isMuted: !isMuted })}
       />
       <ControlButton
-        label={isCameraOn ? 'Camera off' : 'Camera on'}
-        accessibilityLabel={isCameraOn ? 'Turn camera off' : 'Turn camera on'}
+        label={isCameraOn ? 'Stop video' : 'Start video'}
         icon={isCameraOn ? 'videocam' : 'videocam-off'}
         variant={isCameraOn ? 'normal' : 'active'}
         onPress={() => call.setLocalMedia({ isCameraOn: !isCameraOn })}

@@ -10,6 +10,8 @@ import { colors, radii, spacing } from '@/constants/theme';
 import type { CallState } from '@/data/call/types';
 import { useClock } from '@/hooks/use-clock';
 
+import { MessageButton } from './message-button';
+
 type PlaceholderContent = { title: string; message?: string; isBusy?: boolean };
 
 function getWaitingContent(booking: Booking, now: number): PlaceholderContent {
@@ -72,12 +74,18 @@ export function CallPlaceholder({ booking, state }: { booking: Booking; state: C
           </Text>
         ) : null}
       </Column>
+      {state.status.phase === 'waiting' && <MessageButton booking={booking} />}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  centered: { flexGrow: 1, justifyContent: 'center' },
-  panel: { padding: spacing.xl, borderRadius: radii.card, backgroundColor: colors.stageControl },
+  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  panel: {
+    maxWidth: '100%',
+    padding: spacing.xl,
+    borderRadius: radii.card,
+    backgroundColor: colors.stageControl,
+  },
   symbol: { alignItems: 'center' },
 });

@@ -1,7 +1,6 @@
 import { checkJoin } from '@loupe/domain/bookings/rules';
 import type { Booking } from '@loupe/domain/bookings/schemas';
 import { formatPatient } from '@loupe/domain/patients/format';
-import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -12,6 +11,8 @@ import type { InterruptedStatus } from '@/data/call/types';
 import { useClock } from '@/hooks/use-clock';
 import type { CaptureFailure } from '@/lib/call-media';
 import { permissionSettings } from '@/lib/permission-settings';
+
+import { MessageButton } from './message-button';
 
 type Explanation = { icon: IconName; title: string; message: string };
 
@@ -79,14 +80,7 @@ export function InterruptedCall({ booking, status, onRejoin, onPrescribe }: Inte
     <StackScreen title="Video call" subtitle={formatPatient(booking.patient)} footer={footer}>
       <ScrollBody>
         <EmptyState {...getExplanation(status)}>
-          {canJoin && (
-            <Button
-              label={`Message ${booking.patient.firstName}`}
-              variant="secondary"
-              icon="chatbubble-outline"
-              onPress={() => router.push(`/bookings/${booking.id}/chat`)}
-            />
-          )}
+          {canJoin && <MessageButton booking={booking} />}
           {onPrescribe && (
             <Button
               label="Write prescription"

@@ -2,6 +2,7 @@ import type { PeerPresence } from '@loupe/domain/calls/events';
 import { callRoutes } from '@loupe/domain/calls/routes';
 import type { CallSignal, IceServer } from '@loupe/domain/calls/schemas';
 import { SECOND_MS } from '@loupe/domain/time/durations';
+import { onlineManager } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import { getErrorMessage, isTransientError } from '@/api/errors';
@@ -21,7 +22,6 @@ export class RoomClient {
   private iceServers: IceServer[] = [];
   private joinTimer: ReturnType<typeof setTimeout> | undefined;
   private dropTimer: ReturnType<typeof setTimeout> | undefined;
-  private isClosed = false;
   private readonly clientId: string;
   private readonly listenerRemovers: (() => void)[];
 
@@ -34,6 +34,9 @@ export class RoomClient {
     const { socket } = options;
     this.clientId = `call:${options.bookingId}`;
     this.listenerRemovers = [
+      onlineManager.subscribe((isOnline) => {
+        if (!isOnline) this.handleDrop();
+      }),
       socket.addListener('ready', () => void this.joinRoom()),
       socket.addListener('disconnected', () => {
         this.negotiationId = null;
@@ -61,7 +64,6 @@ export class RoomClient {
   }
 
   close(): void {
-    this.isClosed = true;
     this.clearTimers();
     for (const removeListener of this.listenerRemovers) removeListener();
     this.closePeerSession();
@@ -75,11 +77,11 @@ export class RoomClient {
     this.scheduleJoin(NEGOTIATION_TIMEOUT_MS);
     try {
       const access = await callRoute(callRoutes.issueToken, { params: { id: bookingId } });
-      if (this.isClosed) return;
+      if (!this.isPending()) return;
       this.iceServers = access.iceServers;
       socket.sendEvent('call.join', { token: access.token, clientId: this.clientId });
     } catch (error) {
-      if (this.isClosed || !this.dropTimer) return;
+      if (!this.isPending()) return;
       if (isTransientError(error)) this.scheduleJoin(RETRY_DELAY_MS);
       else this.onInterrupted({ phase: 'refused', message: getErrorMessage(error) });
     }
@@ -107,7 +109,7 @@ export class RoomClient {
       },
       onDisconnected: () => {
         // A change of network also kills the socket, which raises no event.
-        if (!this.dropTimer) socket.checkConnection();
+        if (!this.isPending()) socket.checkConnection();
         this.handleDrop();
       },
     });
@@ -138,9 +140,14 @@ export class RoomClient {
     this.scheduleJoin(RETRY_DELAY_MS);
   }
 
+  /** Whether the call is connecting or reconnecting. */
+  private isPending(): boolean {
+    return this.dropTimer !== undefined;
+  }
+
   /** The timeout runs from the first failure, however many attempts follow. */
   private enterPendingPhase(phase: 'connecting' | 'reconnecting'): void {
-    if (this.dropTimer) return;
+    if (this.isPending()) return;
     this.dropTimer = setTimeout(
       () => this.onInterrupted({ phase: 'dropped' }),
       RECONNECT_TIMEOUT_MS,

@@ -1,0 +1,16 @@
+import type { Booking } from '@loupe/domain/bookings/schemas';
+import { router } from 'expo-router';
+
+import { Button } from '@/components/ui/button';
+
+/** Chat is how to reach a patient who is not in the call. */
+export function MessageButton({ booking }: { booking: Booking }) {
+  return (
+    <Button
+      label={`Message ${booking.patient.firstName}`}
+      variant="secondary"
+      icon="chatbubble-outline"
+      onPress={() => router.push(`/bookings/${booking.id}/chat`)}
+    />
+  );
+}
