@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { openSettings } from 'expo-linking';
 
 import { CaptureError } from '@/lib/call-media';
 
 import { createLoopbackMedia } from './loopback-media';
 import { backend, pressControl, renderSignedInApp, startPractice } from './render-app';
 import { createSocketEmitter } from './socket-emitter';
-
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  openSettings: jest.fn(),
-}));
 
 test('a practitioner joins from Home, mutes, hangs up and reaches the prescription', async () => {
   const practice = await startPractice();
@@ -36,6 +30,9 @@ test('a practitioner joins from Home, mutes, hangs up and reaches the prescripti
 });
 
 test('a denied permission links to the system settings', async () => {
+  const openSettings = jest
+    .spyOn(jest.requireMock('expo-linking'), 'openSettings')
+    .mockResolvedValue();
   const practice = await startPractice();
   await backend.createJoinableBooking(practice);
   const openCapture = () => Promise.reject(new CaptureError('permission_denied'));

@@ -1,7 +1,13 @@
 // Jest has no native code, so each native module is replaced by its own mock or by Node's equivalent.
 import 'react-native-gesture-handler/jestSetup';
 
-globalThis.WebSocket = globalThis.backend.WebSocket;
+globalThis.WebSocket = class extends globalThis.backend.WebSocket {
+  constructor(url) {
+    super(url);
+    // ws throws an error that has no listener, where a phone's WebSocket only closes.
+    this.on('error', () => undefined);
+  }
+};
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -39,3 +45,16 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void secrets.delete(key),
   };
 });
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  getLastNotificationResponse: () => null,
+  getPermissionsAsync: async () => ({ granted: true }),
+  requestPermissionsAsync: async () => ({ granted: true }),
+  getAllScheduledNotificationsAsync: async () => [],
+}));
