@@ -2,7 +2,7 @@ import { isWeekdayMissing } from './dosing-phrases';
 import { listDosingSteps } from './medicine-line';
 import { findNotationIssues } from './notation';
 import { listMissingFields } from './rules';
-import type { MedicineLine } from './schemas';
+import type { MedicineLine, PrescriptionContent } from './schemas';
 import { getMedicineKey } from './vocabulary/search';
 
 /** For each line, a warning if another line has the same medicine under any of its names. */
@@ -14,28 +14,47 @@ export function listDuplicateWarnings(lines: MedicineLine[]): (string | null)[] 
   });
 }
 
+function listNotationWarnings(texts: string[]): string[] {
+  const notations = new Set(
+    texts.flatMap(findNotationIssues).map(({ notation }) => `“${notation}”`),
+  );
+  return notations.size > 0 ? [`${[...notations].join(', ')} can be misread`] : [];
+}
+
 /** What is blank in `line` or could be misread, in short phrases for the practitioner. */
 export function listLineWarnings(line: MedicineLine): string[] {
   const steps = listDosingSteps(line);
-  const texts = [line.name, line.strength, line.form, line.site, line.quantity, line.instructions];
-  const notations = [...texts, ...steps.flatMap(({ dose, frequency }) => [dose, frequency])]
-    .flatMap(findNotationIssues)
-    .map(({ notation }) => `“${notation}”`);
+  const lineTexts = [
+    line.name,
+    line.strength,
+    line.form,
+    line.site,
+    line.quantity,
+    line.instructions,
+  ];
+  const stepTexts = steps.flatMap(({ dose, frequency }) => [dose, frequency]);
   const missingLabels = listMissingFields(line).map(({ label }) => label);
 
   const warnings: string[] = [];
   if (missingLabels.length > 0) warnings.push(`Needs ${missingLabels.join(', ')}`);
   if (steps.some(({ frequency }) => isWeekdayMissing(frequency))) warnings.push('Name the weekday');
-  if (notations.length > 0) warnings.push(`${[...new Set(notations)].join(', ')} can be misread`);
-  return warnings;
+  return [...warnings, ...listNotationWarnings([...lineTexts, ...stepTexts])];
 }
 
-/** The warnings of every line, each with the line's number. */
-export function listPrescriptionWarnings(lines: MedicineLine[]): string[] {
-  const duplicateWarnings = listDuplicateWarnings(lines);
-  return lines.flatMap((line, index) =>
-    [...listLineWarnings(line), duplicateWarnings[index]]
-      .filter(Boolean)
-      .map((warning) => `Medicine ${index + 1}: ${warning}.`),
-  );
+/** Every warning, each with the part of the prescription that it concerns. */
+export function listPrescriptionWarnings({
+  medicines,
+  advice,
+  notes,
+}: PrescriptionContent): string[] {
+  const duplicateWarnings = listDuplicateWarnings(medicines);
+  const labelWarnings = (label: string, warnings: (string | null | undefined)[]) =>
+    warnings.filter(Boolean).map((warning) => `${label}: ${warning}.`);
+  return [
+    ...medicines.flatMap((line, index) =>
+      labelWarnings(`Medicine ${index + 1}`, [...listLineWarnings(line), duplicateWarnings[index]]),
+    ),
+    ...labelWarnings('Advice', listNotationWarnings([advice])),
+    ...labelWarnings('Notes', listNotationWarnings([notes])),
+  ];
 }

@@ -1,9 +1,11 @@
 import { applyRewrite, findNotationIssues } from '@loupe/domain/prescriptions/notation';
+import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Column, Row } from '@/components/ui/stack';
-import { TextButton } from '@/components/ui/text-button';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+import { spacing } from '@/constants/theme';
 
 const MAX_VISIBLE_ISSUE_COUNT = 3;
 
@@ -27,9 +29,11 @@ export function ClinicalTextField(props: ClinicalTextFieldProps) {
           icon="warning"
           title={`“${issue.notation}” ${issue.risk}.`}
         >
-          <Row wrap gap="md">
+          <Row wrap style={styles.rewrites}>
             {issue.rewrites.map((rewrite) => (
-              <TextButton
+              <Button
+                variant="inverse"
+                size="compact"
                 key={rewrite}
                 label={`Write “${rewrite}”`}
                 onPress={() => onChangeText(applyRewrite(value, issue, rewrite))}
@@ -41,3 +45,7 @@ export function ClinicalTextField(props: ClinicalTextFieldProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  rewrites: { marginTop: spacing.sm },
+});

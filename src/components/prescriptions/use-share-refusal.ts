@@ -1,6 +1,6 @@
 import type { Refusal } from '@loupe/domain/api/refusal';
 import type { Booking } from '@loupe/domain/bookings/schemas';
-import { checkPrescribe, checkShareable } from '@loupe/domain/prescriptions/rules';
+import { checkPrescribe, checkShareable, isDraftConflict } from '@loupe/domain/prescriptions/rules';
 
 import { useDraft } from '@/data/prescription-draft-hooks';
 import { useProfile } from '@/data/profile';
@@ -11,7 +11,7 @@ export function useShareRefusal(booking: Booking): Refusal | null {
   const { status } = useProfile();
   const today = useToday();
   const bookingRefusal = useClock(({ now }) => checkPrescribe(booking, status, now));
-  const { content, refusal, pendingSave } = useDraft(booking.id, (draft) => draft);
-  const saveRefusal = pendingSave ? null : refusal;
-  return bookingRefusal ?? saveRefusal ?? checkShareable(content, today);
+  const { content, refusal } = useDraft(booking.id, (draft) => draft);
+  const conflict = isDraftConflict(refusal) ? refusal : null;
+  return bookingRefusal ?? conflict ?? checkShareable(content, today);
 }

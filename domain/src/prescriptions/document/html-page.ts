@@ -5,7 +5,7 @@ const BASE_STYLES = new Html(`
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-text-size-adjust: 100%; }
   body { font-family: Helvetica, Arial, sans-serif; color: #26190f; overflow-wrap: anywhere; }
-  p { white-space: pre-wrap; }
+  p { width: fit-content; white-space: pre-wrap; }
   .secondary { color: #6b5a4e; }
 `);
 

@@ -1,8 +1,8 @@
-// WebKit, which prints on iOS, repeats neither table headers nor fixed elements. For every page to
+// WebKit, which prints on iOS, cannot be relied on to repeat a table's header. For every page to
 // name the patient, the document is cut into pages here, from a cautious estimate of its height.
 
 /** What fits between a page's header and footer, with slack for the platforms' differing fonts. */
-const LINES_PER_PAGE = 43;
+export const LINES_PER_PAGE = 43;
 
 /** A part of the document that is never split across pages. */
 export type Block<Content> = { content: Content; lineCount: number };

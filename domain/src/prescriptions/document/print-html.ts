@@ -8,7 +8,7 @@ import {
   RESPONSIBILITY_NOTICE,
   toDocument,
 } from './model';
-import { type Block, estimateLineCount, paginateBlocks } from './pagination';
+import { type Block, estimateLineCount, LINES_PER_PAGE, paginateBlocks } from './pagination';
 import { PRINT_STYLES } from './print-styles';
 import { buildQrCode } from './qr-code';
 
@@ -39,14 +39,16 @@ function buildLetterhead(document: PrescriptionDocument): Block<Html> {
   };
 }
 
-function buildLabelledText({ label, text }: LabelledText): Block<Html> {
-  return {
-    lineCount: estimateLineCount([text], TEXT_WIDTH_EM) + BLOCK_PADDING_LINES,
+function buildLabelledText({ label, text }: LabelledText): Block<Html>[] {
+  // A text that no page can hold is divided at its line breaks.
+  const isTooTall = estimateLineCount([text], TEXT_WIDTH_EM) > LINES_PER_PAGE;
+  return (isTooTall ? text.split(/\n+/) : [text]).map((paragraph, index) => ({
+    lineCount: estimateLineCount([paragraph], TEXT_WIDTH_EM) + BLOCK_PADDING_LINES,
     content: html`<div class="block labelled">
-      <div class="secondary">${label}</div>
-      ${renderParagraph(text)}
+      <div class="secondary">${index === 0 && label}</div>
+      ${renderParagraph(paragraph)}
     </div>`,
-  };
+  }));
 }
 
 function buildMedicine(medicine: PrescriptionDocument['medicines'][number]): Block<Html> {
@@ -91,9 +93,9 @@ export function renderPrintHtml(prescription: Prescription, signatureUri: string
   const { patientName, patientDetails, prescriber, warning } = document;
   const pages = paginateBlocks([
     buildLetterhead(document),
-    ...document.openingTexts.map(buildLabelledText),
+    ...document.openingTexts.flatMap(buildLabelledText),
     ...document.medicines.map(buildMedicine),
-    ...document.closingTexts.map(buildLabelledText),
+    ...document.closingTexts.flatMap(buildLabelledText),
     ...buildSignOff(document, signatureUri),
   ]);
 

@@ -1,6 +1,6 @@
 import type { BookingDetail } from '@loupe/domain/bookings/schemas';
 import { listPrescriptionWarnings } from '@loupe/domain/prescriptions/line-warnings';
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -10,6 +10,7 @@ import { RefusalNote } from '@/components/ui/refusal-note';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Row } from '@/components/ui/stack';
 import { StackScreen } from '@/components/ui/stack-screen';
+import { useAccount } from '@/data/account-context';
 import { useOfflineRefusal } from '@/data/network';
 import { useDraft, useReconciledDraft } from '@/data/prescription-draft-hooks';
 import { useShareDraft } from '@/data/prescriptions';
@@ -27,7 +28,9 @@ export function PreviewScreen({ booking }: { booking: BookingDetail }) {
     useReconciledDraft(booking) || prescriptions.some(({ state }) => state === 'draft');
   const document = useDraftDocument(booking);
   const content = useDraft(id, (draft) => draft.content);
-  const warnings = listPrescriptionWarnings(content.medicines);
+  const warnings = listPrescriptionWarnings(content);
+  const { banners } = useAccount();
+  const navigation = useNavigation();
   const share = useShareDraft(id);
   const shareRefusal = useShareRefusal(booking);
   const refusal = useOfflineRefusal('share') ?? shareRefusal;
@@ -40,6 +43,19 @@ export function PreviewScreen({ booking }: { booking: BookingDetail }) {
     }, [hasDraft, closePreview]),
   );
   if (!hasDraft) return <StackScreen title="Preview" />;
+
+  function shareDraft() {
+    share.mutateAsync(content).catch(() => {
+      // This screen shows the error, unless the practitioner left it during a slow request.
+      if (navigation.isFocused()) return;
+      banners.showBanner({
+        tone: 'bad',
+        title: `Check ${patient.firstName}'s prescription`,
+        body: "We couldn't confirm that it was shared.",
+        targetRoute: `/bookings/${id}/prescription-preview`,
+      });
+    });
+  }
 
   const footer = (
     <>
@@ -61,7 +77,7 @@ export function PreviewScreen({ booking }: { booking: BookingDetail }) {
           icon="paper-plane"
           disabled={refusal !== null}
           isLoading={share.isPending}
-          onPress={() => share.mutate(content)}
+          onPress={shareDraft}
         />
       </Row>
     </>

@@ -1,11 +1,13 @@
 import { capitalizeText } from '@loupe/domain/prescriptions/dosing-phrases';
 import { type PropsWithChildren, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import type { TextFieldProps } from '@/components/ui/text-field';
+import { colors } from '@/constants/theme';
 
 import { ClinicalTextField } from '../clinical-text-field';
 
@@ -48,6 +50,8 @@ export function ChoiceField(props: ChoiceFieldProps) {
           {!isTyping && !isCustom && (
             <IconButton
               icon="pencil"
+              variant="plain"
+              style={styles.typeButton}
               label={`Type the ${label.toLowerCase()}`}
               onPress={() => setIsTyping(true)}
             />
@@ -66,3 +70,7 @@ export function ChoiceField(props: ChoiceFieldProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  typeButton: { backgroundColor: colors.field },
+});

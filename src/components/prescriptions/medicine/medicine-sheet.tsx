@@ -32,26 +32,25 @@ export function MedicineSheet({ bookingId, patient, index, onClose }: MedicineSh
     if (listMissingFields(newLine).length === 0) onClose();
   }
 
-  const footer = line && (
+  const sheetProps = { hasForm: true, pinned: <AllergyNotice patient={patient} />, onClose };
+  // The keys make these two sheets, so that the form does not inherit the search's scroll position.
+  if (!line) {
+    return (
+      <Sheet key="search" title="Add medicine" {...sheetProps}>
+        <MedicineSearch onChoose={addLine} />
+      </Sheet>
+    );
+  }
+
+  const footer = (
     <>
       <ReadBack line={line} />
       <Button label="Done" onPress={onClose} />
     </>
   );
-
   return (
-    <Sheet
-      hasForm
-      title={line ? line.name.trim() || 'Medicine' : 'Add medicine'}
-      pinned={<AllergyNotice patient={patient} />}
-      footer={footer}
-      onClose={onClose}
-    >
-      {line ? (
-        <MedicineForm bookingId={bookingId} index={index} />
-      ) : (
-        <MedicineSearch onChoose={addLine} />
-      )}
+    <Sheet key="form" title={line.name.trim() || 'Medicine'} footer={footer} {...sheetProps}>
+      <MedicineForm bookingId={bookingId} index={index} />
     </Sheet>
   );
 }

@@ -1,0 +1,2 @@
+/** A browser prints and downloads from memory, so it has no copies to delete. */
+export function deleteExportedFiles(): void {}
