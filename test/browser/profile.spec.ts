@@ -207,3 +207,18 @@ test('a rejected profile shows the reason, and is resubmitted with a new licence
     documents: [{ fileName: LICENCE_FILE.name }],
   });
 });
+
+test('text that is typed during a slow save is kept', async ({ page, practice }) => {
+  await openApp(page, practice, '/profile');
+  await getField(page, 'Bio').fill('Psoriasis.');
+  await page.route('**/me/profile', async (route) => {
+    if (route.request().method() === 'PUT') await getField(page, 'Clinic address').fill('Pune');
+    await route.continue();
+  });
+
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await openApp(page, practice, '/profile');
+
+  await expect(getField(page, 'Clinic address')).toHaveValue('Pune');
+});

@@ -19,20 +19,23 @@ export function formatTimeZone(timeZone: string): string {
   return CURRENT_CITY_NAMES[city] ?? city;
 }
 
-/** Matches the start of words. Matches in the displayed text come before those in the IANA name. */
+/** Ranks whole words of the displayed text first, then its prefixes, then those of the IANA name. */
 export function searchTimeZones(options: TimeZoneOption[], query: string): TimeZoneOption[] {
   const terms = splitWords(query);
+  const hasWords = (words: string[]) => terms.every((term) => words.includes(term));
+  const hasPrefixes = (words: string[]) =>
+    terms.every((term) => words.some((word) => word.startsWith(term)));
 
-  function matchesQuery(text: string): boolean {
-    const words = splitWords(text);
-    return terms.every((term) => words.some((word) => word.startsWith(term)));
+  const wordMatches: TimeZoneOption[] = [];
+  const prefixMatches: TimeZoneOption[] = [];
+  const idMatches: TimeZoneOption[] = [];
+  for (const option of options) {
+    const displayedWords = splitWords(`${formatTimeZone(option.id)} ${option.name}`);
+    if (hasWords(displayedWords)) wordMatches.push(option);
+    else if (hasPrefixes(displayedWords)) prefixMatches.push(option);
+    else if (hasPrefixes(splitWords(option.id))) idMatches.push(option);
   }
-
-  const textMatches = options.filter(({ id, name }) =>
-    matchesQuery(`${formatTimeZone(id)} ${name}`),
-  );
-  const idMatches = options.filter(({ id }) => matchesQuery(id));
-  return [...new Set([...textMatches, ...idMatches])];
+  return [...wordMatches, ...prefixMatches, ...idMatches];
 }
 
 function splitWords(text: string): string[] {

@@ -4,17 +4,26 @@ import { FieldError } from '@/components/ui/field';
 
 import type { ProfileControlProps } from './use-profile-form';
 
-// The fields whose key is not already a plain word.
-const FIELD_LABELS: Record<string, string> = {
+// The fields that can be invalid, in the order of the form.
+const FIELD_LABELS = {
+  name: 'name',
+  specialization: 'specialization',
+  languages: 'languages',
+  bio: 'bio',
   registrationNo: 'registration number',
   experienceYears: 'experience',
+  qualifications: 'qualifications',
   feeMinor: 'fee',
   clinicAddress: 'clinic address',
 };
 
-/** Names the invalid fields, which may be scrolled out of sight. */
+/** Names the first invalid field, which may be scrolled out of sight. */
 export function ErrorSummary({ control }: ProfileControlProps) {
   const { errors } = useFormState({ control });
-  const labels = Object.keys(errors).map((name) => FIELD_LABELS[name] ?? name);
-  return labels.length > 0 && <FieldError message={`Check your ${labels.join(', ')}.`} />;
+  const [firstLabel, ...otherLabels] = Object.entries(FIELD_LABELS)
+    .filter(([name]) => name in errors)
+    .map(([, label]) => label);
+  if (!firstLabel) return null;
+  const suffix = otherLabels.length > 0 ? ` and ${otherLabels.length} more` : '';
+  return <FieldError message={`Check your ${firstLabel}${suffix}.`} />;
 }

@@ -30,9 +30,10 @@ export function SpecializationField({ control }: ProfileControlProps) {
         placeholder={PLACEHOLDER}
         onChange={({ name }: Option) => field.onChange(name)}
         onFocus={() => Keyboard.dismiss()}
+        // Below the field, a small screen has room for only three options.
+        mode="modal"
+        backgroundColor={colors.scrim}
         autoScroll={false}
-        inverted={false}
-        maxHeight={OPTIONS.length * sizes.control}
         renderItem={renderOption}
         renderRightIcon={() => <Icon name="chevron-down" color="secondaryText" />}
         // The library's own wrappers take no role, so the elements inside them carry one.
