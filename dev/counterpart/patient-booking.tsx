@@ -1,9 +1,9 @@
 import { isFinalStatus } from '@loupe/domain/bookings/lifecycle';
-import { platformBookingRoutes } from '@loupe/domain/bookings/routes';
+import { officeBookingRoutes, platformBookingRoutes } from '@loupe/domain/bookings/routes';
 import { useQuery } from '@tanstack/react-query';
 
 import { devRoutes } from '../routes';
-import { callAsPlatform, callRoute } from './api';
+import { callAsOffice, callAsPlatform, callRoute } from './api';
 import { ActionButton } from './controls';
 import { PatientCall } from './patient-call';
 import { PatientChat } from './patient-chat';
@@ -22,6 +22,11 @@ export function PatientBooking({ id }: { id: string }) {
     callRoute(devRoutes.advanceClock, { body: { to: Date.parse(booking.slot.start) } });
   const cancelBooking = () =>
     callAsPlatform(platformBookingRoutes.cancel, { params, body: { reason: 'My plans changed.' } });
+  const cancelAsOffice = () =>
+    callAsOffice(officeBookingRoutes.cancel, {
+      params,
+      body: { reason: 'The payment was reversed.' },
+    });
 
   return (
     <div className="stack">
@@ -31,6 +36,7 @@ export function PatientBooking({ id }: { id: string }) {
         <div className="row">
           <ActionButton label="Move the clock to its start" action={advanceClockToStart} />
           <ActionButton label="Cancel booking" action={cancelBooking} />
+          <ActionButton label="Cancel as back office" action={cancelAsOffice} />
         </div>
       )}
       <PatientCall booking={booking} />

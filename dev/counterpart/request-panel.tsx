@@ -1,5 +1,7 @@
+import { buildPath } from '@loupe/domain/api/route';
 import { availabilityRoutes } from '@loupe/domain/availability/routes';
 import { platformBookingRoutes } from '@loupe/domain/bookings/routes';
+import { fileRoutes } from '@loupe/domain/files/routes';
 import { formatMoney } from '@loupe/domain/money/format';
 import { patientRoutes } from '@loupe/domain/patients/routes';
 import type { Practitioner } from '@loupe/domain/profile/schemas';
@@ -7,6 +9,9 @@ import { formatWeekdayDateAndTime } from '@loupe/domain/time/format';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { RequestError } from '@/api/errors';
+
+import { PLATFORM_API_KEY } from '../credentials';
 import { DEMO_PATIENTS } from '../demo-patients';
 import { callAsPlatform } from './api';
 import { ActionForm, Panel } from './controls';
@@ -16,6 +21,7 @@ type PatientKey = keyof typeof DEMO_PATIENTS;
 export function RequestPanel({ practitioner }: { practitioner: Practitioner }) {
   const { id, feeMinor, currency } = practitioner;
   const [patientKey, setPatientKey] = useState<PatientKey>('priya');
+  const [photos, setPhotos] = useState<File[]>([]);
   const patient = DEMO_PATIENTS[patientKey];
   const { data: slots } = useQuery({
     queryKey: ['slots', id],
@@ -24,9 +30,10 @@ export function RequestPanel({ practitioner }: { practitioner: Practitioner }) {
 
   async function requestVisit(getValue: (name: string) => string) {
     await callAsPlatform(patientRoutes.save, { params: { id: patient.id }, body: patient });
+    const photoUrls = await Promise.all(photos.map((photo) => uploadPhoto(patient.id, photo)));
     const choice = { slotId: getValue('slotId'), concern: getValue('concern') };
     await callAsPlatform(platformBookingRoutes.create, {
-      body: { ...choice, patientId: patient.id, feeMinor },
+      body: { ...choice, patientId: patient.id, feeMinor, photoUrls },
     });
   }
 
@@ -64,10 +71,31 @@ export function RequestPanel({ practitioner }: { practitioner: Practitioner }) {
             Concern
             <textarea key={patientKey} name="concern" defaultValue={patient.concern} />
           </label>
+          <label>
+            Photos
+            <input
+              type="file"
+              accept="image/*"
+              multiple
+              onChange={({ target }) => setPhotos(Array.from(target.files ?? []))}
+            />
+          </label>
         </ActionForm>
       ) : (
         <p>This practitioner has no open slots.</p>
       )}
     </Panel>
   );
+}
+
+async function uploadPhoto(patientId: string, photo: File): Promise<string> {
+  const body = new FormData();
+  body.append('file', photo);
+  const response = await fetch(buildPath(fileRoutes.uploadForPatient, { id: patientId }), {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${PLATFORM_API_KEY}` },
+    body,
+  });
+  if (!response.ok) throw new RequestError(response.status, await response.json());
+  return fileRoutes.uploadForPatient.reply.parse(await response.json()).url;
 }

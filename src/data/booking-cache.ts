@@ -11,7 +11,7 @@ export const BOOKINGS_KEY = ['bookings'];
 const LISTS_KEY = [...BOOKINGS_KEY, 'list'];
 export const COUNTS_KEY = [...BOOKINGS_KEY, 'counts'];
 const DETAILS_KEY = [...BOOKINGS_KEY, 'detail'];
-const AVAILABILITY_KEY = [...BOOKINGS_KEY, 'availability'];
+export const AVAILABILITY_KEY = [...BOOKINGS_KEY, 'availability'];
 
 type BookingPages = InfiniteData<Page<Booking>>;
 

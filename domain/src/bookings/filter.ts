@@ -49,7 +49,8 @@ export function updatePages(
   booking: Booking,
 ): Page<Booking>[] {
   const order = getListOrder(filter);
-  const isBefore = (item: Booking) => compareBookings(item, booking, order) < 0;
+  const isBefore = (item: Booking) =>
+    item.id !== booking.id && compareBookings(item, booking, order) < 0;
   // No page is found when the booking belongs to one that has not been loaded yet.
   const targetPage = matchesFilter(booking, filter)
     ? pages.find(({ items, nextCursor }) => nextCursor === null || !items.every(isBefore))

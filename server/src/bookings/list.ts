@@ -21,6 +21,10 @@ const IS_REQUESTED = "bookings.status = 'requested'";
 const IS_OPEN = 'endedAt IS NULL';
 const IS_PRESCRIPTION_DUE = "bookings.status = 'completed' AND medicineCount IS NULL";
 
+const HAS_STATUS = 'bookings.status = :status';
+// Without the unary plus, SQLite uses the status as an index key and then sorts every match.
+const HAS_ANY_STATUS = '+bookings.status IN (SELECT value FROM json_each(:statusesJson))';
+
 const SORTS = {
   soonest_expiry: { column: 'expiresAt', order: 'ascending', condition: IS_REQUESTED },
   earliest_start: { column: 'startAt', order: 'ascending', condition: IS_OPEN },
@@ -40,26 +44,28 @@ export function listBookings(
   const { status, timeZone } = getPractitionerRow(context, practitionerId);
   const { column, order, condition } = SORTS[getListOrder(query)];
   const [comparison, direction] = order === 'ascending' ? ['>', 'ASC'] : ['<', 'DESC'];
+  const statuses = query.status ?? bookingStatusSchema.options;
   const terms = splitSearchTerms(query.q ?? '');
-  const [source, idColumn] =
-    terms.length > 0 ? [SEARCH_SOURCE, 'booking_search.id'] : ['bookings', 'bookings.id'];
+  const isSearch = terms.length > 0;
+  // SQLite skips sorting only when the sort key names the columns of the table that it scans.
+  const table = isSearch && column === 'startAt' ? 'booking_search' : 'bookings';
 
-  const conditions: string[] = [condition];
-  if (terms.length > 0) conditions.push(HAS_EVERY_TERM);
+  const conditions: string[] = [condition, statuses.length === 1 ? HAS_STATUS : HAS_ANY_STATUS];
+  if (isSearch) conditions.push(HAS_EVERY_TERM);
   if (query.prescription) conditions.push(IS_PRESCRIPTION_DUE);
   if (query.date) conditions.push('startAt >= :dayStart AND startAt < :dayEnd');
 
   const rows = context.db.getRows<BookingRow>(
-    `${buildBookingSelect(source)}
+    `${buildBookingSelect(isSearch ? SEARCH_SOURCE : 'bookings')}
      WHERE practitionerId = :practitionerId AND ${conditions.join(' AND ')}
-       AND bookings.status IN (SELECT value FROM json_each(:statusesJson))
        AND (endedAt IS NULL OR endedAt > :accessCutoff)
-       AND (${column}, ${idColumn}) ${comparison} (:cursorValue, :cursorId)
-     ORDER BY ${column} ${direction}, ${idColumn} ${direction} LIMIT :limit`,
+       AND (${table}.${column}, ${table}.id) ${comparison} (:cursorValue, :cursorId)
+     ORDER BY ${table}.${column} ${direction}, ${table}.id ${direction} LIMIT :limit`,
     {
       ...getPageParams(query, order),
       practitionerId,
-      statusesJson: JSON.stringify(query.status ?? bookingStatusSchema.options),
+      status: statuses[0] ?? null,
+      statusesJson: JSON.stringify(statuses),
       accessCutoff: getAccessCutoff(status, context.getNow()),
       firstTerm: terms[0] ?? null,
       termsJson: JSON.stringify(terms),

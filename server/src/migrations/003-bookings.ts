@@ -60,13 +60,14 @@ CREATE TABLE bookings (
   CHECK ((endedAt IS NULL) = (endedBy IS NULL))
 ) STRICT;
 CREATE INDEX bookings_by_start ON bookings (practitionerId, startAt, id, status);
+CREATE INDEX bookings_by_status ON bookings (practitionerId, status, startAt, id);
 CREATE INDEX bookings_by_patient ON bookings (patientId, practitionerId, startAt, status);
 CREATE INDEX open_bookings_by_start ON bookings (practitionerId, startAt, id) WHERE endedAt IS NULL;
 CREATE INDEX requests_by_expiry ON bookings (practitionerId, expiresAt, id) WHERE status = 'requested';
 CREATE INDEX bookings_by_deadline ON bookings (deadlineAt) WHERE deadlineAt IS NOT NULL;
 CREATE INDEX bookings_by_reminder ON bookings (leftOpenReminderAt)
   WHERE leftOpenReminderAt IS NOT NULL AND endedAt IS NULL;
-CREATE INDEX bookings_with_prescription_due ON bookings (practitionerId, startAt, id)
+CREATE INDEX bookings_with_prescription_due ON bookings (practitionerId, status, medicineCount, startAt, id)
   WHERE status = 'completed' AND medicineCount IS NULL;
 CREATE INDEX bookings_with_waiting_patient ON bookings (id) WHERE isPatientWaiting = 1;
 

@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { reasonBodySchema } from '@loupe/domain/api/fields';
 import type { Refusal } from '@loupe/domain/api/refusal';
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
-import { Dialog } from '@/components/ui/dialog';
 import { ErrorNotice } from '@/components/ui/error-notice';
+import { FormSheet, useReportUnsavedText } from '@/components/ui/form-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Sheet } from '@/components/ui/sheet';
 import { Row } from '@/components/ui/stack';
 
 type ReasonFormProps = {
@@ -36,37 +35,16 @@ export function ReasonSheet({
   children,
   ...formProps
 }: ReasonSheetProps) {
-  const [hasTypedText, setHasTypedText] = useState(false);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   return (
-    <>
-      <Sheet
-        title={title}
-        subtitle={subtitle}
-        hasForm
-        onClose={hasTypedText ? () => setIsConfirmingClose(true) : onClose}
-      >
-        {children}
-        <ReasonForm {...formProps} onTypedTextChange={setHasTypedText} />
-      </Sheet>
-      {isConfirmingClose && (
-        <Dialog
-          title="Discard your reason?"
-          message="What you typed has not been sent."
-          confirmButton={{ label: 'Discard', variant: 'danger', onPress: onClose }}
-          cancelLabel="Keep editing"
-          onCancel={() => setIsConfirmingClose(false)}
-        />
-      )}
-    </>
+    <FormSheet title={title} subtitle={subtitle} onClose={onClose}>
+      {children}
+      <ReasonForm {...formProps} />
+    </FormSheet>
   );
 }
 
-function ReasonForm(
-  props: ReasonFormProps & { onTypedTextChange: (hasTypedText: boolean) => void },
-) {
-  const { commonReasons, hint, submitLabel, refusal, mutation, onSubmit, onTypedTextChange } =
-    props;
+function ReasonForm(props: ReasonFormProps) {
+  const { commonReasons, hint, submitLabel, refusal, mutation, onSubmit } = props;
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(reasonBodySchema),
     defaultValues: { reason: '' },
@@ -74,8 +52,7 @@ function ReasonForm(
   const reason = useWatch({ control, name: 'reason' });
   const selectedReason = commonReasons.find((common) => reason.startsWith(common)) ?? '';
   const typedText = reason.slice(selectedReason.length).replace(/^[.,\s]+/, '');
-  const hasTypedText = typedText !== '';
-  useEffect(() => onTypedTextChange(hasTypedText), [onTypedTextChange, hasTypedText]);
+  useReportUnsavedText(typedText !== '');
 
   const selectReason = (common: string) =>
     setValue('reason', `${common}. ${typedText}`, { shouldValidate: true });

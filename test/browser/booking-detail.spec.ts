@@ -1,0 +1,150 @@
+import { MINUTE_MS } from '@loupe/domain/time/durations';
+
+import { createAcceptedBooking, createCompletedBooking } from '../support/bookings';
+import { createJoinableBooking } from '../support/calls';
+import { sharePrescription } from '../server/booking-steps';
+import { getCard, ROHAN, uploadPhotos } from './booking-steps';
+import { expect, getButton, openApp, test } from './fixtures';
+import { blockApi, expectOfflineTag, waitForOfflineCache } from './offline-steps';
+
+test('acceptance 8: Join call is disabled until 10 minutes before the start', async ({
+  page,
+  practice,
+}) => {
+  const { id, slot } = await createAcceptedBooking(practice);
+  practice.server.setTime(Date.parse(slot.start) - 30 * MINUTE_MS);
+  await openApp(page, practice, `/bookings/${id}`);
+  await expect(page.getByText('The call opens in 20 min')).toBeVisible();
+  await expect(getButton(page, 'Join call')).toBeDisabled();
+
+  practice.server.advanceTime(20 * MINUTE_MS);
+
+  await expect(getButton(page, 'Join call')).toBeEnabled();
+});
+
+test('a visit of today that was never opened opens after an offline restart', async ({
+  page,
+  practice,
+}) => {
+  const { id } = await createAcceptedBooking(practice, { patient: { allergies: 'Sulfa drugs' } });
+  await practice.practitioner.put(`/bookings/${id}/notes`, { text: 'Ask about gloves' });
+  await openApp(page, practice);
+  await waitForOfflineCache(page, practice, 'Ask about gloves');
+
+  await blockApi(page);
+  await page.reload();
+  await expectOfflineTag(page);
+  await getCard(page, 'Meera').click();
+
+  await expect(page.getByText('Allergy: Sulfa drugs')).toBeVisible();
+  await expect(page.getByLabel('Private notes')).toHaveValue('Ask about gloves');
+});
+
+test('notes that could not be sent survive a restart and are saved later', async ({
+  page,
+  practice,
+}) => {
+  const { id } = await createAcceptedBooking(practice);
+  await page.route('**/notes', (route) => route.abort());
+  await openApp(page, practice, `/bookings/${id}`);
+  await page.getByLabel('Private notes').fill('Suspect nickel');
+  await waitForOfflineCache(page, practice, 'Suspect nickel', 'private-notes');
+
+  await page.reload();
+  await expect(page.getByLabel('Private notes')).toHaveValue('Suspect nickel');
+  await page.unroute('**/notes');
+
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  expect((await practice.practitioner.get(`/bookings/${id}`)).privateNotes).toBe('Suspect nickel');
+});
+
+test('Mark complete without a call asks how the visit was held, then opens the editor', async ({
+  page,
+  practice,
+}) => {
+  const { id } = await createJoinableBooking(practice);
+  await openApp(page, practice, `/bookings/${id}`);
+
+  await getButton(page, 'Mark complete').click();
+  await expect(
+    page.getByRole('heading', { name: 'Was this visit held another way?' }),
+  ).toBeVisible();
+  await getButton(page, 'Yes, mark complete').click();
+
+  await expect(page).toHaveURL(new RegExp(`/bookings/${id}/prescription`));
+});
+
+test('a finished visit leads to the next patient, and Back then leads to Home', async ({
+  page,
+  practice,
+}) => {
+  const finished = await createCompletedBooking(practice);
+  await sharePrescription(practice, finished);
+  await createAcceptedBooking(practice, ROHAN);
+  await openApp(page, practice, `/bookings/${finished.id}`);
+
+  await getButton(page, 'Next: Rohan, 10:20 am').click();
+  await expect(page.getByRole('heading', { name: 'Rohan, 41, male' })).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('heading', { name: /^Good morning/ })).toBeVisible();
+});
+
+test('cancelling a visit keeps a typed reason until it is sent', async ({ page, practice }) => {
+  const { id } = await createAcceptedBooking(practice);
+  await openApp(page, practice, `/bookings/${id}`);
+  await getButton(page, 'More actions').click();
+  await getButton(page, /^Cancel this visit/).click();
+
+  await page.getByLabel('Reason', { exact: true }).fill('Called to the ward');
+  await getButton(page.getByRole('dialog', { name: /^Cancel/ }), 'Close').click();
+  await getButton(page, 'Keep editing').click();
+  await getButton(page, 'Cancel visit and refund').click();
+
+  await expect(page.getByRole('listitem').last()).toHaveText(
+    /Cancelled by you.*Called to the ward/,
+  );
+});
+
+test('a photo opens at full resolution, swipes and zooms', async ({ page, practice }) => {
+  const photoUrls = await uploadPhotos(practice, 2);
+  const { id } = await createAcceptedBooking(practice, { photoUrls });
+  await openApp(page, practice, `/bookings/${id}`);
+  const viewer = page.getByRole('dialog');
+
+  await Promise.all([
+    page.waitForRequest(/size=full/),
+    getButton(page, 'Open photo 1 of 2').click(),
+  ]);
+  await expect(viewer.getByText('Loading full detail')).toHaveCount(0);
+  await page.mouse.move(360, 400);
+  await page.mouse.down();
+  await page.mouse.move(20, 400, { steps: 10 });
+  await page.mouse.up();
+  await expect(viewer.getByText('2 of 2')).toBeVisible();
+
+  // A loaded machine can space the two taps too far apart, so the gesture is retried.
+  const getPhotoWidth = async () =>
+    (await viewer.getByRole('img', { name: 'Photo 2' }).boundingBox()).width;
+  await expect(async () => {
+    await page.mouse.dblclick(195, 400);
+    await expect.poll(getPhotoWidth, { timeout: 2000 }).toBeGreaterThan(800);
+  }).toPass();
+});
+
+test("an earlier photo is compared with this visit's, each with its date", async ({
+  page,
+  practice,
+}) => {
+  await createCompletedBooking(practice, { photoUrls: await uploadPhotos(practice, 1) });
+  practice.server.setTime('2027-01-25T09:00:00+05:30');
+  const { id } = await createAcceptedBooking(practice, {
+    photoUrls: await uploadPhotos(practice, 1),
+  });
+  await openApp(page, practice, `/bookings/${id}`);
+
+  await getButton(page, 'Compare photos').click();
+
+  await expect(page.getByRole('group')).toHaveText([/Earlier11 Jan 2027/, /This visit25 Jan 2027/]);
+  await expect(page.getByRole('group').getByRole('img', { name: 'Photo 1' })).toHaveCount(2);
+});

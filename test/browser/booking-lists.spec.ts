@@ -1,0 +1,176 @@
+import { MINUTE_MS } from '@loupe/domain/time/durations';
+
+import {
+  createAcceptedBooking,
+  createCompletedBooking,
+  createPatientClient,
+  createRequestedBooking,
+} from '../support/bookings';
+import { createJoinableBooking, joinCall } from '../support/calls';
+import { PROFILE } from '../support/practitioners';
+import { openPreview } from './availability-steps';
+import { getCard, ROHAN } from './booking-steps';
+import { expect, getButton, openApp, openTab, test } from './fixtures';
+import { expectOfflineTag } from './offline-steps';
+
+test('acceptance 6: an accepted request moves to Upcoming and Chat is enabled', async ({
+  page,
+  practice,
+}) => {
+  await createRequestedBooking(practice);
+  await openApp(page, practice, '/bookings');
+  await expect(page.getByRole('tab', { name: 'Bookings, 1 to answer' })).toBeVisible();
+
+  await getButton(page, /^Accept/).click();
+
+  await expect(page.getByRole('heading', { name: /^No requests/ })).toBeVisible();
+  await openTab(page, 'Upcoming');
+  await getCard(page, 'Meera').click();
+  await expect(getButton(page, 'Chat')).toBeEnabled();
+});
+
+test('acceptance 7: a declined request keeps its reason and its slot is open again', async ({
+  page,
+  practice,
+}) => {
+  await createRequestedBooking(practice);
+  await openApp(page, practice, '/bookings');
+
+  await getButton(page, /^Decline/).click();
+  await page.getByLabel('Reason', { exact: true }).fill('Please visit a clinic.');
+  await page.getByRole('radio', { name: 'Outside my specialty' }).click();
+  await getButton(page, 'Decline and refund').click();
+
+  await openTab(page, 'Past');
+  await expect(getCard(page, 'Meera')).toContainText(
+    'Declined by you. Outside my specialty. Please visit a clinic.',
+  );
+  await openTab(page, 'Availability');
+  await expect((await openPreview(page, 'Mon 11 Jan')).first()).toHaveText(/10:00–10:20 am.*Open/);
+});
+
+test('acceptance 12: offline, cached cards show the offline tag and Accept is disabled', async ({
+  page,
+  practice,
+}) => {
+  await createRequestedBooking(practice);
+  await openApp(page, practice);
+  await expect(getButton(page, /^Requests 1/)).toBeVisible();
+
+  await page.context().setOffline(true);
+  await openTab(page, 'Bookings');
+
+  await expectOfflineTag(page);
+  await expect(getCard(page, 'Meera')).toBeVisible();
+  await expect(getButton(page, /^Accept/)).toBeDisabled();
+  await expect(page.getByText('Reconnect to answer this request.')).toBeVisible();
+});
+
+test('an accepted card leaves before the reply, and a refusal is explained', async ({
+  page,
+  practice,
+}) => {
+  const { id } = await createRequestedBooking(practice);
+  const heldRoute = new Promise((resolve) => page.route('**/accept', resolve));
+  await openApp(page, practice, '/bookings');
+
+  await getButton(page, /^Accept/).click();
+  await expect(getCard(page, 'Meera')).toBeHidden();
+  await practice.server.platform.post(`/platform/bookings/${id}/cancel`, { reason: 'Better now' });
+  await expect(page.getByText('A booking was cancelled')).toBeVisible();
+  await (await heldRoute).continue();
+
+  await expect(page.getByRole('alert')).toContainText('The patient cancelled this booking.');
+});
+
+test("a double tap on Accept does not accept the next patient's request", async ({
+  page,
+  practice,
+}) => {
+  await createRequestedBooking(practice);
+  await createRequestedBooking(practice, ROHAN);
+  await openApp(page, practice, '/bookings');
+
+  await getButton(page, /^Accept Meera/).dblclick();
+
+  await openTab(page, 'Upcoming');
+  await expect(getCard(page, 'Meera')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Requests · 1' })).toBeVisible();
+});
+
+test('a request counts down and then moves to Past by itself', async ({ page, practice }) => {
+  await createRequestedBooking(practice);
+  await openApp(page, practice, '/bookings');
+  await expect(getCard(page, 'Meera')).toContainText('1 h left');
+
+  practice.server.advanceTime(48 * MINUTE_MS);
+  await expect(getCard(page, 'Meera')).toContainText('12 min left');
+  await openTab(page, 'Past');
+  practice.server.advanceTime(12 * MINUTE_MS);
+
+  await expect(getCard(page, 'Meera')).toContainText(
+    'Expired. The request was not answered in time.',
+  );
+});
+
+test('past visits can be filtered and searched', async ({ page, practice }) => {
+  await createCompletedBooking(practice);
+  const { id } = await createRequestedBooking(practice, ROHAN);
+  await practice.practitioner.post(`/bookings/${id}/decline`, { reason: 'Away' });
+  await openApp(page, practice, '/bookings?segment=past');
+
+  await page.getByRole('radio', { name: 'Prescription due · 1' }).click();
+  await expect(getCard(page, '(Meera|Rohan)')).toHaveText([/Meera/]);
+
+  await page.getByRole('radio', { name: 'All' }).click();
+  await getButton(page, 'Search past visits').click();
+  await page.getByLabel('Search by name').fill(' DÉSAI scalp');
+  await expect(getCard(page, '(Meera|Rohan)')).toHaveText([/Rohan/]);
+});
+
+test("Home shows the waiting patient, today's visits and the balance", async ({
+  page,
+  practice,
+}) => {
+  await createCompletedBooking(practice, ROHAN);
+  const { id } = await createJoinableBooking(practice);
+  await openApp(page, practice);
+  await expect(page.getByRole('heading', { name: 'Good morning, Dr Rao' })).toBeVisible();
+
+  await joinCall(practice.server, createPatientClient(practice.server), id);
+
+  await expect(getCard(page, '(Meera|Rohan)')).toHaveText([
+    /Rohan.*Prescription due/,
+    /Meera.*Patient is waiting/,
+  ]);
+  await expect(getButton(page, 'Join call')).toBeEnabled();
+  await expect(getButton(page, /^Available/)).toContainText('₹680 pending');
+});
+
+test('Home shows a practitioner under review the checklist and accepted visits', async ({
+  page,
+  practice,
+}) => {
+  await createAcceptedBooking(practice);
+  await practice.practitioner.put('/me/profile', { ...PROFILE, registrationNo: 'KMC-99999' });
+
+  await openApp(page, practice);
+
+  await expect(page.getByRole('heading', { name: 'Steps to go live' })).toBeVisible();
+  await expect(getCard(page, 'Meera')).toBeVisible();
+});
+
+test('cancelling the rest of today lists who is affected first', async ({ page, practice }) => {
+  await createAcceptedBooking(practice);
+  await createRequestedBooking(practice, ROHAN);
+  await openApp(page, practice, '/bookings?segment=upcoming');
+
+  await getButton(page, 'Cancel the rest of today').click();
+  await expect(page.getByRole('listitem')).toHaveText([/Meera.*10:00 am/, /Rohan.*10:20 am/]);
+  await page.getByRole('radio', { name: 'I have an emergency' }).click();
+  await getButton(page, 'Cancel 2 bookings').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'No upcoming visits' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Requests', exact: true })).toBeVisible();
+});

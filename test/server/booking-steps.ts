@@ -1,0 +1,54 @@
+import { getJoinWindow } from '@loupe/domain/bookings/lifecycle';
+
+import type { Practice } from '../support/bookings';
+
+export const CANCELLATION_REASON = 'A family emergency';
+
+export function readBooking({ practitioner }: Practice, { id }: { id: string }) {
+  return practitioner.get(`/bookings/${id}`);
+}
+
+export async function readTimeline(practice: Practice, booking: { id: string }) {
+  const { timeline } = await readBooking(practice, booking);
+  return timeline.map(({ type, by }) => `${type} by ${by}`);
+}
+
+export async function listBookingIds({ practitioner }: Practice, query: Record<string, string>) {
+  const { items } = await practitioner.get(`/bookings?${new URLSearchParams(query)}`);
+  return items.map(({ id }) => id);
+}
+
+export function sendAction(
+  { practitioner }: Practice,
+  { id }: { id: string },
+  action: string,
+  body?: object,
+) {
+  return practitioner.sendRequest('POST', `/bookings/${id}/${action}`, body);
+}
+
+export function sendCancellation({ server, practitioner }: Practice, by: string, { id }) {
+  const [client, prefix] = {
+    patient: [server.platform, '/platform'],
+    practitioner: [practitioner, ''],
+    office: [server.office, '/office'],
+  }[by];
+  return client.sendRequest('POST', `${prefix}/bookings/${id}/cancel`, {
+    reason: CANCELLATION_REASON,
+  });
+}
+
+export async function countNotifications({ practitioner }: Practice, title: string) {
+  const { items } = await practitioner.get('/notifications');
+  return items.filter((notification) => notification.title === title).length;
+}
+
+export function closeJoinWindow({ server }: Practice, booking: any) {
+  server.setTime(getJoinWindow(booking).closesAt);
+}
+
+export async function sharePrescription({ practitioner }: Practice, booking: { id: string }) {
+  const draft = { diagnosis: 'Hand eczema', advice: 'Wear gloves for wet work.' };
+  const { id, revision } = await practitioner.post(`/bookings/${booking.id}/prescription`, draft);
+  return practitioner.post(`/prescriptions/${id}/share`, { revision });
+}
