@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { showBrowserNotification } from './browser-notification';
 import type { Reminder } from './reminder';
 import { requestNotificationPermission } from './system-notifications';
 
@@ -19,16 +18,8 @@ export async function replaceReminders(reminders: Reminder[]): Promise<void> {
     if (reminder.delayMs <= 0 || reminder.delayMs > MAX_DELAY_MS) continue;
     timersById.set(
       reminder.id,
-      setTimeout(() => showReminder(reminder), reminder.delayMs),
+      setTimeout(() => showBrowserNotification(reminder), reminder.delayMs),
     );
   }
   if (timersById.size > 0) await requestNotificationPermission();
-}
-
-function showReminder({ id, title, body, targetRoute }: Reminder): void {
-  if (window.Notification?.permission !== 'granted') return;
-  new Notification(title, { body, tag: id }).addEventListener('click', () => {
-    window.focus();
-    router.navigate(targetRoute);
-  });
 }

@@ -1,10 +1,12 @@
 const TITLE_PATTERN = /^(dr|prof)(?:\.\s*|\s+)/i;
+// A longer name would break mid-word in the title of a small phone.
+const MAX_NAME_LENGTH = 16;
 
 /** "Good evening, Dr Rao" for "Dr Nandini Rao", and "Good evening, Nandini" without the title. */
 export function formatGreeting(name: string, minuteOfDay: number): string {
   const greeting = `Good ${getPeriodName(Math.floor(minuteOfDay / 60))}`;
   const shortName = shortenName(name);
-  return shortName ? `${greeting}, ${shortName}` : greeting;
+  return shortName && shortName.length <= MAX_NAME_LENGTH ? `${greeting}, ${shortName}` : greeting;
 }
 
 function getPeriodName(hour: number): string {

@@ -31,7 +31,11 @@ const SORTS = {
   latest_start: { column: 'startAt', order: 'descending', condition: 'TRUE' },
 } as const satisfies Record<ListOrder, unknown>;
 
-const SEARCH_SOURCE = 'booking_search CROSS JOIN bookings USING (practitionerId, startAt, id)';
+// Keyed by the table that is scanned. The sort key must name that table, or SQLite sorts every match.
+const SEARCH_SOURCES = {
+  booking_search: 'booking_search CROSS JOIN bookings USING (practitionerId, startAt, id)',
+  bookings: 'bookings CROSS JOIN booking_search USING (practitionerId, startAt, id)',
+};
 // Testing the first term directly rejects most rows without running the subquery.
 const HAS_EVERY_TERM = `instr(searchText, :firstTerm)
   AND NOT EXISTS (SELECT 1 FROM json_each(:termsJson) WHERE NOT instr(searchText, value))`;
@@ -47,8 +51,9 @@ export function listBookings(
   const statuses = query.status ?? bookingStatusSchema.options;
   const terms = splitSearchTerms(query.q ?? '');
   const isSearch = terms.length > 0;
-  // SQLite skips sorting only when the sort key names the columns of the table that it scans.
-  const table = isSearch && column === 'startAt' ? 'booking_search' : 'bookings';
+  // Most bookings are completed, so an index narrows a search only when it excludes those.
+  const isBroadSearch = isSearch && statuses.includes('completed') && !query.prescription;
+  const table = isBroadSearch ? 'booking_search' : 'bookings';
 
   const conditions: string[] = [condition, statuses.length === 1 ? HAS_STATUS : HAS_ANY_STATUS];
   if (isSearch) conditions.push(HAS_EVERY_TERM);
@@ -56,7 +61,7 @@ export function listBookings(
   if (query.date) conditions.push('startAt >= :dayStart AND startAt < :dayEnd');
 
   const rows = context.db.getRows<BookingRow>(
-    `${buildBookingSelect(isSearch ? SEARCH_SOURCE : 'bookings')}
+    `${buildBookingSelect(isSearch ? SEARCH_SOURCES[table] : 'bookings')}
      WHERE practitionerId = :practitionerId AND ${conditions.join(' AND ')}
        AND (endedAt IS NULL OR endedAt > :accessCutoff)
        AND (${table}.${column}, ${table}.id) ${comparison} (:cursorValue, :cursorId)

@@ -4,7 +4,9 @@ import { formatPatient } from '@loupe/domain/patients/format';
 import { formatCount } from '@loupe/domain/text/plural';
 import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { NotSentTag } from '@/components/chat/not-sent-tag';
 import { UnreadTag } from '@/components/chat/unread-tag';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
@@ -32,14 +34,16 @@ export function BookingCard({ booking, children }: PropsWithChildren<{ booking: 
           <Row gap="md">
             <Avatar name={patient.firstName} />
             <Column fill>
-              <Text variant="subheading" numberOfLines={3}>
-                {formatPatient(patient)}
-              </Text>
+              <Row wrap justify="space-between" style={styles.titleRow}>
+                <Text variant="subheading" style={styles.name}>
+                  {formatPatient(patient)}
+                </Text>
+                <Text variant="subheading">{formatAmount(booking.feeMinor)}</Text>
+              </Row>
               <Text variant="small" color="secondaryText">
                 {formatSlot(booking, today)}
               </Text>
             </Column>
-            <Text variant="subheading">{formatAmount(booking.feeMinor)}</Text>
           </Row>
           <Text numberOfLines={2}>{booking.concern}</Text>
           {outcome && (
@@ -60,6 +64,7 @@ export function BookingCard({ booking, children }: PropsWithChildren<{ booking: 
               />
             )}
             <UnreadTag bookingId={id} />
+            <NotSentTag channelId={booking.chatChannelId} />
           </Row>
         </Column>
       </Touchable>
@@ -67,3 +72,8 @@ export function BookingCard({ booking, children }: PropsWithChildren<{ booking: 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: { rowGap: 0 },
+  name: { maxWidth: '100%' },
+});

@@ -1,4 +1,6 @@
+import { getMainAction } from '@loupe/domain/bookings/next-step';
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { Card, ListCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -12,10 +14,18 @@ import { useToday } from '@/hooks/use-clock';
 
 import { VisitRow } from './visit-row';
 
+// Beyond this, finished visits are collapsed so that they do not push the rest off the screen.
+const MAX_SHOWN_FINISHED_COUNT = 2;
+
 export function TodayVisits({ showsEmptyState }: { showsEmptyState: boolean }) {
   const query = useUpcomingVisits();
   const visits = useTodayVisits(useToday());
+  const [isExpanded, setIsExpanded] = useState(false);
   if (visits.length === 0 && !showsEmptyState) return null;
+
+  const unfinishedVisits = visits.filter((visit) => getMainAction(visit) !== null);
+  const finishedCount = visits.length - unfinishedVisits.length;
+  const isCollapsed = !isExpanded && finishedCount > MAX_SHOWN_FINISHED_COUNT;
 
   return (
     <Column gap="xs">
@@ -30,7 +40,14 @@ export function TodayVisits({ showsEmptyState }: { showsEmptyState: boolean }) {
       />
       {visits.length > 0 ? (
         <ListCard>
-          {visits.map((visit) => (
+          {isCollapsed && (
+            <TextButton
+              label={`Show ${finishedCount} finished visits`}
+              icon="checkmark-done"
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+          {(isCollapsed ? unfinishedVisits : visits).map((visit) => (
             <VisitRow key={visit.id} visit={visit} />
           ))}
         </ListCard>

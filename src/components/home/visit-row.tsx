@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { getAttentionTag } from '@/components/bookings/booking-tags';
+import { NotSentTag } from '@/components/chat/not-sent-tag';
 import { UnreadTag } from '@/components/chat/unread-tag';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
@@ -34,16 +35,17 @@ export function VisitRow({ visit }: { visit: Booking }) {
       <Row gap="md" style={styles.row}>
         <Avatar name={patient.firstName} />
         <Column fill>
-          <Text variant="subheading" numberOfLines={2}>
-            {patient.firstName}, {patient.age}
-          </Text>
+          <Row wrap gap="xs">
+            <Text variant="subheading" numberOfLines={2} style={styles.name}>
+              {patient.firstName}, {patient.age}
+            </Text>
+            {tag && <Tag {...tag} />}
+            <UnreadTag bookingId={id} />
+            <NotSentTag channelId={visit.chatChannelId} />
+          </Row>
           <Text variant="small" color="secondaryText" numberOfLines={1}>
             {time} · {visit.concern}
           </Text>
-        </Column>
-        <Column gap="xs" style={styles.tags}>
-          {tag && <Tag {...tag} />}
-          <UnreadTag bookingId={id} />
         </Column>
         {!tag && <Icon name="chevron-forward" size={18} color="secondaryText" />}
       </Row>
@@ -53,5 +55,5 @@ export function VisitRow({ visit }: { visit: Booking }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  tags: { maxWidth: '42%', alignItems: 'flex-end' },
+  name: { flexGrow: 1, maxWidth: '100%' },
 });
