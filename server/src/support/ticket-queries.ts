@@ -43,15 +43,16 @@ export function listTickets(context: Context, practitionerId: string, query: Pag
 }
 
 export function listOfficeTickets(context: Context, query: OfficeTicketQuery) {
-  const rows = context.db.getRows<TicketRow>(
-    `${SELECT_TICKETS}
-     WHERE tickets.status IN (SELECT value FROM json_each(:statusesJson)) AND sequence > :cursorValue
-     ORDER BY sequence LIMIT :limit`,
-    {
-      ...getPageParams(query, 'ascending'),
-      statusesJson: JSON.stringify(query.status ?? ticketStatusSchema.options),
-    },
-  );
+  // With `status IN (…)`, SQLite reads every matching row to sort them. One status is an index range.
+  const rows = (query.status ?? ticketStatusSchema.options)
+    .flatMap((status) =>
+      context.db.getRows<TicketRow>(
+        `${SELECT_TICKETS} WHERE tickets.status = :status AND sequence > :cursorValue
+         ORDER BY sequence LIMIT :limit`,
+        { ...getPageParams(query, 'ascending'), status },
+      ),
+    )
+    .sort((first, second) => first.sequence - second.sequence);
   return buildTicketPage(context, rows, query);
 }
 
