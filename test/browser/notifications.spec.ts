@@ -3,16 +3,10 @@ import { listUnreadTitles, sendNotification } from '../support/notifications';
 import { answerTicket, createTicket, TICKET } from '../support/tickets';
 import { expect, getButton, openApp, test } from './fixtures';
 import { signInOnScreen } from './sign-in-steps';
+import { waitForSocket } from './socket-steps';
 
 // The practitioner's approval has left one notification.
 test.beforeEach(({ practitioner }) => practitioner.post('/notifications/read'));
-
-async function openConnectedApp(page, practice, screenPath) {
-  await openApp(page, practice, screenPath);
-  const { connections } = practice.server.getContext();
-  const user = { role: 'practitioner', id: practice.practitioner.id };
-  await expect.poll(() => connections.listConnections(user)).toHaveLength(1);
-}
 
 test('the bell counts new notifications until all are marked read', async ({ page, practice }) => {
   await openApp(page, practice);
@@ -59,7 +53,8 @@ test('a notification that is opened offline is marked read on reconnecting', asy
 
 test('a notification for the open screen is read without a banner', async ({ page, practice }) => {
   const { id } = await createTicket(practice);
-  await openConnectedApp(page, practice, `/help/tickets/${id}`);
+  await openApp(page, practice, `/help/tickets/${id}`);
+  await waitForSocket(practice);
   await expect(page.getByText('Sent to support')).toBeVisible();
 
   await answerTicket(practice, id);
@@ -81,7 +76,8 @@ test("a notification's link opens its target through sign-in", async ({ page, pr
 });
 
 test('a type that is turned off is counted but raises no banner', async ({ page, practice }) => {
-  await openConnectedApp(page, practice, '/settings');
+  await openApp(page, practice, '/settings');
+  await waitForSocket(practice);
   const saveReply = page.waitForResponse((response) => response.request().method() === 'PUT');
   await page.getByRole('switch', { name: 'Payouts' }).click();
   await saveReply;

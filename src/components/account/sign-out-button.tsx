@@ -1,4 +1,3 @@
-import { formatCount } from '@loupe/domain/text/plural';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';

@@ -41,6 +41,20 @@ export function ConsentScreen() {
         </>
       }
     >
+      <Row wrap gap="lg">
+        <TextButton
+          role="link"
+          icon="open-outline"
+          label="Terms of use"
+          onPress={() => openLegalPage(services.apiUrl, 'terms')}
+        />
+        <TextButton
+          role="link"
+          icon="open-outline"
+          label="Privacy policy"
+          onPress={() => openLegalPage(services.apiUrl, 'privacy')}
+        />
+      </Row>
       <ListCard>
         <ListRow
           leading={<Avatar icon="medkit-outline" />}
@@ -58,19 +72,7 @@ export function ConsentScreen() {
           subtitle="It is encrypted in transit and on this phone, and wiped from it when you sign out."
         />
       </ListCard>
-      <Row wrap justify="space-between">
-        <TextButton
-          role="link"
-          label="Terms of use"
-          onPress={() => openLegalPage(services.apiUrl, 'terms')}
-        />
-        <TextButton
-          role="link"
-          label="Privacy policy"
-          onPress={() => openLegalPage(services.apiUrl, 'privacy')}
-        />
-        <TextButton label="Sign out" onPress={() => void signOut()} />
-      </Row>
+      <TextButton label="Sign out" onPress={() => void signOut()} />
     </BrandScreen>
   );
 }

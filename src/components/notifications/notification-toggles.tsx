@@ -13,7 +13,7 @@ import { PermissionNotice } from './permission-notice';
 type SettingName = keyof NotificationSettings;
 
 const LABELS: Record<SettingName, { title: string; subtitle: string }> = {
-  requestSms: { title: 'Text me new requests', subtitle: 'At most one text in 15 minutes' },
+  requestSms: { title: 'Text me new requests', subtitle: 'At most one every 15 minutes' },
   visitReminders: { title: 'Visit reminders', subtitle: 'On your phone, 10 minutes before' },
   bookingAlerts: { title: 'Bookings', subtitle: 'Requests, changes and arrivals' },
   messageAlerts: { title: 'Messages', subtitle: 'New chat messages from patients' },
