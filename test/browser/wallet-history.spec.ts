@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { createCompletedBooking } from '../support/bookings';
 import { fundWallet, HOLD_MS, refundBooking } from '../support/wallet';
 import { expect, getButton, openApp, test } from './fixtures';
+import { capturePrinting } from './print-steps';
 import { waitForSocket } from './socket-steps';
 import { expectAvailableBalance } from './wallet-steps';
 
@@ -91,9 +92,8 @@ test('the PDF of picked dates is laid out for printing', async ({ page, practice
   await page.getByRole('tab', { name: 'Dates' }).click();
   await page.getByText('10', { exact: true }).click();
   await page.getByText('12', { exact: true }).click();
-  await getButton(page, 'Get PDF').click();
+  const printed = await capturePrinting(page, () => getButton(page, 'Get PDF').click());
 
-  const document = page.frameLocator('iframe').locator('body');
-  await expect(document).toContainText('10 Jan 2027 to 12 Jan 2027');
-  await expect(document).toContainText(booking.reference);
+  expect(printed.title).toBe('Loupe statement, 10 Jan 2027 to 12 Jan 2027');
+  expect(printed.text).toContain(booking.reference);
 });

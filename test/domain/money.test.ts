@@ -4,6 +4,7 @@ import {
   formatDecimal,
   formatMoney,
   formatSignedMoney,
+  getCurrencySymbol,
 } from '@loupe/domain/money/format';
 import { MAX_AMOUNT_MINOR, parseMoney } from '@loupe/domain/money/parse';
 import fc from 'fast-check';
@@ -22,6 +23,10 @@ for (const [amountMinor, currency, expectedText, expectedDecimal] of [
     assert.equal(formatDecimal(amountMinor, currency), expectedDecimal);
   });
 }
+
+test('a currency without a symbol is labelled with its code', () => {
+  assert.deepEqual(['INR', 'JPY', 'KWD'].map(getCurrencySymbol), ['₹', '¥', 'KWD']);
+});
 
 test('a signed amount marks credits and debits, but not zero', () => {
   const texts = [68_000, 0, -68_000].map((amountMinor) => formatSignedMoney(amountMinor, 'INR'));

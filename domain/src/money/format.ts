@@ -58,5 +58,5 @@ export function formatAmountInput(amountMinor: number, currency: string): string
 /** "₹", or the ISO code of a currency that has no symbol in English. */
 export function getCurrencySymbol(currency: string): string {
   // `formatToParts` is missing from Hermes on iOS.
-  return formatMoney(0, currency).replace(/[\d\s]/g, '');
+  return formatWithDecimals(0, currency, 0).replace(/[\d\s]/g, '');
 }

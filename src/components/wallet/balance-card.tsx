@@ -13,8 +13,11 @@ import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
 import { useWithdrawRefusal } from './use-withdraw-refusal';
 
-// The number of characters in display type that fit on one line of a 320-point screen.
-const MAX_DISPLAY_LENGTH = 11;
+/** The largest type in which `amount` fits on one line of a 320-point screen. */
+function getAmountVariant(amount: string) {
+  if (amount.length <= 11) return 'display';
+  return amount.length <= 15 ? 'title' : 'heading';
+}
 
 export function BalanceCard({ wallet, onWithdraw }: { wallet: Wallet; onWithdraw: () => void }) {
   const formatAmount = useMoneyFormatter();
@@ -30,9 +33,10 @@ export function BalanceCard({ wallet, onWithdraw }: { wallet: Wallet; onWithdraw
           Available
         </Text>
         <Text
-          variant={available.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+          variant={getAmountVariant(available)}
           color="inverseText"
-          maxFontSizeMultiplier={1.3}
+          numberOfLines={1}
+          adjustsFontSizeToFit
         >
           {available}
         </Text>

@@ -7,15 +7,15 @@ type DetailRowProps = { label: string; value: string; isTotal?: boolean };
 
 export function DetailRow({ label, value, isTotal = false }: DetailRowProps) {
   return (
-    <Row wrap justify="space-between" align="flex-start" style={styles.row}>
+    <Row wrap align="flex-start" style={styles.row}>
       <Text
         color={isTotal ? 'text' : 'secondaryText'}
         weight={isTotal ? 'semibold' : 'regular'}
-        style={styles.text}
+        style={styles.label}
       >
         {label}
       </Text>
-      <Text selectable weight={isTotal ? 'bold' : 'medium'} style={styles.text}>
+      <Text selectable weight={isTotal ? 'bold' : 'medium'} align="right" style={styles.value}>
         {value}
       </Text>
     </Row>
@@ -24,5 +24,6 @@ export function DetailRow({ label, value, isTotal = false }: DetailRowProps) {
 
 const styles = StyleSheet.create({
   row: { rowGap: 0 },
-  text: { flexShrink: 1 },
+  label: { maxWidth: '100%' },
+  value: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -22,6 +22,7 @@ export function MonthCard({ month, currentMonth, onChange }: MonthCardProps) {
 
   function describeMonth(): string {
     if (!summary) return isFetching ? 'Loading totals…' : "Totals didn't load. Pull down to retry.";
+    if (summary.visitCount === 0 && summary.refundsMinor === 0) return 'No visits';
     const deductions = summary.refundsMinor === 0 ? 'commission' : 'commission and refunds';
     const visits = formatCount(summary.visitCount, 'visit');
     return `${visits} · ${formatAmount(sumEarnings(summary))} after ${deductions}`;

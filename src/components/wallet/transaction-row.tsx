@@ -1,14 +1,14 @@
 import { formatMoney, formatSignedMoney } from '@loupe/domain/money/format';
 import { formatDayAndMonth, formatRelativeDay } from '@loupe/domain/time/format';
 import type { Transaction } from '@loupe/domain/wallet/schemas';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
 import type { IconName } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
-import { Column } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import type { Tone } from '@/constants/theme';
+import { Touchable } from '@/components/ui/touchable';
+import { spacing, type Tone } from '@/constants/theme';
 import { useProfile } from '@/data/profile';
 import { useToday } from '@/hooks/use-clock';
 
@@ -81,31 +81,33 @@ export function TransactionRow({ transaction, onPress }: TransactionRowProps) {
     currency,
   );
   return (
-    <ListRow
-      title={title}
-      subtitle={subtitle}
-      leading={width / fontScale >= MIN_WIDTH_FOR_ICON && <Avatar icon={icon} tone={tone} />}
-      trailing={
-        <Column>
-          <Text
-            weight="semibold"
-            color={amountMinor > 0 ? 'good' : 'text'}
-            align="right"
-            maxFontSizeMultiplier={1.4}
-          >
+    <Touchable onPress={onPress} style={styles.row}>
+      {width / fontScale >= MIN_WIDTH_FOR_ICON && <Avatar icon={icon} tone={tone} />}
+      <Column fill>
+        <Row wrap style={styles.line}>
+          <Text variant="subheading" style={styles.label}>
+            {title}
+          </Text>
+          <Text weight="semibold" color={amountMinor > 0 ? 'good' : 'text'}>
             {formatSignedMoney(amountMinor, currency)}
           </Text>
-          <Text
-            variant="caption"
-            color={releaseNote ? 'caution' : 'secondaryText'}
-            align="right"
-            maxFontSizeMultiplier={1.4}
-          >
+        </Row>
+        <Row wrap align="flex-start" style={styles.line}>
+          <Text variant="small" color="secondaryText" style={styles.label}>
+            {subtitle}
+          </Text>
+          <Text variant="small" color={releaseNote ? 'caution' : 'secondaryText'}>
             {releaseNote ?? formatRelativeDay(transaction.postedOn, today)}
           </Text>
-        </Column>
-      }
-      onPress={onPress}
-    />
+        </Row>
+      </Column>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  line: { rowGap: 0 },
+  // A figure that needs more than the other half moves to its own line, so it is never split.
+  label: { flexGrow: 1, flexBasis: '50%', minWidth: 0 },
+});

@@ -1,8 +1,8 @@
 import type { Withdrawal, WithdrawalStatus } from '@loupe/domain/wallet/schemas';
 import { router } from 'expo-router';
 
-import { Card, ListCard } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
@@ -34,22 +34,26 @@ export function WithdrawalDetails({ withdrawal }: { withdrawal: Withdrawal }) {
         </Row>
         {failureReason !== null && <Notice tone="bad" title={failureReason} />}
         <Text color="secondaryText">{NEXT_STEPS[status]}</Text>
-      </Card>
-      {status === 'failed' && (
-        <ListCard>
-          <ListRow
-            title="Check bank accounts"
+        {status === 'failed' && (
+          <Button
+            label="Check bank accounts"
+            variant="tinted"
+            size="compact"
             onPress={() => router.push('/wallet/bank-accounts')}
           />
-          <ListRow title="Contact support" onPress={() => router.push('/help/contact')} />
-        </ListCard>
-      )}
+        )}
+      </Card>
       <WithdrawalSteps withdrawal={withdrawal} />
       <Card>
         <PayeeDetails payee={withdrawal} />
         {bankReference !== null && <DetailRow label="Bank reference" value={bankReference} />}
         <DetailRow label="Loupe reference" value={reference} />
       </Card>
+      <Button
+        label="Contact support"
+        variant="secondary"
+        onPress={() => router.push('/help/contact')}
+      />
     </>
   );
 }
