@@ -1,11 +1,12 @@
 import { formatCount } from '@loupe/domain/text/plural';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/theme';
 import { useMarkRead, useUnreadCount } from '@/data/chat-unread';
-import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
+import { useIsAppActive } from '@/hooks/use-is-app-active';
 
 import { KeyboardSpacer } from './keyboard-spacer';
 import type { ThreadRow } from './thread-rows';
@@ -34,9 +35,12 @@ export function ThreadList(props: ThreadListProps) {
   const [isAtBottom, setIsAtBottom] = useState(true);
   const unreadCount = useUnreadCount(bookingId);
 
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
   const newestSequence = rows.find((row) => row.type === 'message')?.message.sequence;
-  useMarkRead(bookingId, useIsScreenVisible() && isAtBottom ? newestSequence : undefined);
+  useMarkRead(bookingId, isFocused && isAppActive && isAtBottom ? newestSequence : undefined);
 
+  // Sending a message scrolls to it.
   const newestQueuedKey = rows[0]?.type === 'queued' ? rows[0].key : undefined;
   useEffect(() => {
     if (newestQueuedKey) listRef.current?.scrollToOffset({ offset: 0, animated: false });

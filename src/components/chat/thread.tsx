@@ -27,6 +27,12 @@ export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: 
     [messages, hasOlderMessages, queuedMessages, prescriptions, today],
   );
 
+  async function loadOlderMessages() {
+    // During a refetch, `fetchNextPage` would only join it and load nothing older.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
   if (rows.length === 0) {
     const message = canSend
       ? `Ask ${patient.firstName} a question, or request a photo. Only the two of you see this chat.`
@@ -52,7 +58,7 @@ export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: 
         bottomContent={
           query.isRefetchError ? <StaleNotice onRetry={() => void query.refetch()} /> : null
         }
-        onTopReached={() => hasOlderMessages && void query.fetchNextPage({ cancelRefetch: false })}
+        onTopReached={() => hasOlderMessages && void loadOlderMessages()}
       />
       {openImageUrl && <PhotoViewer urls={[openImageUrl]} onClose={() => setOpenImageUrl(null)} />}
     </>
