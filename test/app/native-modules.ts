@@ -15,6 +15,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// On Android the library looks up its native module at import. The iOS component loads as it is.
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('react-native').Platform.OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -52,9 +58,10 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
-  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
-  getLastNotificationResponse: () => null,
-  getPermissionsAsync: async () => ({ granted: true }),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   requestPermissionsAsync: async () => ({ granted: true }),
   getAllScheduledNotificationsAsync: async () => [],
 }));
