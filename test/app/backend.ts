@@ -4,4 +4,5 @@ export { WebSocket } from 'ws';
 export * from '../support/bookings';
 export * from '../support/calls';
 export * from '../support/practitioners';
+export * from '../support/prescriptions';
 export * from '../support/test-server';
