@@ -4,10 +4,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { useAccount } from './account-context';
-import { BOOKINGS_KEY } from './bookings';
+import { AVAILABILITY_KEY } from './booking-cache';
 
-// Bookings hold and release slots, so whatever refreshes the bookings must refresh this too.
-const AVAILABILITY_KEY = [...BOOKINGS_KEY, 'availability'];
 const PREVIEW_QUERY = { dayCount: 14 };
 
 export function useAvailability() {
