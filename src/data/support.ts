@@ -7,6 +7,7 @@ import { useRef } from 'react';
 
 import { useAccount } from './account-context';
 import { createPagedQueryOptions, refreshQueries } from './query-client';
+import { NEW_TICKET_DRAFT_ID, storeSupportDraft } from './support-drafts';
 
 const TICKET_LIST_KEY = ['tickets', 'list'];
 
@@ -45,21 +46,24 @@ export function useTicket(id: string) {
 
 export function useCreateTicket() {
   const { api } = useAccount();
-  return useTicketMutation((body: TicketInput, idempotencyKey) =>
+  return useTicketMutation(NEW_TICKET_DRAFT_ID, (body: TicketInput, idempotencyKey) =>
     api.callRoute(supportRoutes.createTicket, { body, idempotencyKey }),
   );
 }
 
 export function useReplyToTicket(id: string) {
   const { api } = useAccount();
-  return useTicketMutation((body: ReplyInput, idempotencyKey) =>
+  return useTicketMutation(id, (body: ReplyInput, idempotencyKey) =>
     api.callRoute(supportRoutes.replyToTicket, { params: { id }, body, idempotencyKey }),
   );
 }
 
 /** A retry of the same body reuses its key, so a lost reply cannot cause a duplicate. */
-function useTicketMutation<Body>(sendRequest: (body: Body, key: string) => Promise<Ticket>) {
-  const { queryClient } = useAccount();
+function useTicketMutation<Body>(
+  draftId: string,
+  sendRequest: (body: Body, key: string) => Promise<Ticket>,
+) {
+  const { queryClient, storage } = useAccount();
   const attemptRef = useRef<{ bodyJson: string; key: string }>(null);
   return useMutation({
     meta: { showsErrorInline: true },
@@ -72,6 +76,7 @@ function useTicketMutation<Body>(sendRequest: (body: Body, key: string) => Promi
     },
     onSuccess(ticket) {
       attemptRef.current = null;
+      void storeSupportDraft(storage, draftId, {});
       queryClient.setQueryData(getTicketKey(ticket.id), ticket);
       void refreshQueries(queryClient, TICKET_LIST_KEY);
     },

@@ -1,10 +1,10 @@
-import { SECOND_MS } from '@loupe/domain/time/durations';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
 
 import { createLocalPushGateway } from '../../dev/push/local-push-gateway';
 import { backend, pressControl, renderApp, renderSignedInApp, startPractice } from './render-app';
+import { signInOnScreen } from './sign-in-steps';
 
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
@@ -47,14 +47,10 @@ test('a tap that launched the app opens its target', async () => {
 });
 
 test('a tap while signed out opens its target after sign-in', async () => {
-  const { server, practitioner } = await startPracticeWithTap();
-  server.advanceTime(30 * SECOND_MS);
+  const practice = await startPracticeWithTap();
   renderApp();
 
-  await userEvent.paste(await screen.findByLabelText('Mobile number'), practitioner.phone);
-  await pressControl('button', 'Send code');
-  const codeInput = await screen.findByLabelText('Six-digit code');
-  await userEvent.paste(codeInput, backend.getLatestCode(server, practitioner.phone));
+  await signInOnScreen(practice);
 
   expect(await findBookingHeading()).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { answerTicket, createTicket, TICKET } from '../support/tickets';
 import { createImage } from '../support/uploads';
 import { expect, getButton, openApp, openTab, test } from './fixtures';
+import { waitForOfflineCache } from './offline-steps';
 
 async function fillTicketForm(page, practice) {
   await openApp(page, practice, '/help');
@@ -56,16 +57,16 @@ test('sending again after a lost reply makes one ticket', async ({ page, practic
   expect((await practice.practitioner.get('/tickets')).items).toHaveLength(1);
 });
 
-test('leaving an unsent ticket asks first', async ({ page, practice }) => {
+test('a half-written ticket is kept until it is sent', async ({ page, practice }) => {
   await fillTicketForm(page, practice);
+  await waitForOfflineCache(page, practice, TICKET.message, 'support-drafts');
 
   await getButton(page, 'Back').click();
-  await getButton(page, 'Keep editing').click();
+  await getButton(page, 'Contact support').click();
   await expect(page.getByLabel('Message')).toHaveValue(TICKET.message);
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Discard').click();
+  await getButton(page, 'Send ticket').click();
 
-  await expect(page.getByRole('heading', { name: 'Help and support' })).toBeVisible();
+  await waitForOfflineCache(page, practice, '{}', 'support-drafts');
 });
 
 test('replying to an answer sends the ticket back to support', async ({ page, practice }) => {

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
-import { DiscardGuard } from '@/components/ui/discard-guard';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Field } from '@/components/ui/field';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -16,8 +15,10 @@ import { StackScreen } from '@/components/ui/stack-screen';
 import { useOfflineRefusal } from '@/data/network';
 import { useIsUploading } from '@/data/profile-files';
 import { useCreateTicket } from '@/data/support';
+import { NEW_TICKET_DRAFT_ID } from '@/data/support-drafts';
 
 import { ScreenshotField } from './screenshot-field';
+import { useSupportDraft } from './use-support-draft';
 
 const UPLOAD_PENDING = { code: 'upload_pending', message: 'Your screenshot is still uploading.' };
 
@@ -25,10 +26,11 @@ export function ContactScreen() {
   const createTicket = useCreateTicket();
   const isUploading = useIsUploading();
   const offlineRefusal = useOfflineRefusal('send this');
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, reset, subscribe } = useForm({
     resolver: zodResolver(ticketInputSchema),
     defaultValues: { category: '', subject: '', message: '', attachmentUrl: null },
   });
+  useSupportDraft(NEW_TICKET_DRAFT_ID, { reset, subscribe });
   const submitForm = handleSubmit((values) => createTicket.mutate(values));
 
   if (createTicket.data) return <Redirect href={`/help/tickets/${createTicket.data.id}`} />;
@@ -81,11 +83,6 @@ export function ContactScreen() {
           render={({ field }) => <ScreenshotField url={field.value} onChange={field.onChange} />}
         />
       </ScrollBody>
-      <DiscardGuard
-        isActive={formState.isDirty}
-        title="Discard this ticket?"
-        message="What you wrote has not been sent."
-      />
     </StackScreen>
   );
 }

@@ -4,21 +4,23 @@ import { replyInputSchema, type Ticket } from '@loupe/domain/support/schemas';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
-import { DiscardGuard } from '@/components/ui/discard-guard';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { useOfflineRefusal } from '@/data/network';
 import { useReplyToTicket } from '@/data/support';
 
+import { useSupportDraft } from './use-support-draft';
+
 export function ReplyForm({ ticket }: { ticket: Ticket }) {
   const reply = useReplyToTicket(ticket.id);
   const offlineRefusal = useOfflineRefusal('reply');
-  const { control, handleSubmit, reset, formState } = useForm({
+  const { control, handleSubmit, reset, subscribe, formState } = useForm({
     resolver: zodResolver(replyInputSchema),
     defaultValues: { text: '' },
   });
   const { isDirty } = formState;
+  useSupportDraft(ticket.id, { reset, subscribe });
   const submitForm = handleSubmit((body) => reply.mutate(body, { onSuccess: () => reset() }));
 
   const refusal = checkReply(ticket, 'practitioner');
@@ -39,11 +41,6 @@ export function ReplyForm({ ticket }: { ticket: Ticket }) {
         refusal={refusal ?? offlineRefusal}
         isLoading={reply.isPending}
         onPress={() => void submitForm()}
-      />
-      <DiscardGuard
-        isActive={isDirty}
-        title="Discard your reply?"
-        message="What you wrote has not been sent."
       />
     </>
   );
