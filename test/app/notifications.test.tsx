@@ -6,18 +6,6 @@ import { createLocalPushGateway } from '../../dev/push/local-push-gateway';
 import { backend, pressControl, renderApp, renderSignedInApp, startPractice } from './render-app';
 import { signInOnScreen } from './sign-in-steps';
 
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-  clearLastNotificationResponse: jest.fn(),
-  getAllScheduledNotificationsAsync: async () => [],
-  getLastNotificationResponse: jest.fn(() => null),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: async () => ({ granted: true }),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-}));
-
 beforeEach(() => {
   AppState.currentState = 'active';
 });
