@@ -31,6 +31,7 @@ test("the patient's next visit shows the earlier one's notes and prescription", 
   assert.deepEqual(earlierVisits, [
     {
       id: earlier.id,
+      status: 'completed',
       start: earlier.slot.start,
       photoUrls: [],
       prescriptionSummary: { diagnosis: 'Hand eczema', medicineCount: 0 },
@@ -51,6 +52,18 @@ test('earlier visits exclude other patients, other practitioners and visits not 
   const detail = await readBooking(practice, await createRequestedBooking(practice));
 
   assert.deepEqual([detail.earlierVisitCount, detail.earlierVisits], [0, []]);
+});
+
+test('notes on a visit that did not take place show at the next one', async (t) => {
+  const practice = await setUpPractice(t);
+  const cancelled = await createAcceptedBooking(practice);
+  await saveNotes(practice, cancelled, { text: NOTES });
+  practice.server.setTime(cancelled.slot.start);
+  await sendAction(practice, cancelled, 'cancel', { reason: 'We could not connect' });
+
+  const { earlierVisits } = await readBooking(practice, await createRequestedBooking(practice));
+
+  assert.equal(earlierVisits[0].privateNotes, NOTES);
 });
 
 test('completing a visit counts it for a follow-up that was already booked', async (t) => {

@@ -2,7 +2,7 @@
 import { formatCount } from '../text/plural';
 import { formatRelativeDay, formatTimeRange } from '../time/format';
 import { isFinalStatus } from './lifecycle';
-import type { Actor, Booking, PrescriptionSummary, TimelineEvent } from './schemas';
+import type { Actor, Booking, EarlierVisit, TimelineEvent } from './schemas';
 
 const ACTOR_PHRASES: Record<Actor, string> = {
   patient: 'by the patient',
@@ -26,7 +26,11 @@ export function formatVisitNumber(earlierVisitCount: number): string {
 }
 
 /** "Hand eczema · 2 medicines". */
-export function formatPrescriptionSummary({ diagnosis, medicineCount }: PrescriptionSummary) {
+export function formatEarlierVisit({ status, prescriptionSummary }: EarlierVisit): string {
+  if (isFinalStatus(status) && status !== 'completed' && !prescriptionSummary)
+    return 'Did not take place';
+  if (!prescriptionSummary) return 'No prescription';
+  const { diagnosis, medicineCount } = prescriptionSummary;
   const contents = medicineCount > 0 ? formatCount(medicineCount, 'medicine') : 'Advice only';
   return diagnosis ? `${diagnosis} · ${contents}` : contents;
 }

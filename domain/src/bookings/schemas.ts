@@ -88,7 +88,7 @@ const timelineEventSchema = z.object({
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
 
 const earlierVisitSchema = bookingSchema
-  .pick({ id: true, photoUrls: true, prescriptionSummary: true })
+  .pick({ id: true, status: true, photoUrls: true, prescriptionSummary: true })
   .extend({ start: instantSchema, privateNotes: z.string() });
 export type EarlierVisit = z.infer<typeof earlierVisitSchema>;
 
@@ -102,7 +102,7 @@ export type PlatformBooking = z.infer<typeof platformBookingSchema>;
 export const bookingDetailSchema = platformBookingSchema.extend({
   timeline: z.array(timelineEventSchema),
   privateNotes: z.string(),
-  /** The latest 20 of the visits that `earlierVisitCount` counts, latest first. */
+  /** The patient's latest 20 earlier bookings that are completed or have notes or a prescription. */
   earlierVisits: z.array(earlierVisitSchema),
 });
 export type BookingDetail = z.infer<typeof bookingDetailSchema>;

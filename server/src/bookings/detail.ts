@@ -37,7 +37,9 @@ function listEarlierVisits(context: Context, booking: Booking): EarlierVisit[] {
   const rows = context.db.getRows<BookingRow>(
     `${SELECT_BOOKINGS}
      WHERE patientId = :patientId AND practitionerId = :practitionerId
-       AND startAt < :startAt AND bookings.status = 'completed'
+       AND startAt < :startAt
+       AND (bookings.status = 'completed' OR medicineCount IS NOT NULL
+         OR EXISTS (SELECT 1 FROM private_notes WHERE bookingId = bookings.id AND text <> ''))
      ORDER BY startAt DESC LIMIT :limit`,
     {
       patientId,
@@ -46,8 +48,9 @@ function listEarlierVisits(context: Context, booking: Booking): EarlierVisit[] {
       limit: MAX_EARLIER_VISIT_COUNT,
     },
   );
-  return rows.map(toBooking).map(({ id, slot, photoUrls, prescriptionSummary }) => ({
+  return rows.map(toBooking).map(({ id, status, slot, photoUrls, prescriptionSummary }) => ({
     id,
+    status,
     start: slot.start,
     photoUrls,
     prescriptionSummary,

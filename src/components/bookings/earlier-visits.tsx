@@ -1,4 +1,4 @@
-import { formatPrescriptionSummary } from '@loupe/domain/bookings/format';
+import { formatEarlierVisit } from '@loupe/domain/bookings/format';
 import type { BookingDetail, EarlierVisit } from '@loupe/domain/bookings/schemas';
 import { formatDate } from '@loupe/domain/time/format';
 import { router } from 'expo-router';
@@ -64,14 +64,12 @@ export function EarlierVisits({ booking }: { booking: BookingDetail }) {
 }
 
 function EarlierVisitRow({ visit }: { visit: EarlierVisit }) {
-  const { id, start, prescriptionSummary, privateNotes } = visit;
+  const { id, start, privateNotes } = visit;
   return (
     <>
       <ListRow
         title={formatDate(start)}
-        subtitle={
-          prescriptionSummary ? formatPrescriptionSummary(prescriptionSummary) : 'No prescription'
-        }
+        subtitle={formatEarlierVisit(visit)}
         leading={<Avatar icon="document-text-outline" />}
         onPress={() => router.push(`/bookings/${id}`)}
       />

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 
 import { getAttentionTag } from '@/components/bookings/booking-tags';
 import { NotSentTag } from '@/components/chat/not-sent-tag';
-import { UnreadTag } from '@/components/chat/unread-tag';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
@@ -14,6 +13,7 @@ import { Tag, type TagProps } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
+import { useUnreadCount } from '@/data/chat-unread';
 import { useClock, useToday } from '@/hooks/use-clock';
 
 const OUTCOME_TAGS: Partial<Record<Booking['status'], TagProps>> = {
@@ -24,6 +24,7 @@ const OUTCOME_TAGS: Partial<Record<Booking['status'], TagProps>> = {
 export function VisitRow({ visit }: { visit: Booking }) {
   const { id, patient, slot, status } = visit;
   const today = useToday();
+  const unreadCount = useUnreadCount(id);
   const tag = useClock(({ now }) => getAttentionTag(visit, now)) ?? OUTCOME_TAGS[status];
   const time =
     getInstantDate(slot.start) === today
@@ -40,7 +41,9 @@ export function VisitRow({ visit }: { visit: Booking }) {
               {patient.firstName}, {patient.age}
             </Text>
             {tag && <Tag {...tag} />}
-            <UnreadTag bookingId={id} />
+            {unreadCount > 0 && (
+              <Tag label={`${unreadCount} new`} tone="accent" icon="chatbubble" />
+            )}
             <NotSentTag channelId={visit.chatChannelId} />
           </Row>
           <Text variant="small" color="secondaryText" numberOfLines={1}>

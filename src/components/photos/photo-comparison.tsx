@@ -20,7 +20,8 @@ type PhotoComparisonProps = {
 
 /** An earlier photo beside one from this visit. Each side zooms and swipes by itself. */
 export function PhotoComparison({ earlierPhotos, currentPhotos, onClose }: PhotoComparisonProps) {
-  const [isStacked, setIsStacked] = useState(false);
+  // On an upright phone, stacked photos are larger than photos in two columns.
+  const [isStacked, setIsStacked] = useState(true);
   const layoutButton = (
     <IconButton
       icon={isStacked ? 'swap-horizontal' : 'swap-vertical'}
@@ -57,5 +58,5 @@ function ComparisonPane({ title, photos }: { title: string; photos: DatedPhoto[]
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', maxHeight: 440, marginVertical: 'auto' },
+  sideBySide: { flexDirection: 'row' },
 });
