@@ -26,8 +26,8 @@ function setPickedFile(name: string, mimeType: string) {
 }
 
 /** Reports a time that is `offsetMs` later than the one that the platform's picker was given. */
-function movePicker(offsetMs: number) {
-  const control = screen.getByLabelText(/^From/);
+async function movePicker(offsetMs: number) {
+  const control = await screen.findByLabelText(/^From/);
   if (Platform.OS === 'ios') {
     fireEvent(control, 'change', { nativeEvent: { timestamp: control.props.date + offsetMs } });
     return;
@@ -54,9 +54,9 @@ test('a PDF document is left as it is', async () => {
   expect(await pickDocument()).toEqual(pickedFile);
 });
 
-test('the native time picker reports minutes after midnight', () => {
+test('the native time picker reports minutes after midnight', async () => {
   const onChange = jest.fn();
   render(<TimeField label="From" value={600} onChange={onChange} />);
-  movePicker(70 * 60_000);
+  await movePicker(70 * 60_000);
   expect(onChange).toHaveBeenCalledWith(670);
 });
