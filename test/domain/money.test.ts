@@ -66,6 +66,8 @@ for (const [text, currency, expectedError] of [
   ['500.5', 'JPY', /no decimals/],
   ['1,5,00', 'INR', /Check the commas/],
   ['1,500,00', 'INR', /Check the commas/],
+  ['1500,000', 'INR', /Check the commas/],
+  ['1,0000', 'INR', /Check the commas/],
   ['600 50', 'INR', /Check the commas/],
   ['$500', 'INR', /in INR/],
   ['5k', 'INR', /in digits/],

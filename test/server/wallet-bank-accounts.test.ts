@@ -190,3 +190,24 @@ test('the full number is in no database file, log, message or reply to a practit
   }
   assert.ok(outputs.database.join('').includes(BANK_ACCOUNT.bankCode));
 });
+
+test('an account number that is quoted in a bank reference is masked', async (t) => {
+  const practice = await setUpWallet(t);
+  const { id } = await createWithdrawal(practice, ['process']);
+
+  const body = { reference: 'NEFT/5557890/001234567890' };
+  const payout = await practice.server.office.post(`/office/withdrawals/${id}/paid`, body);
+
+  assert.equal(payout.bankReference, 'NEFT/5557890/••7890');
+});
+
+test("a removed account's number that is quoted in a failure reason is masked", async (t) => {
+  const practice = await setUpWallet(t);
+  const { id } = await createWithdrawal(practice, ['process', 'paid']);
+  await practice.practitioner.delete(`/bank-accounts/${practice.account.id}`);
+
+  const body = { reason: 'A/c 0012 3456 7890 is closed.' };
+  const payout = await practice.server.office.post(`/office/withdrawals/${id}/fail`, body);
+
+  assert.equal(payout.failureReason, 'A/c ••7890 is closed.');
+});

@@ -4,7 +4,7 @@ const HOLD_MS = 48 * 3_600_000;
 const KOLKATA_OFFSET_MS = 5.5 * 3_600_000;
 const MIN_WITHDRAWAL_MINOR = 50_000;
 
-export type PayoutStatus = 'processing' | 'paid' | 'failed';
+type PayoutStatus = 'processing' | 'paid' | 'failed';
 type Visit = { id: string; netMinor: number; releaseAt: number; isRefunded: boolean };
 type Withdrawal = { id: string; amountMinor: number; status: 'requested' | PayoutStatus };
 

@@ -23,7 +23,7 @@ export async function fundWallet(practice: Practice) {
   practice.server.advanceTime(HOLD_MS);
   return { ...practice, booking, account: await addBankAccount(practice) };
 }
-export type FundedPractice = Awaited<ReturnType<typeof fundWallet>>;
+type FundedPractice = Awaited<ReturnType<typeof fundWallet>>;
 
 /** By default there is no commission, so the available balance is the fee of ₹800. */
 export async function setUpWallet(testContext: TestContext, options?: TestServerOptions) {

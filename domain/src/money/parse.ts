@@ -13,7 +13,7 @@ const AMOUNT_PARTS = /^([\p{L}\p{M}]+\. ?|[^\d.,]*)([.,]?\d(?:[\d.,' ]*\d)?[.,]?
 // Groups of thousands (1,000,000), or of lakhs and crores (10,00,000).
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])\d{3}(\1\d{3})*$|^[1-9]\d?([, ])(\d\d\3)+\d{3}$/;
 
-export type ParsedMoney =
+type ParsedMoney =
   { amountMinor: number; error?: undefined } | { amountMinor?: undefined; error: string };
 
 /** Reads an amount as people type it. It never rounds, and never guesses between two readings. */
@@ -76,7 +76,10 @@ function parseNumber(number: string, currency: string): ParsedMoney {
   }
 
   const isIntegerValid = /^\d*$/.test(integer) || GROUPED_INTEGER.test(integer);
-  if (!isIntegerValid || (mark && integer.includes(mark))) {
+  const isMarkRepeated = mark !== undefined && integer.includes(mark);
+  // "1500,000" is more likely a misplaced group than a fraction with trailing zeros.
+  const isCommaMisplaced = mark === ',' && fraction.length > Math.max(2, getDecimalCount(currency));
+  if (!isIntegerValid || isMarkRepeated || isCommaMisplaced) {
     return { error: 'Check the commas, dots and spaces, or leave them out.' };
   }
   return toMinorUnits(integer, fraction, currency);

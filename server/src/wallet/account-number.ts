@@ -9,6 +9,7 @@ const ALGORITHM = 'aes-256-gcm';
 const KEY_PURPOSE = 'bank-account-number';
 const IV_LENGTH = 12;
 const TAG_LENGTH = 16;
+const SEPARATOR_PATTERN = '[ .-]?';
 
 export function encryptAccountNumber({ config }: Context, accountId: string, number: string) {
   const iv = randomBytes(IV_LENGTH);
@@ -24,4 +25,14 @@ export function decryptAccountNumber({ config }: Context, accountId: string, val
   decipher.setAuthTag(value.subarray(-TAG_LENGTH));
   const ciphertext = value.subarray(IV_LENGTH, -TAG_LENGTH);
   return Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString();
+}
+
+export function maskAccountNumber(
+  text: string,
+  { accountNumber, accountLast4 }: { accountNumber: string | null; accountLast4: string },
+): string {
+  // A removed account's number is erased, so any digits that end like it are taken to be it.
+  const prefixPattern = accountNumber === null ? `(\\d${SEPARATOR_PATTERN})+` : '';
+  const numberPattern = [...(accountNumber ?? accountLast4)].join(SEPARATOR_PATTERN);
+  return text.replace(new RegExp(prefixPattern + numberPattern, 'gi'), `••${accountLast4}`);
 }

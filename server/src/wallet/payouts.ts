@@ -12,7 +12,7 @@ import {
 import type { Context } from '../context';
 import { buildPage, getPageParams } from '../db/paging';
 import { assertAllowed, createNotFoundError } from '../http/refusals';
-import { decryptAccountNumber } from './account-number';
+import { decryptAccountNumber, maskAccountNumber } from './account-number';
 import { postReturn } from './ledger';
 import { notifyPayoutResult } from './notifications';
 import {
@@ -66,9 +66,10 @@ export function listPayouts(
   );
 }
 
-export function updatePayout(context: Context, id: string, update: PayoutUpdate): OfficeWithdrawal {
+export function updatePayout(context: Context, id: string, input: PayoutUpdate): OfficeWithdrawal {
   return context.db.runTransaction(() => {
     const previous = getPayout(context, id);
+    const update = maskUpdate(input, previous);
     if (isAlreadyApplied(previous, update)) return previous;
     assertAllowed(checkWithdrawalTransition(previous.status, update.status));
     storeUpdate(context, id, update);
@@ -82,6 +83,18 @@ export function updatePayout(context: Context, id: string, update: PayoutUpdate)
     if (payout.status !== 'processing') notifyPayoutResult(context, practitionerId, payout);
     return payout;
   });
+}
+
+/** A bank's message can quote the account number, and the practitioner reads this text. */
+function maskUpdate(update: PayoutUpdate, payout: OfficeWithdrawal): PayoutUpdate {
+  switch (update.status) {
+    case 'processing':
+      return update;
+    case 'paid':
+      return { ...update, bankReference: maskAccountNumber(update.bankReference, payout) };
+    case 'failed':
+      return { ...update, failureReason: maskAccountNumber(update.failureReason, payout) };
+  }
 }
 
 function isAlreadyApplied(withdrawal: Withdrawal, update: PayoutUpdate): boolean {
