@@ -56,7 +56,7 @@ function instrumentWebRtc(iceTransportPolicy: string) {
 
 export const test = base.extend<{ iceTransportPolicy: string; booking: any; patientPage: Page }>({
   iceTransportPolicy: ['all', { option: true }],
-  permissions: async ({}, provide) => provide(['camera', 'microphone']),
+  permissions: [['camera', 'microphone'], { option: true }],
   booking: async ({ practice }, provide) => provide(await createJoinableBooking(practice)),
   page: async ({ page, iceTransportPolicy }, provide) => {
     await page.addInitScript(instrumentWebRtc, iceTransportPolicy);

@@ -5,9 +5,9 @@ import { expect } from './fixtures';
 
 const test = base.extend({
   iceTransportPolicy: 'relay',
-  serverOptions: async ({}, provide) => {
+  serverOptions: async ({ serverOptions }, provide) => {
     const coturn = await startCoturn();
-    await provide({ turn: coturn.config });
+    await provide({ ...serverOptions, turn: coturn.config });
     await coturn.stop();
   },
   server: async ({ server }, provide) => {

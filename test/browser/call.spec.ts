@@ -26,6 +26,22 @@ test('the practitioner waits, then both exchange video and audio', async ({
   await expectMediaBothWays(page, patientPage);
 });
 
+test('a practitioner who opened the chat is told when the patient joins', async ({
+  page,
+  patientPage,
+  practice,
+  booking,
+}) => {
+  await openCall(page, practice, booking);
+  await getButton(page, 'Message Meera').click();
+
+  await getButton(patientPage, 'Join call').click();
+
+  await expect(page.getByText("You're in the call with Meera")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('timer')).toBeVisible();
+});
+
 test.describe('in a connected call', () => {
   test.beforeEach(({ page, patientPage, practice, booking }) =>
     connectCall(page, patientPage, practice, booking),

@@ -10,7 +10,7 @@ import {
   createRequestedBooking,
   setUpPractice,
 } from '../support/bookings';
-import { createJoinableBooking, joinCall, joinCallTogether } from '../support/calls';
+import { createJoinableBooking, joinCallTogether } from '../support/calls';
 import { createApprovedPractitioner } from '../support/practitioners';
 import { connectSocket } from '../support/socket';
 

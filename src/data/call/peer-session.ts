@@ -37,7 +37,8 @@ export class PeerSession {
     this.enqueueOperation(async () => {
       if (description) await this.connection.setRemoteDescription(description);
       if (description?.type === 'offer') await this.sendDescription('answer');
-      if (candidate) await this.connection.addIceCandidate(candidate);
+      // One unusable candidate is not a failure, because another may connect.
+      if (candidate) await this.connection.addIceCandidate(candidate).catch(() => undefined);
     });
   }
 
