@@ -33,7 +33,7 @@ test('a practitioner who opened the chat is told when the patient joins', async 
   booking,
 }) => {
   await openCall(page, practice, booking);
-  await getButton(page, 'Message Meera').click();
+  await getButton(page, 'Send a message').click();
 
   await getButton(patientPage, 'Join call').click();
 

@@ -10,6 +10,7 @@ import { StackScreen } from '@/components/ui/stack-screen';
 import type { InterruptedStatus } from '@/data/call/types';
 import { useClock } from '@/hooks/use-clock';
 import type { CaptureFailure } from '@/lib/call-media';
+import { navigateBack } from '@/lib/navigation';
 import { permissionSettings } from '@/lib/permission-settings';
 
 import { MessageButton } from './message-button';
@@ -64,7 +65,7 @@ export function InterruptedCall({ booking, status, onRejoin, onPrescribe }: Inte
   const isPermissionDenied = hasCaptureFailed && status.failure === 'permission_denied';
   const openSettings = isPermissionDenied ? permissionSettings.open : undefined;
 
-  const footer = canJoin && (
+  const rejoinButtons = (
     <>
       {openSettings && <Button label="Open Settings" onPress={openSettings} />}
       <Button
@@ -77,7 +78,11 @@ export function InterruptedCall({ booking, status, onRejoin, onPrescribe }: Inte
   );
 
   return (
-    <StackScreen title="Video call" subtitle={formatPatient(booking.patient)} footer={footer}>
+    <StackScreen
+      title="Video call"
+      subtitle={formatPatient(booking.patient)}
+      footer={canJoin ? rejoinButtons : <Button label="Close" onPress={navigateBack} />}
+    >
       <ScrollBody>
         <EmptyState {...getExplanation(status)}>
           {canJoin && <MessageButton booking={booking} />}

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 export function MessageButton({ booking }: { booking: Booking }) {
   return (
     <Button
-      label={`Message ${booking.patient.firstName}`}
+      label="Send a message"
       variant="secondary"
       icon="chatbubble-outline"
       onPress={() => router.push(`/bookings/${booking.id}/chat`)}
