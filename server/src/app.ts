@@ -3,6 +3,7 @@ import type { Express } from 'express';
 import { clearWaitingPatients } from './bookings/attendance';
 import type { Context, ServerConfig, ServerServices } from './context';
 import { Database } from './db/database';
+import { pinDeploymentSettings } from './db/deployment';
 import { createRequestHandler } from './http/request-handler';
 import { OutboxWorker } from './outbox/worker';
 import { ConnectionRegistry } from './socket/connections';
@@ -20,6 +21,7 @@ export type ServerApp = {
 /** Opens the database and starts the background jobs. The entry point owns the listening socket. */
 export function createServerApp(config: ServerConfig, services: ServerServices): ServerApp {
   const db = new Database(config.databasePath);
+  pinDeploymentSettings(db, config);
   const outboxWorker = new OutboxWorker(db, services);
   const context: Context = {
     ...services,

@@ -1,5 +1,6 @@
 import { healthRoute } from '@loupe/domain/api/health';
 
+import { auditEndpoints } from './audit/routes';
 import { authEndpoints } from './auth/routes';
 import { availabilityEndpoints } from './availability/routes';
 import { bookingEndpoints } from './bookings/routes';
@@ -9,15 +10,17 @@ import { fileEndpoints } from './files/routes';
 import { type Endpoint, implementRoute } from './http/endpoint';
 import { legalEndpoints } from './legal/routes';
 import { notificationEndpoints } from './notifications/routes';
+import { createOpenApiEndpoint } from './openapi/routes';
+import { outboxEndpoints } from './outbox/routes';
 import { patientEndpoints } from './patients/routes';
 import { prescriptionEndpoints } from './prescriptions/routes';
 import { profileEndpoints } from './profile/routes';
 import { supportEndpoints } from './support/routes';
 import { walletEndpoints } from './wallet/routes';
 
-/** The route table. */
-export const endpoints: Endpoint[] = [
+const featureEndpoints: Endpoint[] = [
   implementRoute(healthRoute, () => ({ status: 'ok' as const })),
+  ...auditEndpoints,
   ...authEndpoints,
   ...availabilityEndpoints,
   ...bookingEndpoints,
@@ -26,9 +29,13 @@ export const endpoints: Endpoint[] = [
   ...fileEndpoints,
   ...legalEndpoints,
   ...notificationEndpoints,
+  ...outboxEndpoints,
   ...patientEndpoints,
   ...prescriptionEndpoints,
   ...profileEndpoints,
   ...supportEndpoints,
   ...walletEndpoints,
 ];
+
+/** The route table. */
+export const endpoints = [...featureEndpoints, createOpenApiEndpoint(featureEndpoints)];

@@ -5,15 +5,21 @@ import http from 'node:http';
 import https from 'node:https';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { pino } from 'pino';
+import { destination, type Logger, pino } from 'pino';
 
 import { createServerApp } from './app';
 import { DEFAULT_SIGN_IN_LIMITS } from './auth/rate-limits';
 import type { ServerConfig } from './context';
+import {
+  DATABASE_FILE_NAME,
+  FILES_DIRECTORY_NAME,
+  restrictNewFilesToOwner,
+} from './data-directory';
 import { createWebhookSender } from './outbox/webhook-sender';
 import { parseSettings, type Settings } from './settings';
 
 const SHUTDOWN_GRACE_MS = 2 * SECOND_MS;
+const MAX_BUFFERED_LOG_BYTES = 1024 * 1024;
 
 function buildConfig(settings: Settings): ServerConfig {
   const { TURN_URLS, TURN_SECRET } = settings;
@@ -24,8 +30,8 @@ function buildConfig(settings: Settings): ServerConfig {
     officeApiKey: settings.OFFICE_API_KEY,
     currency: settings.CURRENCY,
     commissionBps: settings.COMMISSION_BPS,
-    databasePath: path.resolve(settings.DATA_DIR, 'loupe.db'),
-    filesDirectory: path.resolve(settings.DATA_DIR, 'files'),
+    databasePath: path.resolve(settings.DATA_DIR, DATABASE_FILE_NAME),
+    filesDirectory: path.resolve(settings.DATA_DIR, FILES_DIRECTORY_NAME),
     signInLimits: DEFAULT_SIGN_IN_LIMITS,
     // The build writes the web app beside this bundle.
     webDirectory: path.join(__dirname, 'web'),
@@ -42,12 +48,17 @@ function createHttpServer({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings): http.Serve
     : http.createServer();
 }
 
+function createLogger(): Logger {
+  const stdout = destination({ sync: true, maxLength: MAX_BUFFERED_LOG_BYTES });
+  // Without a listener, a log file on a full disk would end the process.
+  return pino(stdout.on('error', () => undefined));
+}
+
 async function runServer(): Promise<void> {
   const settings = parseSettings(process.env);
   const config = buildConfig(settings);
-  const logger = pino();
-  // The database and the uploads are readable by the server's user only.
-  process.umask(0o077);
+  const logger = createLogger();
+  restrictNewFilesToOwner();
   mkdirSync(config.filesDirectory, { recursive: true });
 
   const server = createHttpServer(settings);
@@ -62,6 +73,7 @@ async function runServer(): Promise<void> {
   logger.info({ address: server.address(), appUrl: `${config.publicUrl}/app` }, 'listening');
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  logger.info('stopping');
   await Promise.race([once(server.close(), 'close'), sleep(SHUTDOWN_GRACE_MS)]);
   server.closeAllConnections();
   await app.close();

@@ -18,7 +18,7 @@ function createIntegerSchema(max: number) {
 }
 
 const requiredSchema = z.string('is missing');
-const secureUrlSchema = requiredSchema
+export const secureUrlSchema = requiredSchema
   .pipe(z.url({ protocol: /^https?$/, error: HTTPS_MESSAGE, abort: true }))
   .refine((url) => isHttpsUrl(url) || isLoopbackUrl(url), HTTPS_MESSAGE);
 const apiKeySchema = requiredSchema.min(32, 'must have 32 characters or more');

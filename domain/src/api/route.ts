@@ -46,6 +46,11 @@ export type RouteRequest<R extends Route> = ([ParamName<R['path']>] extends [nev
     idempotencyKey?: R extends { acceptsIdempotencyKey: true } ? string : undefined;
   };
 
+/** `GET /bookings/:id` */
+export function getRouteName({ method, path }: Route): string {
+  return `${method.toUpperCase()} ${path}`;
+}
+
 export function buildPath(route: Route, params: Record<string, string> = {}): string {
   return route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
 }

@@ -87,6 +87,13 @@ export const reviewRoutes = {
     }),
     reply: createPageSchema(practitionerSchema),
   }),
+  get: defineRoute({
+    method: 'get',
+    path: '/office/practitioners/:id',
+    summary: 'Read a profile with its documents and its revision',
+    roles: ['office'],
+    reply: practitionerSchema,
+  }),
   approve: defineRoute({
     method: 'post',
     path: '/office/practitioners/:id/approve',

@@ -2,6 +2,7 @@ import type { Tokens } from '@loupe/domain/auth/schemas';
 import { DAY_MS, MINUTE_MS } from '@loupe/domain/time/durations';
 import { randomUUID } from 'node:crypto';
 
+import { recordAuditEvent } from '../audit/trail';
 import type { Context } from '../context';
 import { generateToken, hashText } from '../crypto';
 import { createUnauthorizedError } from '../http/refusals';
@@ -39,6 +40,7 @@ export function startSession(context: Context, practitionerId: string): Tokens {
         expiresAt: context.getNow() + SESSION_IDLE_TIMEOUT_MS,
       },
     );
+    recordSessionEvent(context, session, 'sign-in');
     return { accessToken: issueSessionToken(context, session), refreshToken };
   });
 }
@@ -58,11 +60,15 @@ export function refreshSession(context: Context, refreshToken: string): Tokens {
 }
 
 export function endSession(context: Context, refreshToken: string): void {
-  const sessions = context.db.getRows<SessionRow>(
-    'DELETE FROM sessions WHERE refreshTokenHash = :tokenHash RETURNING id, practitionerId',
-    { tokenHash: hashText(refreshToken) },
-  );
-  closeSessionConnections(context, sessions);
+  context.db.runTransaction(() => {
+    const session = context.db.getRow<SessionRow>(
+      'DELETE FROM sessions WHERE refreshTokenHash = :tokenHash RETURNING id, practitionerId',
+      { tokenHash: hashText(refreshToken) },
+    );
+    if (!session) return;
+    recordSessionEvent(context, session, 'sign-out');
+    closeSessionConnections(context, [session]);
+  });
 }
 
 export function endAllSessions(context: Context, practitionerId: string): void {
@@ -85,6 +91,12 @@ export function deleteExpiredSessions(context: Context): void {
 
 function issueSessionToken(context: Context, { id, practitionerId }: SessionRow): string {
   return issueAccessToken(context, { role: 'practitioner', id: practitionerId, sessionId: id });
+}
+
+function recordSessionEvent(context: Context, session: SessionRow, action: string): void {
+  recordAuditEvent(context, { role: 'practitioner', id: session.practitionerId }, action, [
+    session.id,
+  ]);
 }
 
 function closeSessionConnections({ connections }: Context, sessions: SessionRow[]): void {

@@ -53,6 +53,20 @@ export class Database {
     return result;
   }
 
+  /**
+   * Commits the writes of `operation` without waiting for the disk. They survive a crash of the
+   * process, and the next ordinary commit makes them survive a power failure too.
+   */
+  runWithoutFsync<Result>(operation: () => Result): Result {
+    if (this.#connection.inTransaction) return operation();
+    this.#connection.exec('PRAGMA synchronous = NORMAL');
+    try {
+      return operation();
+    } finally {
+      this.#connection.exec('PRAGMA synchronous = FULL');
+    }
+  }
+
   /** Defers a side effect until the current transaction commits, and drops it on rollback. */
   runAfterCommit(callback: () => void): void {
     if (this.#connection.inTransaction) this.#commitCallbacks.push(callback);

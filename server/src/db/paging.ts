@@ -25,8 +25,12 @@ export function buildPage<Row, Item>(
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map((row) => toItem(row)),
-    nextCursor: lastRow ? Buffer.from(getSortKey(lastRow).join(':')).toString('base64url') : null,
+    nextCursor: lastRow ? encodeCursor(getSortKey(lastRow)) : null,
   };
+}
+
+export function encodeCursor(sortKey: SortKey): string {
+  return Buffer.from(sortKey.join(':')).toString('base64url');
 }
 
 function decodeCursor(cursor: string): SortKey {

@@ -1,21 +1,13 @@
 // Validates and normalizes uploaded bytes. The client's file name and media type are not trusted.
 import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
 
 import { createInvalidFieldError } from '../http/refusals';
+import { encodeImage, type ImageFormat } from './image-encoding';
 
-const MAX_PIXEL_COUNT = 110_000_000;
-const THUMBNAIL_EDGE_PIXELS = 480;
-const IMAGE_FORMATS: Record<string, 'jpeg' | 'png' | 'webp'> = {
+const IMAGE_FORMATS: Record<string, ImageFormat> = {
   'image/jpeg': 'jpeg',
   'image/png': 'png',
   'image/webp': 'webp',
-};
-// Skin is judged by its colour and texture, so lossy formats are re-encoded at high quality.
-const ENCODER_OPTIONS = {
-  jpeg: { quality: 92, chromaSubsampling: '4:4:4' },
-  png: {},
-  webp: { quality: 92 },
 };
 
 export type FileContent = { contentType: string; bytes: Buffer; thumbnailBytes?: Buffer };
@@ -30,7 +22,6 @@ export async function prepareDocument(bytes: Buffer): Promise<FileContent> {
   return normalizeImage(bytes, 'a PDF, or a JPEG, PNG or WebP image');
 }
 
-/** Turns the image upright and drops all metadata except the colour profile. */
 async function normalizeImage(bytes: Buffer, acceptedTypesText: string): Promise<FileContent> {
   const fileType = await fileTypeFromBuffer(bytes);
   const format = fileType && IMAGE_FORMATS[fileType.mime];
@@ -39,19 +30,8 @@ async function normalizeImage(bytes: Buffer, acceptedTypesText: string): Promise
     throw createInvalidFieldError('file', `We can't take ${typeName}. Use ${acceptedTypesText}.`);
   }
 
-  const image = sharp(bytes, { limitInputPixels: MAX_PIXEL_COUNT, failOn: 'truncated' })
-    .autoOrient()
-    .keepIccProfile();
-  const thumbnail = image.clone().resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, {
-    fit: 'inside',
-    withoutEnlargement: true,
-  });
   try {
-    return {
-      contentType: fileType.mime,
-      bytes: await image.toFormat(format, ENCODER_OPTIONS[format]).toBuffer(),
-      thumbnailBytes: await thumbnail.toBuffer(),
-    };
+    return { contentType: fileType.mime, ...(await encodeImage(bytes, format)) };
   } catch {
     throw createInvalidFieldError('file', 'That image is damaged or is over 110 megapixels.');
   }

@@ -1,20 +1,18 @@
 import type { Route, RouteParams } from '@loupe/domain/api/route';
 import express, { type Request, type RequestHandler, type Response } from 'express';
 import { promisify } from 'node:util';
-import { z } from 'zod';
+import type { z } from 'zod';
 
+import { isAuditedRoute, runAuditedRequest } from '../audit/requests';
 import { authenticateRequest, type Caller } from '../auth/authenticate';
 import type { Context } from '../context';
+import { idempotencyKeySchema } from './idempotency';
 import { readUpload, type Upload } from './upload';
 import { parseInput } from './validation';
 
 const MAX_JSON_BODY_SIZE = '512kb';
 
 const readJsonBody = promisify(express.json({ limit: MAX_JSON_BODY_SIZE }));
-const idempotencyKeySchema = z
-  .string()
-  .max(255, 'Use an Idempotency-Key of at most 255 characters.')
-  .optional();
 
 /** An authenticated and validated request, typed by its route. */
 type EndpointInput<R extends Route> = {
@@ -43,11 +41,16 @@ export function implementRoute<R extends Route>(
     input: EndpointInput<R>,
   ) => EndpointOutput<R> | Promise<EndpointOutput<R>>,
 ): Endpoint {
+  const isAudited = isAuditedRoute(route);
   return {
     route,
     createHandler: (context) => async (request, response) => {
       const input = await readInput(context, route, request, response);
-      const output = await handleRequest(context, input as EndpointInput<R>);
+      const { caller, params } = input;
+      const runHandler = () => handleRequest(context, input as EndpointInput<R>);
+      const output = await (isAudited && caller
+        ? runAuditedRequest(context, { route, caller, params }, runHandler)
+        : runHandler());
       if (typeof route.reply === 'string') await (output as ResponseWriter)(response);
       else response.json(output);
     },

@@ -2,6 +2,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 
 import { createNotFoundError, RefusalError } from './refusals';
+import { REQUEST_ID_HEADER } from './request-log';
 
 /** Maps any thrown value to a refusal, and logs the unexpected ones. */
 export function toRefusalError(error: unknown, logger: Logger): RefusalError {
@@ -30,7 +31,8 @@ export function toRefusalError(error: unknown, logger: Logger): RefusalError {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, _request, response, next) => {
     if (response.headersSent) return next(error);
-    const { status, refusal, retryAfterSeconds } = toRefusalError(error, logger);
+    const requestLogger = logger.child({ requestId: response.get(REQUEST_ID_HEADER) });
+    const { status, refusal, retryAfterSeconds } = toRefusalError(error, requestLogger);
     if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
     response.status(status).type('json').json(refusal);
   };

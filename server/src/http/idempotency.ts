@@ -1,6 +1,13 @@
+import { z } from 'zod';
+
 import type { Context } from '../context';
 import { hashText } from '../crypto';
 import { createConflictError } from './refusals';
+
+export const idempotencyKeySchema = z
+  .string()
+  .max(255, 'Use an Idempotency-Key of at most 255 characters.')
+  .optional();
 
 type IdempotentRequest = {
   /** Names the route and the caller, so that two callers' keys never collide. */

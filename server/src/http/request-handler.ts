@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { endpoints } from '../endpoints';
 import { createErrorHandler } from './error-handler';
 import { createNotFoundError } from './refusals';
+import { createRequestLogger } from './request-log';
 import { createWebAppRouter } from './web-app';
 
 // Compressing an ordinary page costs more CPU than building it.
@@ -18,6 +19,7 @@ export function createRequestHandler(context: Context): Express {
   const app = express();
   app.set('trust proxy', trustProxy ?? false);
   app.set('etag', false);
+  app.use(createRequestLogger(context.logger));
   app.use(
     helmet({
       contentSecurityPolicy: {

@@ -5,10 +5,12 @@ CREATE TABLE outbox (
   destination TEXT NOT NULL CHECK (destination IN ('platform', 'sms')),
   payloadJson TEXT NOT NULL,
   attemptCount INTEGER NOT NULL DEFAULT 0,
+  lastError TEXT,
   nextAttemptAt INTEGER NOT NULL,
   createdAt INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX outbox_by_next_attempt ON outbox (destination, nextAttemptAt);
+CREATE INDEX outbox_by_creation ON outbox (createdAt, id);
 
 CREATE TABLE idempotency_keys (
   scope TEXT NOT NULL,

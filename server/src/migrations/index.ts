@@ -7,6 +7,7 @@ import { chatMigration } from './006-chat';
 import { callsMigration } from './007-calls';
 import { notificationsMigration } from './008-notifications';
 import { supportMigration } from './009-support';
+import { operationsMigration } from './010-operations';
 
 /** In order of application. A released migration is never edited: append a new one. */
 export const migrations = [
@@ -19,4 +20,5 @@ export const migrations = [
   callsMigration,
   notificationsMigration,
   supportMigration,
+  operationsMigration,
 ];

@@ -1,19 +1,40 @@
-import type { Actor, Booking, BookingStatus } from '@loupe/domain/bookings/schemas';
+import { idSchema } from '@loupe/domain/api/fields';
+import { bookingSchema, bookingStatusSchema } from '@loupe/domain/bookings/schemas';
+import { messageSchema } from '@loupe/domain/chat/schemas';
+import { z } from 'zod';
 
 /** `text` never holds a patient's name or clinical text. */
-export type Sms = { to: string; text: string };
+export const smsSchema = z.object({ to: z.string(), text: z.string() });
+export type Sms = z.infer<typeof smsSchema>;
 
-export type RefundReasonCode = 'declined' | 'expired' | 'cancelled' | 'no_show' | 'office_refund';
+const refundReasonSchema = z.enum(['declined', 'expired', 'cancelled', 'no_show', 'office_refund']);
+export type RefundReasonCode = z.infer<typeof refundReasonSchema>;
 
-type BookingFacts = { bookingId: string; by: Actor; attendance: Booking['attendance'] };
+const bookingFactsSchema = z.object({
+  bookingId: idSchema,
+  by: bookingSchema.shape.outcome.unwrap().shape.by,
+  attendance: bookingSchema.shape.attendance,
+});
+const prescriptionFactsSchema = z.object({ bookingId: idSchema, prescriptionId: idSchema });
 
 /** The data of each webhook event: ids, states and reason codes, never typed text. */
+export const platformEventSchemas = {
+  'booking.updated': bookingFactsSchema.extend({ status: bookingStatusSchema }),
+  'refund.requested': bookingFactsSchema.extend({
+    amountMinor: z.int(),
+    reason: refundReasonSchema,
+  }),
+  'prescription.shared': prescriptionFactsSchema.extend({ replacesId: idSchema.nullable() }),
+  'prescription.voided': prescriptionFactsSchema,
+  'message.new': z.object({
+    bookingId: idSchema,
+    messageId: idSchema,
+    from: messageSchema.shape.from,
+  }),
+};
+
 export type PlatformEventData = {
-  'booking.updated': BookingFacts & { status: BookingStatus };
-  'refund.requested': BookingFacts & { amountMinor: number; reason: RefundReasonCode };
-  'prescription.shared': { bookingId: string; prescriptionId: string; replacesId: string | null };
-  'prescription.voided': { bookingId: string; prescriptionId: string };
-  'message.new': { bookingId: string; messageId: string; from: 'practitioner' | 'patient' };
+  [Type in keyof typeof platformEventSchemas]: z.infer<(typeof platformEventSchemas)[Type]>;
 };
 
 export type PlatformEvent = {

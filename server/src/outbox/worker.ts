@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@loupe/domain/time/durations';
 
 import type { ServerServices } from '../context';
 import type { Database } from '../db/database';
+import { describeError } from '../errors';
 import type { PlatformEvent, Sms } from './messages';
 
 const DESTINATIONS = ['platform', 'sms'] as const;
@@ -87,12 +88,14 @@ export class OutboxWorker {
       if (destination === 'sms') await sendSms(JSON.parse(payloadJson) as Sms, id);
       else await sendPlatformEvent(JSON.parse(payloadJson) as PlatformEvent, id);
     } catch (error) {
-      logger.warn({ err: error, messageId: id, destination, attemptCount }, 'delivery failed');
+      const lastError = describeError(error);
+      logger.warn({ messageId: id, destination, attemptCount, lastError }, 'delivery failed');
       const delayMs = Math.min(2 ** attemptCount * SECOND_MS, MAX_RETRY_DELAY_MS);
       this.#db.runStatement(
-        `UPDATE outbox SET attemptCount = attemptCount + 1, nextAttemptAt = :nextAttemptAt
+        `UPDATE outbox SET attemptCount = attemptCount + 1, lastError = :lastError,
+           nextAttemptAt = :nextAttemptAt
          WHERE id = :id`,
-        { id, nextAttemptAt: getNow() + delayMs },
+        { id, lastError, nextAttemptAt: getNow() + delayMs },
       );
       return;
     }

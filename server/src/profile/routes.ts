@@ -44,6 +44,8 @@ export const profileEndpoints = [
     listPractitioners(context, query, toPractitioner),
   ),
 
+  implementRoute(reviewRoutes.get, (context, { params }) => getPractitioner(context, params.id)),
+
   implementRoute(reviewRoutes.approve, (context, { params, body }) =>
     approvePractitioner(context, params.id, body.revision),
   ),

@@ -7,6 +7,8 @@ import type { WebSocket } from 'ws';
 
 import type { User, UserCaller } from '../auth/authenticate';
 
+const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
+
 /** An authenticated socket. It outlives the access token that opened it. */
 export type Connection = { socket: WebSocket; user: UserCaller };
 
@@ -15,7 +17,9 @@ export function sendEvent<Name extends ServerEventName>(
   event: Name,
   data: ServerEvents[Name],
 ): void {
-  socket.send(JSON.stringify({ event, data }));
+  // Frames for a client that has stopped reading would otherwise accumulate without limit.
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+  else socket.send(JSON.stringify({ event, data }));
 }
 
 function getUserKey({ role, id }: User): string {

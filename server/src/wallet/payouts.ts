@@ -122,7 +122,7 @@ function storeUpdate(context: Context, id: string, update: PayoutUpdate): void {
   );
 }
 
-function getPayout(context: Context, id: string): OfficeWithdrawal {
+export function getPayout(context: Context, id: string): OfficeWithdrawal {
   const row = context.db.getRow<PayoutRow>(`${SELECT_PAYOUTS} WHERE withdrawals.id = :id`, { id });
   if (!row) throw createNotFoundError('withdrawal');
   return toOfficeWithdrawal(context, row);

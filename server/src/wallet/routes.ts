@@ -1,3 +1,4 @@
+import { payoutBatchRoutes } from '@loupe/domain/wallet/payout-batches';
 import {
   bankAccountRoutes,
   officeWalletRoutes,
@@ -8,6 +9,7 @@ import {
 
 import { implementRoute } from '../http/endpoint';
 import { addBankAccount, listBankAccounts, removeBankAccount } from './bank-accounts';
+import { createPayoutBatch, getPayoutBatch, listOpenPayoutBatches } from './payout-batches';
 import { listPayouts, updatePayout } from './payouts';
 import { createCsvWriter, createHtmlWriter } from './statement-replies';
 import { getMonthlyHistory, getPeriodSummary, getWallet } from './totals';
@@ -81,6 +83,16 @@ export const walletEndpoints = [
 
   implementRoute(officeWalletRoutes.markFailed, (context, { params, body }) =>
     updatePayout(context, params.id, { status: 'failed', failureReason: body.reason }),
+  ),
+
+  implementRoute(payoutBatchRoutes.create, createPayoutBatch),
+
+  implementRoute(payoutBatchRoutes.listOpen, (context, { query }) =>
+    listOpenPayoutBatches(context, query),
+  ),
+
+  implementRoute(payoutBatchRoutes.get, (context, { params }) =>
+    getPayoutBatch(context, params.id),
   ),
 
   implementRoute(officeWalletRoutes.refundVisit, (context, { params, body }) =>

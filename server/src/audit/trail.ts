@@ -1,0 +1,59 @@
+import type { Page } from '@loupe/domain/api/page';
+import type { Role } from '@loupe/domain/api/route';
+import type { AuditEvent, AuditQuery } from '@loupe/domain/audit/routes';
+
+import type { Context } from '../context';
+import { buildPage, encodeCursor, getPageParams } from '../db/paging';
+
+// An index on record ids would cost every audited read one write for each id. A search instead
+// scans at most this many rows for each page.
+const MAX_SCANNED_ROW_COUNT = 10_000;
+
+type AuditRow = Omit<AuditEvent, 'recordIds' | 'createdAt'> & {
+  recordIdsJson: string;
+  createdAt: number;
+};
+
+export function recordAuditEvent(
+  context: Context,
+  actor: { role: Role; id?: string },
+  action: string,
+  recordIds: string[],
+): void {
+  context.db.runStatement(
+    `INSERT INTO audit_events (actorRole, actorId, action, recordIdsJson, createdAt)
+     VALUES (:actorRole, :actorId, :action, :recordIdsJson, :now)`,
+    {
+      actorRole: actor.role,
+      actorId: actor.id ?? null,
+      action,
+      recordIdsJson: JSON.stringify(recordIds),
+      now: context.getNow(),
+    },
+  );
+}
+
+export function listAuditEvents({ db }: Context, query: AuditQuery): Page<AuditEvent> {
+  const { cursorValue, limit } = getPageParams(query, 'descending');
+  const latest = db.getRow<AuditRow>('SELECT * FROM audit_events ORDER BY sequence DESC LIMIT 1');
+  const endSequence = Math.min(cursorValue, (latest?.sequence ?? 0) + 1);
+  const startSequence = endSequence - MAX_SCANNED_ROW_COUNT;
+  const rows = db.getRows<AuditRow>(
+    `SELECT * FROM audit_events
+     WHERE sequence >= :startSequence AND sequence < :endSequence
+       AND (:id IS NULL OR actorId = :id OR instr(recordIdsJson, json_quote(:id)))
+     ORDER BY sequence DESC LIMIT :limit`,
+    { startSequence, endSequence, id: query.id ?? null, limit },
+  );
+  const { items, nextCursor } = buildPage(rows, query, (row) => [row.sequence, ''], toAuditEvent);
+  const nextScanCursor = startSequence > 1 ? encodeCursor([startSequence, '']) : null;
+  return { items, nextCursor: nextCursor ?? nextScanCursor };
+}
+
+function toAuditEvent({ recordIdsJson, createdAt, ...fields }: AuditRow): AuditEvent {
+  return {
+    ...fields,
+    recordIds: JSON.parse(recordIdsJson) as string[],
+    createdAt: new Date(createdAt).toISOString(),
+  };
+}

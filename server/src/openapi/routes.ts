@@ -1,0 +1,21 @@
+import { defineRoute } from '@loupe/domain/api/route';
+
+import { type Endpoint, implementRoute, type ResponseWriter } from '../http/endpoint';
+import { buildOpenApiDocument } from './document';
+
+const openApiRoute = defineRoute({
+  method: 'get',
+  path: '/openapi.json',
+  summary: 'Read this description of the API',
+  roles: [],
+  reply: 'application/json',
+});
+
+export function createOpenApiEndpoint(endpoints: Endpoint[]): Endpoint {
+  const routes = [...endpoints.map(({ route }) => route), openApiRoute];
+  let documentJson: string | undefined;
+  return implementRoute(openApiRoute, (): ResponseWriter => {
+    documentJson ??= JSON.stringify(buildOpenApiDocument(routes));
+    return (response) => void response.type('json').send(documentJson);
+  });
+}
