@@ -60,6 +60,7 @@ export async function startTestServer({ isPersistent, ...overrides }: TestServer
   return {
     url,
     config,
+    services,
     smsGateway,
     platformWebhook,
     logLines,
