@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/theme';
+import { useModalFocus } from '@/hooks/use-modal-focus';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './stack';
@@ -33,6 +34,8 @@ export function SheetContent({
   onClose,
   children,
 }: SheetContentProps) {
+  const dialogRef = useRef<View>(null);
+  useModalFocus(dialogRef);
   const scrollRef = useRef<ScrollView>(null);
   const bodyRef = useRef<View>(null);
   const insets = useSafeAreaInsets();
@@ -50,13 +53,13 @@ export function SheetContent({
 
   return (
     <InsideSheetContext value>
-      <Column
+      <View
+        ref={dialogRef}
         role="dialog"
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        gap="md"
-        style={{ maxHeight, paddingBottom }}
+        style={{ gap: spacing.md, maxHeight, paddingBottom }}
       >
         <View style={styles.section}>
           <Row>
@@ -85,7 +88,7 @@ export function SheetContent({
           </View>
         </ScrollView>
         {footer && !isKeyboardOpen ? <View style={styles.section}>{footer}</View> : null}
-      </Column>
+      </View>
     </InsideSheetContext>
   );
 }

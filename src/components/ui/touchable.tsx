@@ -9,6 +9,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { animation } from '@/constants/theme';
 
+import { spaceKeyProps } from './space-key-props';
+
 export type TouchableProps = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
   /** Replaces the default dimming while pressed. */
@@ -26,6 +28,7 @@ export function Touchable({ style, pressedStyle = styles.dimmed, ...props }: Tou
         pressed && pressedStyle,
         pressed && !isMotionReduced && styles.scaled,
       ]}
+      {...spaceKeyProps}
       {...props}
     />
   );
