@@ -1,8 +1,6 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-
-import { prepareExportFile } from './exported-files';
 
 // In points. expo-print defaults to US Letter.
 const A4_SIZE = { width: 595, height: 842 };
@@ -16,6 +14,6 @@ const MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 export async function shareHtmlAsPdf(html: string, fileName: string): Promise<void> {
   const { uri } = await printToFileAsync({ html, ...A4_SIZE, margins: MARGINS });
   const file = new File(uri);
-  await file.move(prepareExportFile(fileName), { overwrite: true });
+  await file.move(new File(Paths.cache, fileName), { overwrite: true });
   await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }

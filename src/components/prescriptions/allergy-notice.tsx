@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/notice';
 /** It is pinned in view, so a long list scrolls by itself and leaves room for the form. */
 export function AllergyNotice({ patient: { allergies } }: { patient: Patient }) {
   return (
-    <ScrollView persistentScrollbar style={styles.container}>
+    <ScrollView persistentScrollbar tabIndex={0} style={styles.container}>
       {allergies ? (
         <Notice tone="bad" title={`Allergy stated by patient: ${allergies}`} />
       ) : (

@@ -17,5 +17,5 @@ export function BookingPrescriptionScreen({ booking }: { booking: BookingDetail 
 
   const shared = booking.prescriptions.find(({ id }) => id === sharedId);
   if (hasDraft || !shared) return <EditorScreen booking={booking} />;
-  return <SharedPrescriptionScreen booking={booking} prescription={shared} offersNextPatient />;
+  return <SharedPrescriptionScreen booking={booking} prescription={shared} offersNextStep />;
 }

@@ -17,7 +17,7 @@ import { SignOff } from './sign-off';
 export function DocumentView({ document }: { document: PrescriptionDocument }) {
   const { prescriber, credentials, patientName, patientDetails, date } = document;
   return (
-    <Card role="article" aria-label="Prescription document" style={styles.paper}>
+    <Card role="article" tabIndex={0} aria-label="Prescription document" style={styles.paper}>
       <Column style={styles.letterhead}>
         <Text variant="heading" color="accentDark">
           {prescriber.name}

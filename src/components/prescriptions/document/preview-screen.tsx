@@ -71,7 +71,7 @@ export function PreviewScreen({ booking }: { booking: BookingDetail }) {
           fill
           label={
             patient.firstName.length > MAX_BUTTON_NAME_LENGTH
-              ? 'Share with patient'
+              ? 'Share'
               : `Share with ${patient.firstName}`
           }
           icon="paper-plane"

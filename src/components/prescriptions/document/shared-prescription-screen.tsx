@@ -14,6 +14,7 @@ import { StackScreen } from '@/components/ui/stack-screen';
 import { TextButton } from '@/components/ui/text-button';
 import { useOfflineRefusal } from '@/data/network';
 import { useSharePdf } from '@/data/prescriptions';
+import { navigateBack } from '@/lib/navigation';
 
 import { StateTag } from '../state-tag';
 import { CorrectionButton } from './correction-button';
@@ -23,12 +24,12 @@ import { VoidButton } from './void-button';
 type SharedPrescriptionScreenProps = {
   booking: BookingDetail;
   prescription: Prescription;
-  /** True at the end of a visit, and false when an earlier prescription is being looked up. */
-  offersNextPatient?: boolean;
+  /** True right after writing, and false when an earlier prescription is being looked up. */
+  offersNextStep?: boolean;
 };
 
 export function SharedPrescriptionScreen(props: SharedPrescriptionScreenProps) {
-  const { booking, prescription, offersNextPatient = false } = props;
+  const { booking, prescription, offersNextStep = false } = props;
   const { state, serialNumber, patient, sharedAt, replacesId, replacedById } = prescription;
   const document = toDocument(prescription);
   const sharePdf = useSharePdf(prescription);
@@ -39,18 +40,22 @@ export function SharedPrescriptionScreen(props: SharedPrescriptionScreenProps) {
       <RefusalNote refusal={offlineRefusal} />
       <Row>
         <Button
-          label={offersNextPatient ? 'PDF' : 'Print or send the PDF'}
+          label={offersNextStep ? 'PDF' : 'Print or send the PDF'}
           accessibilityLabel="Print or send the PDF"
           icon="share-outline"
-          variant={offersNextPatient ? 'secondary' : 'primary'}
-          fill={!offersNextPatient}
+          variant={offersNextStep ? 'secondary' : 'primary'}
+          fill={!offersNextStep}
           disabled={offlineRefusal !== null}
           isLoading={sharePdf.isPending}
           onPress={sharePdf.mutate}
         />
-        {offersNextPatient && (
+        {offersNextStep && (
           <Column fill>
-            <NextPatientButton afterBookingId={booking.id} />
+            {booking.status === 'in_progress' ? (
+              <Button label="Back to the visit" onPress={navigateBack} />
+            ) : (
+              <NextPatientButton afterBookingId={booking.id} />
+            )}
           </Column>
         )}
       </Row>

@@ -3,7 +3,7 @@ import { findNotationIssues } from '@loupe/domain/prescriptions/notation';
 import { type MedicineLine, TEXT_LIMITS } from '@loupe/domain/prescriptions/schemas';
 import { useState } from 'react';
 
-import { Column, Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { useDraft, useDraftActions } from '@/data/prescription-draft-hooks';
@@ -39,18 +39,8 @@ export function MedicineForm({ bookingId, index }: { bookingId: string; index: n
       {isProductOpen ? (
         <>
           <ClinicalTextField label="Name" {...bindField('name')} />
-          <Row align="flex-start">
-            <Column fill>
-              <ClinicalTextField
-                label="Strength"
-                autoCapitalize="none"
-                {...bindField('strength')}
-              />
-            </Column>
-            <Column fill>
-              <ClinicalTextField label="Form" autoCapitalize="none" {...bindField('form')} />
-            </Column>
-          </Row>
+          <ClinicalTextField label="Strength" autoCapitalize="none" {...bindField('strength')} />
+          <ClinicalTextField label="Form" autoCapitalize="none" {...bindField('form')} />
         </>
       ) : (
         <Row wrap justify="space-between">

@@ -8,7 +8,12 @@ import { colors, radii, spacing } from '@/constants/theme';
 export function ReadBack({ line }: { line: MedicineLine }) {
   const directions = listDirections(line);
   return (
-    <ScrollView nestedScrollEnabled style={styles.frame} contentContainerStyle={styles.content}>
+    <ScrollView
+      nestedScrollEnabled
+      tabIndex={0}
+      style={styles.frame}
+      contentContainerStyle={styles.content}
+    >
       <Text variant="small" weight="semibold" color="accentDark">
         The patient reads
       </Text>
