@@ -40,7 +40,7 @@ export function formatDosingStep({ dose, frequency, durationDays }: DosingStep, 
 }
 
 /** Every step as one sentence, with a step on each line. Empty while there is no dosing. */
-export function formatDosing(line: MedicineLine): string {
+function formatDosing(line: MedicineLine): string {
   const sentence = listDosingSteps(line)
     .map((step, index) => formatDosingStep(step, index === 0 ? line.site.trim() : ''))
     .filter(Boolean)

@@ -1,7 +1,7 @@
 // Notation that ISMP and the Joint Commission list as error-prone. Nothing here changes any text:
 // the practitioner chooses a rewrite, or leaves the text as it is.
 
-export type NotationIssue = {
+type NotationIssue = {
   notation: string;
   /** Where `notation` starts in the text. */
   index: number;

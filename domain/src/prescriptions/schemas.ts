@@ -145,4 +145,3 @@ export const prescriptionLibrarySchema = z.object({
   /** Most used first. */
   pastLines: z.array(medicineLineSchema),
 });
-export type PrescriptionLibrary = z.infer<typeof prescriptionLibrarySchema>;

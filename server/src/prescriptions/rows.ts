@@ -31,7 +31,7 @@ export const SELECT_PRESCRIPTIONS = `
   SELECT prescriptions.*, coalesce(sharedTimeZone, timeZone) AS timeZone
   FROM prescriptions JOIN practitioners ON practitioners.id = practitionerId`;
 
-export function getCurrentParties(context: Context, ids: PartyIds): Parties {
+function getCurrentParties(context: Context, ids: PartyIds): Parties {
   const row = getPractitionerRow(context, ids.practitionerId);
   return {
     prescriber: toPrescriber(toPractitioner(context, row), row.approvedRegistrationNo ?? ''),
