@@ -66,7 +66,7 @@ export function useShareDraft(bookingId: string) {
     onError(error) {
       const hasChanged =
         hasErrorCode(error, STALE_REVISION.code) || hasErrorCode(error, 'not_found');
-      if (hasChanged) drafts.markConflict(bookingId);
+      if (hasChanged && drafts.getDraft(bookingId).base) drafts.markConflict(bookingId);
       // If only the reply was lost, the booking now holds the shared prescription.
       void refreshBooking(queryClient, bookingId);
     },

@@ -1,3 +1,6 @@
+// Installs the mocks that `router` needs, so it must be imported first.
+import 'expo-router/testing-library';
+
 import * as lineWarnings from '@loupe/domain/prescriptions/line-warnings';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
