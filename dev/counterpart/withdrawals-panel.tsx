@@ -55,7 +55,7 @@ function WithdrawalItem({ withdrawal }: { withdrawal: OfficeWithdrawal }) {
       </div>
       <small>
         {practitioner.name} · {formatDate(withdrawal.createdAt)} · {withdrawal.bankCode}{' '}
-        {withdrawal.accountNumber ?? '(removed)'}
+        {withdrawal.accountNumber}
         {!withdrawal.wasAccountEverPaid && ' · account never paid before'}
       </small>
     </li>

@@ -8,7 +8,13 @@ import { test } from 'node:test';
 import { assertRefusal } from '../support/api-client';
 import { createCompletedBooking, PATIENT, setUpPractice } from '../support/bookings';
 import { PROFILE } from '../support/practitioners';
-import { createWithdrawal, refundBooking, sendPayoutAction, setUpWallet } from '../support/wallet';
+import {
+  createWithdrawal,
+  refundBooking,
+  removeBankAccount,
+  sendPayoutAction,
+  setUpWallet,
+} from '../support/wallet';
 
 const JANUARY = 'from=2027-01-01&to=2027-01-31';
 const JANUARY_CSV_PATH = `/wallet/statement.csv?${JANUARY}`;
@@ -51,7 +57,7 @@ test("a past month's statement never changes", async (t) => {
   server.setTime('2027-02-03T12:00:00Z');
   await sendPayoutAction(practice, id, 'fail');
   await refundBooking(practice, practice.booking.id);
-  await practitioner.delete(`/bank-accounts/${practice.account.id}`);
+  await removeBankAccount(practice);
   await practitioner.put('/me/profile', { ...PROFILE, timeZone: 'Pacific/Honolulu' });
 
   assert.equal(await practitioner.get(JANUARY_CSV_PATH), original);

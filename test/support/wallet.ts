@@ -25,6 +25,10 @@ export async function fundWallet(practice: Practice) {
 }
 type FundedPractice = Awaited<ReturnType<typeof fundWallet>>;
 
+export function removeBankAccount({ practitioner, account }: FundedPractice) {
+  return practitioner.delete(`/bank-accounts/${account.id}`);
+}
+
 /** By default there is no commission, so the available balance is the fee of ₹800. */
 export async function setUpWallet(testContext: TestContext, options?: TestServerOptions) {
   return fundWallet(await setUpPractice(testContext, { commissionBps: 0, ...options }));

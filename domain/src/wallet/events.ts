@@ -1,3 +1,7 @@
 import type { Withdrawal } from './schemas';
 
-export type WalletServerEvents = { 'withdrawal.updated': Withdrawal };
+export type WalletServerEvents = {
+  'withdrawal.updated': Withdrawal;
+  /** A bank account was added or removed. */
+  'bank_account.updated': { id: string };
+};

@@ -105,7 +105,7 @@ export const bankAccountRoutes = {
   remove: defineRoute({
     method: 'delete',
     path: '/bank-accounts/:id',
-    summary: 'Remove a bank account and erase its number',
+    summary: 'Remove a bank account. Its number is erased unless a withdrawal was made to it.',
     roles: ['practitioner'],
     reply: emptyReplySchema,
   }),

@@ -124,8 +124,7 @@ export type Withdrawal = z.infer<typeof withdrawalSchema>;
 /** What the back office needs to make the transfer. */
 export const officeWithdrawalSchema = withdrawalSchema.extend({
   currency: z.string(),
-  /** Null once the account is removed, which erases its number. */
-  accountNumber: z.string().nullable(),
+  accountNumber: z.string(),
   payeeRef: z.string(),
   /** A payout to this account was paid and did not bounce. */
   wasAccountEverPaid: z.boolean(),

@@ -10,7 +10,7 @@ CREATE TABLE bank_accounts (
   encryptedNumber BLOB,
   createdAt INTEGER NOT NULL,
   removedAt INTEGER,
-  CHECK ((removedAt IS NULL) = (encryptedNumber IS NOT NULL))
+  CHECK (encryptedNumber IS NOT NULL OR removedAt IS NOT NULL)
 ) STRICT;
 CREATE INDEX bank_accounts_by_practitioner ON bank_accounts (practitionerId, removedAt);
 
@@ -33,7 +33,7 @@ CREATE TABLE withdrawals (
 ) STRICT;
 CREATE INDEX withdrawals_by_practitioner ON withdrawals (practitionerId);
 CREATE INDEX withdrawals_by_status ON withdrawals (status);
-CREATE INDEX payouts_by_bank_account ON withdrawals (bankAccountId) WHERE paidAt IS NOT NULL;
+CREATE INDEX withdrawals_by_bank_account ON withdrawals (bankAccountId);
 CREATE UNIQUE INDEX one_open_withdrawal ON withdrawals (practitionerId)
   WHERE status IN ('requested', 'processing');
 

@@ -9,7 +9,7 @@ const ALGORITHM = 'aes-256-gcm';
 const KEY_PURPOSE = 'bank-account-number';
 const IV_LENGTH = 12;
 const TAG_LENGTH = 16;
-const SEPARATOR_PATTERN = '[ .-]?';
+const SEPARATOR_PATTERN = '[\\s./-]*';
 
 export function encryptAccountNumber({ config }: Context, accountId: string, number: string) {
   const iv = randomBytes(IV_LENGTH);
@@ -27,12 +27,11 @@ export function decryptAccountNumber({ config }: Context, accountId: string, val
   return Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString();
 }
 
-export function maskAccountNumber(
-  text: string,
-  { accountNumber, accountLast4 }: { accountNumber: string | null; accountLast4: string },
-): string {
-  // A removed account's number is erased, so any digits that end like it are taken to be it.
-  const prefixPattern = accountNumber === null ? `(\\d${SEPARATOR_PATTERN})+` : '';
-  const numberPattern = [...(accountNumber ?? accountLast4)].join(SEPARATOR_PATTERN);
-  return text.replace(new RegExp(prefixPattern + numberPattern, 'gi'), `••${accountLast4}`);
+/** Replaces `accountNumber` in `text`, however it is spaced and with any number of leading zeros. */
+export function maskAccountNumber(text: string, accountNumber: string): string {
+  const significantCharacters = [...accountNumber.replace(/^0+(?=.{5})/, '')];
+  // A zero that ends another number is not a leading zero.
+  const leadingZeros = `((?<!\\d)(0${SEPARATOR_PATTERN})+)?`;
+  const pattern = leadingZeros + significantCharacters.join(SEPARATOR_PATTERN);
+  return text.replace(new RegExp(pattern, 'gi'), `••${accountNumber.slice(-4)}`);
 }

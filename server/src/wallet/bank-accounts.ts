@@ -22,6 +22,7 @@ import {
   createRateLimitError,
 } from '../http/refusals';
 import { parseInput } from '../http/validation';
+import { publishEvent } from '../socket/publish';
 import { decryptAccountNumber, encryptAccountNumber } from './account-number';
 import { notifyBankAccountAdded } from './notifications';
 import { findLatestWithdrawal } from './withdrawals';
@@ -67,6 +68,7 @@ export function addBankAccount(
     assertWithinDailyLimit(context, practitionerId);
 
     const account = insertBankAccount(context, practitionerId, input);
+    publishBankAccount(context, practitionerId, account.id);
     notifyBankAccountAdded(context, practitionerId, account);
     return account;
   });
@@ -76,13 +78,22 @@ export function removeBankAccount(context: Context, practitionerId: string, id: 
   context.db.runTransaction(() => {
     const latestWithdrawal = findLatestWithdrawal(context, practitionerId);
     assertAllowed(checkRemoveBankAccount(id, latestWithdrawal, context.config.currency));
+    // The back office needs the number of a used account to trace a disputed or bounced transfer.
     const changedRowCount = context.db.runStatement(
-      `UPDATE bank_accounts SET encryptedNumber = NULL, removedAt = COALESCE(removedAt, :now)
+      `UPDATE bank_accounts SET removedAt = COALESCE(removedAt, :now), encryptedNumber = IIF(
+         EXISTS (SELECT 1 FROM withdrawals WHERE bankAccountId = :id), encryptedNumber, NULL
+       )
        WHERE id = :id AND practitionerId = :practitionerId`,
       { id, practitionerId, now: context.getNow() },
     );
     if (changedRowCount === 0) throw createNotFoundError('bank account');
+    publishBankAccount(context, practitionerId, id);
   });
+}
+
+function publishBankAccount(context: Context, practitionerId: string, id: string): void {
+  const recipient = { role: 'practitioner', id: practitionerId } as const;
+  publishEvent(context, recipient, 'bank_account.updated', { id });
 }
 
 function listBankAccountRows({ db }: Context, practitionerId: string, query: PageQuery) {

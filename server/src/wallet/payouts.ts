@@ -33,7 +33,7 @@ type PayoutRow = WithdrawalRow & {
   practitionerName: string;
   practitionerStatus: PractitionerStatus;
   payeeRef: string;
-  encryptedNumber: Buffer | null;
+  encryptedNumber: Buffer;
   wasAccountEverPaid: 0 | 1;
 };
 
@@ -69,7 +69,7 @@ export function listPayouts(
 export function updatePayout(context: Context, id: string, input: PayoutUpdate): OfficeWithdrawal {
   return context.db.runTransaction(() => {
     const previous = getPayout(context, id);
-    const update = maskUpdate(input, previous);
+    const update = maskUpdate(input, previous.accountNumber);
     if (isAlreadyApplied(previous, update)) return previous;
     assertAllowed(checkWithdrawalTransition(previous.status, update.status));
     storeUpdate(context, id, update);
@@ -86,14 +86,14 @@ export function updatePayout(context: Context, id: string, input: PayoutUpdate):
 }
 
 /** A bank's message can quote the account number, and the practitioner reads this text. */
-function maskUpdate(update: PayoutUpdate, payout: OfficeWithdrawal): PayoutUpdate {
+function maskUpdate(update: PayoutUpdate, accountNumber: string): PayoutUpdate {
   switch (update.status) {
     case 'processing':
       return update;
     case 'paid':
-      return { ...update, bankReference: maskAccountNumber(update.bankReference, payout) };
+      return { ...update, bankReference: maskAccountNumber(update.bankReference, accountNumber) };
     case 'failed':
-      return { ...update, failureReason: maskAccountNumber(update.failureReason, payout) };
+      return { ...update, failureReason: maskAccountNumber(update.failureReason, accountNumber) };
   }
 }
 
@@ -129,11 +129,10 @@ export function getPayout(context: Context, id: string): OfficeWithdrawal {
 }
 
 function toOfficeWithdrawal(context: Context, row: PayoutRow): OfficeWithdrawal {
-  const { bankAccountId, encryptedNumber } = row;
   return {
     ...toWithdrawal(row),
     currency: context.config.currency,
-    accountNumber: encryptedNumber && decryptAccountNumber(context, bankAccountId, encryptedNumber),
+    accountNumber: decryptAccountNumber(context, row.bankAccountId, row.encryptedNumber),
     payeeRef: row.payeeRef,
     wasAccountEverPaid: row.wasAccountEverPaid === 1,
     practitioner: {
