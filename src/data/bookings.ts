@@ -19,8 +19,6 @@ import {
 } from './booking-cache';
 import { createPagedQueryOptions } from './query-client';
 
-export { BOOKINGS_KEY } from './booking-cache';
-
 const PAST_PAGE_SIZE = 30;
 const SEARCH_OPTIONS = { meta: { isTransient: true }, gcTime: MINUTE_MS };
 

@@ -9,7 +9,7 @@ import {
 import { createJoinableBooking, joinCall } from '../support/calls';
 import { PROFILE } from '../support/practitioners';
 import { openPreview } from './availability-steps';
-import { getCard, ROHAN } from './booking-steps';
+import { acceptAndIntercept, getCard, ROHAN } from './booking-steps';
 import { expect, getButton, openApp, openTab, test } from './fixtures';
 import { expectOfflineTag } from './offline-steps';
 
@@ -71,16 +71,32 @@ test('an accepted card leaves before the reply, and a refusal is explained', asy
   practice,
 }) => {
   const { id } = await createRequestedBooking(practice);
-  const heldRoute = new Promise((resolve) => page.route('**/accept', resolve));
   await openApp(page, practice, '/bookings');
 
-  await getButton(page, /^Accept/).click();
+  const route = await acceptAndIntercept(page);
   await expect(getCard(page, 'Meera')).toBeHidden();
   await practice.server.platform.post(`/platform/bookings/${id}/cancel`, { reason: 'Better now' });
   await expect(page.getByText('A booking was cancelled')).toBeVisible();
-  await (await heldRoute).continue();
+  await route.continue();
 
   await expect(page.getByRole('alert')).toContainText('The patient cancelled this booking.');
+});
+
+test('a slow reply to Accept does not bring back a visit that was cancelled since', async ({
+  page,
+  practice,
+}) => {
+  const { id } = await createRequestedBooking(practice);
+  await openApp(page, practice, '/bookings');
+  const route = await acceptAndIntercept(page);
+  const response = await route.fetch();
+  await practice.server.platform.post(`/platform/bookings/${id}/cancel`, { reason: 'Better now' });
+  await expect(page.getByText('A booking was cancelled')).toBeVisible();
+
+  await Promise.all([page.waitForResponse('**/accept'), route.fulfill({ response })]);
+
+  await openTab(page, 'Upcoming');
+  await expect(page.getByRole('heading', { name: 'No upcoming visits' })).toBeVisible();
 });
 
 test("a double tap on Accept does not accept the next patient's request", async ({
@@ -91,7 +107,20 @@ test("a double tap on Accept does not accept the next patient's request", async 
   await createRequestedBooking(practice, ROHAN);
   await openApp(page, practice, '/bookings');
 
-  await getButton(page, /^Accept Meera/).dblclick();
+  const acceptButton = getButton(page, /^Accept Meera/);
+  await acceptButton.hover();
+
+  // The second tap lands on the same point as soon as the first card has left.
+  await acceptButton.evaluate(async (button) => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    const tapPoint = () => document.elementFromPoint(x + width / 2, y + height / 2).click();
+    tapPoint();
+    await new Promise((resolve) => {
+      const observer = new MutationObserver(() => button.isConnected || resolve());
+      observer.observe(document.body, { childList: true, subtree: true });
+    });
+    tapPoint();
+  });
 
   await openTab(page, 'Upcoming');
   await expect(getCard(page, 'Meera')).toBeVisible();

@@ -47,6 +47,23 @@ test('once the call has started, the practitioner can cancel and the patient can
   assert.equal((await sendCancellation(practice, 'practitioner', booking)).status, 200);
 });
 
+test('a booking is marked as refunded after a cancellation or a back-office refund', async (t) => {
+  const practice = await setUpPractice(t);
+  const completed = await createCompletedBooking(practice);
+
+  const refunded = await practice.server.office.post(`/office/bookings/${completed.id}/refund`, {
+    reason: 'Complaint upheld',
+  });
+  const cancelled = (
+    await sendCancellation(practice, 'patient', await createAcceptedBooking(practice))
+  ).body;
+
+  assert.deepEqual(
+    [completed.isRefunded, refunded.isRefunded, cancelled.isRefunded],
+    [false, true, true],
+  );
+});
+
 test("the platform's events carry no typed reason", async (t) => {
   const practice = await setUpPractice(t);
   await sendCancellation(practice, 'practitioner', await createAcceptedBooking(practice));

@@ -11,7 +11,7 @@ export const FOLLOW_UP_PERIOD_MS = 7 * DAY_MS;
 export const UPCOMING_STATUSES = ['accepted', 'in_progress'] as const;
 export const OPEN_STATUSES = ['requested', ...UPCOMING_STATUSES] as const;
 export const FINAL_STATUSES = ['completed', 'declined', 'expired', 'cancelled', 'no_show'] as const;
-export type FinalStatus = (typeof FINAL_STATUSES)[number];
+type FinalStatus = (typeof FINAL_STATUSES)[number];
 
 export function isFinalStatus(status: BookingStatus): status is FinalStatus {
   return FINAL_STATUSES.some((finalStatus) => finalStatus === status);
@@ -33,7 +33,7 @@ export function getFollowUpEnd({ status, outcome }: Booking): number | null {
   return status === 'completed' && outcome ? Date.parse(outcome.at) + FOLLOW_UP_PERIOD_MS : null;
 }
 
-export type Deadline = { at: number; status: FinalStatus };
+type Deadline = { at: number; status: FinalStatus };
 
 /** The status that `booking` takes if nobody acts, and when. */
 export function getDeadline(booking: Booking): Deadline | null {

@@ -45,7 +45,7 @@ export function checkDecline(booking: Booking, now: number): Refusal | null {
   return checkStatus(booking, now, ['requested']);
 }
 
-export type Canceller = Exclude<Actor, 'system'>;
+type Canceller = Exclude<Actor, 'system'>;
 
 const CANCELLABLE_STATUSES: Record<Canceller, BookingStatus[]> = {
   patient: ['requested', 'accepted'],

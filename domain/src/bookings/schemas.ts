@@ -50,6 +50,8 @@ export const bookingSchema = z.object({
   outcome: z
     .object({ by: actorSchema, reason: z.string().nullable(), at: instantSchema })
     .nullable(),
+  /** Also true for a completed visit that the back office refunded afterwards. */
+  isRefunded: z.boolean(),
   /** Who has joined the call at any time, and whether both were in it together. */
   attendance: z.object({ practitioner: z.boolean(), patient: z.boolean(), met: z.boolean() }),
   /** The patient is in the call now and the practitioner is not. */

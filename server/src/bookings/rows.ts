@@ -17,6 +17,7 @@ export type BookingRow = SlotKey &
     patientJoinedAt: number | null;
     metAt: number | null;
     isPatientWaiting: 0 | 1;
+    isRefunded: 0 | 1;
     endedBy: Actor | null;
     endReason: string | null;
     endedAt: number | null;
@@ -29,7 +30,8 @@ export type BookingRow = SlotKey &
 /** Selects `BookingRow`s from `source`. CROSS JOIN makes SQLite keep this join order. */
 export function buildBookingSelect(source: string): string {
   return `
-    SELECT bookings.*, firstName, age, sex, fullName, allergies, timeZone
+    SELECT bookings.*, firstName, age, sex, fullName, allergies, timeZone,
+      EXISTS (SELECT 1 FROM refunds WHERE bookingId = bookings.id) AS isRefunded
     FROM ${source}
     CROSS JOIN patients ON patients.id = patientId
     CROSS JOIN practitioners ON practitioners.id = practitionerId`;
@@ -66,6 +68,7 @@ export function toBooking(row: BookingRow): Booking {
       row.endedBy && row.endedAt
         ? { by: row.endedBy, reason: row.endReason, at: toInstant(row.endedAt, timeZone) }
         : null,
+    isRefunded: row.isRefunded === 1,
     attendance: {
       practitioner: row.practitionerJoinedAt !== null,
       patient: row.patientJoinedAt !== null,

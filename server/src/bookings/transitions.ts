@@ -33,6 +33,13 @@ export function applyTransition(context: Context, id: string, transition: Transi
 /** Everything that follows from a new status, in the transaction that stores the status. */
 export function applyStatusEffects(context: Context, id: string, transition: Transition): Booking {
   const { status, by, reason = null } = transition;
+  // Every booking ends in exactly one earning or exactly one refund.
+  if (status === 'completed') {
+    postEarning(context, id);
+  } else if (isFinalStatus(status)) {
+    requestRefund(context, getBooking(context, { role: 'system' }, id), status, by);
+  }
+
   const booking = syncBooking(context, id);
   const { attendance } = booking;
   if (status === 'completed' && !attendance.met) {
@@ -41,10 +48,6 @@ export function applyStatusEffects(context: Context, id: string, transition: Tra
   // The timeline shows each person's join in place of `in_progress`.
   if (status !== 'in_progress') addTimelineEvent(context, id, { type: status, by, reason });
   enqueuePlatformEvent(context, 'booking.updated', { bookingId: id, status, by, attendance });
-
-  // Every booking ends in exactly one earning or exactly one refund.
-  if (status === 'completed') postEarning(context, id);
-  else if (isFinalStatus(status)) requestRefund(context, booking, status, by);
 
   if (status === 'completed') incrementEarlierVisitCounts(context, booking);
   if (by !== 'practitioner') notifyStatusChange(context, booking);

@@ -1,9 +1,4 @@
-import {
-  getJoinWindow,
-  isFinalStatus,
-  isLeftOpen,
-  isPrescriptionDue,
-} from '@loupe/domain/bookings/lifecycle';
+import { getJoinWindow, isLeftOpen, isPrescriptionDue } from '@loupe/domain/bookings/lifecycle';
 import type { Booking } from '@loupe/domain/bookings/schemas';
 import type { Patient } from '@loupe/domain/patients/schemas';
 import { MINUTE_MS } from '@loupe/domain/time/durations';
@@ -33,8 +28,8 @@ function getExpiryTag({ expiresAt }: Booking, now: number): TagProps {
 
 function getStatusTag(booking: Booking, now: number): TagProps {
   const { status } = booking;
+  if (booking.isRefunded) return { label: 'Refunded' };
   if (status === 'completed') return { label: 'Completed', tone: 'good' };
-  if (isFinalStatus(status)) return { label: 'Refunded' };
   if (status === 'requested') return getExpiryTag(booking, now);
   if (status === 'in_progress') return { label: 'In progress', tone: 'accent' };
   return now < getJoinWindow(booking).opensAt

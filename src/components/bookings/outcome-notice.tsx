@@ -7,9 +7,9 @@ import { Notice } from '@/components/ui/notice';
 export function OutcomeNotice({ booking }: { booking: Booking }) {
   const outcome = describeOutcome(booking);
   if (!outcome) return null;
-  return booking.status === 'completed' ? (
-    <Notice tone="good" title={outcome.title} body={outcome.reason} />
-  ) : (
+  return booking.isRefunded ? (
     <Notice title={outcome.title} body={`${outcome.reason}\nThe patient is refunded in full.`} />
+  ) : (
+    <Notice tone="good" title={outcome.title} body={outcome.reason} />
   );
 }
