@@ -9,7 +9,7 @@ import { EncryptedStorage } from '@/lib/encrypted-storage';
 import type { AppServices } from '@/lib/services';
 
 import { type Banners, createBanners } from './banners';
-import { type ChatQueue, openChatQueue } from './chat-queue';
+import { type ChatQueue, openChatQueue } from './chat/queue';
 import { startLiveUpdates } from './live-updates';
 import { startOfflineCache } from './offline-cache';
 import { openPrescriptionDrafts, type PrescriptionDrafts } from './prescription-drafts';

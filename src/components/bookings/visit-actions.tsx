@@ -14,7 +14,7 @@ import { router } from 'expo-router';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { RefusalNote } from '@/components/ui/refusal-note';
 import { Column, Row } from '@/components/ui/stack';
-import { useUnreadCount } from '@/data/chat-unread';
+import { useUnreadCount } from '@/data/chat/unread';
 import { useOfflineRefusal } from '@/data/network';
 import { useProfile } from '@/data/profile';
 import { useClock, useToday } from '@/hooks/use-clock';

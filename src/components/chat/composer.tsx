@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, sizes } from '@/constants/theme';
 import { useAccount } from '@/data/account-context';
-import { useChatDraft } from '@/data/chat-queue';
+import { useChatDraft } from '@/data/chat/queue';
 import { pickImage } from '@/lib/image-picker';
 import type { LocalFile } from '@/lib/local-file';
 import { deleteTemporaryFile } from '@/lib/temporary-file';

@@ -1,5 +1,5 @@
 import { Tag } from '@/components/ui/tag';
-import { useQueuedMessages } from '@/data/chat-queue';
+import { useQueuedMessages } from '@/data/chat/queue';
 
 /** A queued message can be refused long after its chat was left, so the booking says so. */
 export function NotSentTag({ channelId }: { channelId: string }) {

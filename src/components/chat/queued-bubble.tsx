@@ -4,8 +4,8 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { useAccount } from '@/data/account-context';
-import { useQueuedImageUri } from '@/data/chat-images';
-import type { QueuedMessage } from '@/data/chat-store';
+import { useQueuedImageUri } from '@/data/chat/images';
+import type { QueuedMessage } from '@/data/chat/store';
 import { useIsOnline } from '@/data/network';
 
 import { Bubble, BUBBLE_IMAGE_STYLE } from './bubble';

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/theme';
-import { useMarkRead, useUnreadCount } from '@/data/chat-unread';
+import { useMarkRead, useUnreadCount } from '@/data/chat/unread';
 import { useIsAppActive } from '@/hooks/use-is-app-active';
 
 import { KeyboardSpacer } from './keyboard-spacer';

@@ -2,7 +2,7 @@ import type { Message } from '@loupe/domain/chat/schemas';
 import type { Prescription } from '@loupe/domain/prescriptions/schemas';
 import { getInstantDate } from '@loupe/domain/time/calendar';
 
-import type { QueuedMessage } from '@/data/chat-store';
+import type { QueuedMessage } from '@/data/chat/store';
 
 /** `at` is an instant, or a date for a row that has no time. */
 export type ThreadRow = { key: string; at: string } & (

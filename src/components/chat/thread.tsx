@@ -7,8 +7,8 @@ import { Notice } from '@/components/ui/notice';
 import { QueryFallback, QueryView } from '@/components/ui/query-view';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { TextButton } from '@/components/ui/text-button';
-import { useMessages } from '@/data/chat-history';
-import { useQueuedMessages } from '@/data/chat-queue';
+import { useMessages } from '@/data/chat/history';
+import { useQueuedMessages } from '@/data/chat/queue';
 import { useToday } from '@/hooks/use-clock';
 
 import { ThreadItem } from './thread-item';

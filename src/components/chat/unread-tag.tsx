@@ -1,7 +1,7 @@
 import { formatCount } from '@loupe/domain/text/plural';
 
 import { Tag } from '@/components/ui/tag';
-import { useUnreadCount } from '@/data/chat-unread';
+import { useUnreadCount } from '@/data/chat/unread';
 
 /** Renders nothing while the booking has no unread messages. */
 export function UnreadTag({ bookingId }: { bookingId: string }) {

@@ -13,7 +13,7 @@ import { Tag, type TagProps } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
-import { useUnreadCount } from '@/data/chat-unread';
+import { useUnreadCount } from '@/data/chat/unread';
 import { useClock, useToday } from '@/hooks/use-clock';
 
 const OUTCOME_TAGS: Partial<Record<Booking['status'], TagProps>> = {

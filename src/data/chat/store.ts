@@ -1,7 +1,7 @@
 import type { OutgoingMessage } from '@loupe/domain/chat/schemas';
 import { createStore } from 'zustand';
 
-import type { AccountCore } from './account';
+import type { AccountCore } from '../account';
 
 const STORAGE_KEY = 'chat';
 

@@ -6,9 +6,9 @@ import { useQuery } from '@tanstack/react-query';
 import { RequestError } from '@/api/errors';
 import { createTemporaryFile, deleteTemporaryFile } from '@/lib/temporary-file';
 
-import type { AccountCore } from './account';
-import { useAccount } from './account-context';
-import { uploadFile } from './uploads';
+import type { AccountCore } from '../account';
+import { useAccount } from '../account-context';
+import { uploadFile } from '../uploads';
 
 // iOS may empty the cache directory, which holds the blobs, when the phone runs out of space.
 const IMAGE_MISSING: Refusal = {

@@ -5,12 +5,12 @@ import { useShallow } from 'zustand/react/shallow';
 import type { LocalFile } from '@/lib/local-file';
 import { readTemporaryFile } from '@/lib/temporary-file';
 
-import type { AccountCore } from './account';
-import { useAccount } from './account-context';
-import { startChatDelivery } from './chat-delivery';
-import { addToHistory } from './chat-history';
-import { openChatStore, type QueuedMessage } from './chat-store';
-import { subscribeToUnreadCounts } from './chat-unread';
+import type { AccountCore } from '../account';
+import { useAccount } from '../account-context';
+import { startChatDelivery } from './delivery';
+import { addToHistory } from './history';
+import { openChatStore, type QueuedMessage } from './store';
+import { subscribeToUnreadCounts } from './unread';
 
 export type ChatQueue = Awaited<ReturnType<typeof openChatQueue>>;
 

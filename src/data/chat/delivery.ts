@@ -4,10 +4,10 @@ import { SECOND_MS } from '@loupe/domain/time/durations';
 import { getErrorMessage, hasErrorCode, isTransientError } from '@/api/errors';
 import { sendAndAwaitReceipt } from '@/api/message-receipt';
 
-import type { AccountCore } from './account';
-import { addToHistory } from './chat-history';
-import { uploadQueuedImage } from './chat-images';
-import type { ChatStore, QueuedMessage } from './chat-store';
+import type { AccountCore } from '../account';
+import { addToHistory } from './history';
+import { uploadQueuedImage } from './images';
+import type { ChatStore, QueuedMessage } from './store';
 
 const RETRY_DELAY_MS = 5 * SECOND_MS;
 

@@ -2,10 +2,10 @@ import { chatRoutes } from '@loupe/domain/chat/routes';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { AccountCore } from './account';
-import { useAccount } from './account-context';
-import { useIsOnline } from './network';
-import { refreshQueries } from './query-client';
+import type { AccountCore } from '../account';
+import { useAccount } from '../account-context';
+import { useIsOnline } from '../network';
+import { refreshQueries } from '../query-client';
 
 const UNREAD_COUNTS_KEY = ['chat', 'unread'];
 

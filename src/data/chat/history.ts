@@ -5,8 +5,8 @@ import type { Message } from '@loupe/domain/chat/schemas';
 import { type InfiniteData, type QueryClient, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useAccount } from './account-context';
-import { createPagedQueryOptions, refreshQueries } from './query-client';
+import { useAccount } from '../account-context';
+import { createPagedQueryOptions, refreshQueries } from '../query-client';
 
 const PAGE_SIZE = 50;
 
