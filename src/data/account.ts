@@ -12,7 +12,7 @@ import { type Banners, createBanners } from './banners';
 import { type ChatQueue, openChatQueue } from './chat/queue';
 import { startLiveUpdates } from './live-updates';
 import { startOfflineCache } from './offline-cache';
-import { openPrescriptionDrafts, type PrescriptionDrafts } from './prescription-drafts';
+import { openPrescriptionDrafts, type PrescriptionDrafts } from './prescriptions/drafts';
 import { openPrivateNotes, type PrivateNotes } from './private-notes';
 import { createQueryClient } from './query-client';
 import { type ServerClock, startServerClock } from './server-clock';

@@ -2,7 +2,7 @@ import type { BookingDetail } from '@loupe/domain/bookings/schemas';
 import { findPrescription } from '@loupe/domain/prescriptions/rules';
 import { useState } from 'react';
 
-import { useReconciledDraft } from '@/data/prescription-draft-hooks';
+import { useReconciledDraft } from '@/data/prescriptions/draft-hooks';
 
 import { SharedPrescriptionScreen } from './document/shared-prescription-screen';
 import { EditorScreen } from './editor/editor-screen';

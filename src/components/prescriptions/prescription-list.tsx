@@ -5,8 +5,8 @@ import { router } from 'expo-router';
 
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { useDraft, useReconciledDraft } from '@/data/prescription-draft-hooks';
-import type { BookingPrescriptions } from '@/data/prescription-drafts';
+import { useDraft, useReconciledDraft } from '@/data/prescriptions/draft-hooks';
+import type { BookingPrescriptions } from '@/data/prescriptions/drafts';
 import { useToday } from '@/hooks/use-clock';
 
 import { StateTag } from './state-tag';

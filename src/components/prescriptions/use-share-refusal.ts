@@ -2,7 +2,7 @@ import type { Refusal } from '@loupe/domain/api/refusal';
 import type { Booking } from '@loupe/domain/bookings/schemas';
 import { checkPrescribe, checkShareable, isDraftConflict } from '@loupe/domain/prescriptions/rules';
 
-import { useDraft } from '@/data/prescription-draft-hooks';
+import { useDraft } from '@/data/prescriptions/draft-hooks';
 import { useProfile } from '@/data/profile';
 import { useClock, useToday } from '@/hooks/use-clock';
 

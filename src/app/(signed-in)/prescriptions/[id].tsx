@@ -1,17 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { BookingLoader, FallbackScreen } from '@/components/prescriptions/booking-loader';
+import { BookingLoader, FallbackScreen } from '@/components/bookings/booking-loader';
 import { SharedPrescriptionScreen } from '@/components/prescriptions/document/shared-prescription-screen';
-import { usePrescription } from '@/data/prescriptions';
+import { usePrescription } from '@/data/prescriptions/queries';
 
 export default function PrescriptionRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePrescription(id);
   const prescription = query.data;
-  if (!prescription) return <FallbackScreen query={query} />;
+  if (!prescription) return <FallbackScreen title="Prescription" query={query} />;
 
   return (
-    <BookingLoader bookingId={prescription.bookingId}>
+    <BookingLoader id={prescription.bookingId} title="Prescription">
       {(booking) => (
         <SharedPrescriptionScreen
           booking={booking}

@@ -7,7 +7,7 @@ import { useState } from 'react';
 
 import { ReasonSheet } from '@/components/bookings/reason-sheet';
 import { Button } from '@/components/ui/button';
-import { useDraftActions, useReconciledDraft } from '@/data/prescription-draft-hooks';
+import { useDraftActions, useReconciledDraft } from '@/data/prescriptions/draft-hooks';
 import { useProfile } from '@/data/profile';
 import { useClock } from '@/hooks/use-clock';
 

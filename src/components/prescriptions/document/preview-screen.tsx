@@ -12,8 +12,8 @@ import { Row } from '@/components/ui/stack';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useAccount } from '@/data/account-context';
 import { useOfflineRefusal } from '@/data/network';
-import { useDraft, useReconciledDraft } from '@/data/prescription-draft-hooks';
-import { useShareDraft } from '@/data/prescriptions';
+import { useDraft, useReconciledDraft } from '@/data/prescriptions/draft-hooks';
+import { useShareDraft } from '@/data/prescriptions/mutations';
 
 import { useShareRefusal } from '../use-share-refusal';
 import { DocumentView } from './document-view';

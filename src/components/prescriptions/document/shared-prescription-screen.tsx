@@ -13,7 +13,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { TextButton } from '@/components/ui/text-button';
 import { useOfflineRefusal } from '@/data/network';
-import { useSharePdf } from '@/data/prescriptions';
+import { useSharePdf } from '@/data/prescriptions/mutations';
 import { navigateBack } from '@/lib/navigation';
 
 import { StateTag } from '../state-tag';

@@ -6,7 +6,7 @@ import {
 import { toPrescriber } from '@loupe/domain/prescriptions/prescriber';
 import { findPrescription } from '@loupe/domain/prescriptions/rules';
 
-import { useDraft } from '@/data/prescription-draft-hooks';
+import { useDraft } from '@/data/prescriptions/draft-hooks';
 import { useProfile } from '@/data/profile';
 import { useToday } from '@/hooks/use-clock';
 

@@ -5,7 +5,7 @@ import { ReasonSheet } from '@/components/bookings/reason-sheet';
 import { Row } from '@/components/ui/stack';
 import { TextButton } from '@/components/ui/text-button';
 import { useOfflineRefusal } from '@/data/network';
-import { useVoidPrescription } from '@/data/prescriptions';
+import { useVoidPrescription } from '@/data/prescriptions/mutations';
 
 const COMMON_REASONS = ['Wrong patient', 'Issued by mistake', 'Treatment stopped'];
 

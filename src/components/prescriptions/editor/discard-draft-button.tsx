@@ -4,9 +4,9 @@ import { Dialog } from '@/components/ui/dialog';
 import { Row } from '@/components/ui/stack';
 import { TextButton } from '@/components/ui/text-button';
 import { useOfflineRefusal } from '@/data/network';
-import { useDraft } from '@/data/prescription-draft-hooks';
-import { BLANK_DRAFT } from '@/data/prescription-draft-store';
-import { useDiscardDraft } from '@/data/prescriptions';
+import { useDraft } from '@/data/prescriptions/draft-hooks';
+import { BLANK_DRAFT } from '@/data/prescriptions/draft-store';
+import { useDiscardDraft } from '@/data/prescriptions/mutations';
 
 export function DiscardDraftButton({ bookingId }: { bookingId: string }) {
   const hasDraft = useDraft(bookingId, (draft) => draft !== BLANK_DRAFT);

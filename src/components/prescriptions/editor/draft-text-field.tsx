@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from '@loupe/domain/prescriptions/schemas';
 
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
-import { useDraft, useDraftActions } from '@/data/prescription-draft-hooks';
+import { useDraft, useDraftActions } from '@/data/prescriptions/draft-hooks';
 
 import { ClinicalTextField } from '../clinical-text-field';
 

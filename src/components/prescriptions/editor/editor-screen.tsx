@@ -6,7 +6,7 @@ import { Heading } from '@/components/ui/heading';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { spacing } from '@/constants/theme';
-import { useDraft } from '@/data/prescription-draft-hooks';
+import { useDraft } from '@/data/prescriptions/draft-hooks';
 
 import { AllergyNotice } from '../allergy-notice';
 import { TreatmentChips } from '../templates/treatment-chips';

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { useDraft, useDraftActions } from '@/data/prescription-draft-hooks';
+import { useDraft, useDraftActions } from '@/data/prescriptions/draft-hooks';
 import { useToday } from '@/hooks/use-clock';
 
 const INTERVAL_DAYS = { '1 week': 7, '2 weeks': 14, '4 weeks': 28 };

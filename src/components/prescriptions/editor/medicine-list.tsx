@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { Column } from '@/components/ui/stack';
-import { useDraft, useDraftActions } from '@/data/prescription-draft-hooks';
+import { useDraft, useDraftActions } from '@/data/prescriptions/draft-hooks';
 
 import { MedicineSheet } from '../medicine/medicine-sheet';
 import { UndoNotice } from '../undo-notice';

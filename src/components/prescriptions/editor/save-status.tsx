@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { Tag, type TagProps } from '@/components/ui/tag';
 import { useIsOnline } from '@/data/network';
-import { useDraft } from '@/data/prescription-draft-hooks';
-import { isUnsent, type LocalDraft } from '@/data/prescription-draft-store';
+import { useDraft } from '@/data/prescriptions/draft-hooks';
+import { isUnsent, type LocalDraft } from '@/data/prescriptions/draft-store';
 
 const STATUS_TAGS = {
   saved: { label: 'Saved', tone: 'good', icon: 'checkmark' },

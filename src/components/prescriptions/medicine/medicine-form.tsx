@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
-import { useDraft, useDraftActions } from '@/data/prescription-draft-hooks';
+import { useDraft, useDraftActions } from '@/data/prescriptions/draft-hooks';
 
 import { ClinicalTextField } from '../clinical-text-field';
 import { DosingStepFields } from './dosing-step-fields';

@@ -16,7 +16,7 @@ import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { TextField } from '@/components/ui/text-field';
-import { usePrescriptionLibrary } from '@/data/prescription-library';
+import { usePrescriptionLibrary } from '@/data/prescriptions/library';
 
 const MAX_PAST_LINE_COUNT = 10;
 const MAX_PRODUCT_COUNT = 20;

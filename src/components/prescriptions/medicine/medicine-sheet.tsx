@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { useDraft, useDraftActions } from '@/data/prescription-draft-hooks';
+import { useDraft, useDraftActions } from '@/data/prescriptions/draft-hooks';
 
 import { AllergyNotice } from '../allergy-notice';
 import { MedicineForm } from './medicine-form';

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useOfflineRefusal } from '@/data/network';
-import { useDeleteTemplate, useRenameTemplate } from '@/data/prescription-library';
+import { useDeleteTemplate, useRenameTemplate } from '@/data/prescriptions/library';
 
 import { TemplateNameForm } from './template-name-form';
 

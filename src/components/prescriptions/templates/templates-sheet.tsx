@@ -6,8 +6,8 @@ import { FormSheet } from '@/components/ui/form-sheet';
 import { Heading } from '@/components/ui/heading';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
-import { useDraft } from '@/data/prescription-draft-hooks';
-import { useCreateTemplate, usePrescriptionLibrary } from '@/data/prescription-library';
+import { useDraft } from '@/data/prescriptions/draft-hooks';
+import { useCreateTemplate, usePrescriptionLibrary } from '@/data/prescriptions/library';
 
 import { TemplateNameForm } from './template-name-form';
 import { TemplateRow } from './template-row';

@@ -8,9 +8,9 @@ import { Chip } from '@/components/ui/chip';
 import { Column } from '@/components/ui/stack';
 import { spacing } from '@/constants/theme';
 import { useAccount } from '@/data/account-context';
-import { useDraft, useDraftActions } from '@/data/prescription-draft-hooks';
-import { usePrescriptionLibrary } from '@/data/prescription-library';
-import { usePreviousPrescription } from '@/data/prescriptions';
+import { useDraft, useDraftActions } from '@/data/prescriptions/draft-hooks';
+import { usePrescriptionLibrary } from '@/data/prescriptions/library';
+import { usePreviousPrescription } from '@/data/prescriptions/queries';
 
 import { UndoNotice } from '../undo-notice';
 

@@ -1,20 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { BookingLoader } from '@/components/bookings/booking-loader';
 import { CallScreen } from '@/components/call/call-screen';
-import { QueryFallback } from '@/components/ui/query-view';
-import { ScrollBody } from '@/components/ui/scroll-body';
-import { StackScreen } from '@/components/ui/stack-screen';
-import { useBooking } from '@/data/bookings';
 
 export default function CallRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useBooking(id);
-  if (query.data) return <CallScreen key={id} booking={query.data} />;
   return (
-    <StackScreen title="Video call">
-      <ScrollBody>
-        <QueryFallback query={query} />
-      </ScrollBody>
-    </StackScreen>
+    <BookingLoader id={id} title="Video call">
+      {(booking) => <CallScreen booking={booking} />}
+    </BookingLoader>
   );
 }

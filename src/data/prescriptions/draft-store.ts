@@ -4,7 +4,7 @@ import type { DraftInput, PrescriptionContent } from '@loupe/domain/prescription
 import { DAY_MS } from '@loupe/domain/time/durations';
 import { createStore } from 'zustand';
 
-import type { AccountCore } from './account';
+import type { AccountCore } from '../account';
 
 const STORAGE_KEY = 'prescription-drafts';
 /** How long the phone keeps a draft that the server also has. An unsent draft is kept for good. */

@@ -7,9 +7,9 @@ import { randomUUID } from 'expo-crypto';
 
 import { isTransientError, RequestError } from '@/api/errors';
 
-import type { AccountCore } from './account';
-import { cachePrescription, refreshBooking } from './prescription-cache';
-import { type DraftStore, isUnsent } from './prescription-draft-store';
+import type { AccountCore } from '../account';
+import { cachePrescription, refreshBooking } from './cache';
+import { type DraftStore, isUnsent } from './draft-store';
 
 const SAVE_DELAY_MS = 800;
 const RETRY_DELAY_MS = 3 * SECOND_MS;

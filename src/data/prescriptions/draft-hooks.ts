@@ -2,9 +2,9 @@ import type { MedicineLine, PrescriptionContent } from '@loupe/domain/prescripti
 import { useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useAccount } from './account-context';
-import { BLANK_DRAFT, type LocalDraft } from './prescription-draft-store';
-import type { BookingPrescriptions } from './prescription-drafts';
+import { useAccount } from '../account-context';
+import { BLANK_DRAFT, type LocalDraft } from './draft-store';
+import type { BookingPrescriptions } from './drafts';
 
 /** The component renders again only when the selected value changes. */
 export function useDraft<Value>(bookingId: string, selector: (draft: LocalDraft) => Value): Value {

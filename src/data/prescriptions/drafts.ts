@@ -2,11 +2,11 @@ import { toContent } from '@loupe/domain/prescriptions/editing';
 import { findPrescription, STALE_REVISION } from '@loupe/domain/prescriptions/rules';
 import type { Prescription, PrescriptionContent } from '@loupe/domain/prescriptions/schemas';
 
-import type { AccountCore } from './account';
-import { getBookingKey } from './booking-cache';
-import { BLANK_DRAFT, isUnsent, type LocalDraft, openDraftStore } from './prescription-draft-store';
-import { startDraftSync } from './prescription-draft-sync';
-import { prefetchPrescriptionLibrary } from './prescription-library';
+import type { AccountCore } from '../account';
+import { getBookingKey } from '../booking-cache';
+import { BLANK_DRAFT, isUnsent, type LocalDraft, openDraftStore } from './draft-store';
+import { startDraftSync } from './draft-sync';
+import { prefetchPrescriptionLibrary } from './library';
 
 /** A booking as the server last described it. */
 export type BookingPrescriptions = { id: string; prescriptions: Prescription[] };

@@ -2,10 +2,10 @@ import { prescriptionLibraryRoutes } from '@loupe/domain/prescriptions/routes';
 import type { TemplateInput } from '@loupe/domain/prescriptions/schemas';
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
-import type { AccountCore } from './account';
-import { useAccount } from './account-context';
-import { PRESCRIPTIONS_KEY } from './prescription-cache';
-import { refreshQueries } from './query-client';
+import type { AccountCore } from '../account';
+import { useAccount } from '../account-context';
+import { PRESCRIPTIONS_KEY } from './cache';
+import { refreshQueries } from '../query-client';
 
 const LIBRARY_KEY = [...PRESCRIPTIONS_KEY, 'library'];
 

@@ -1,41 +1,21 @@
 import { prescriptionRoutes } from '@loupe/domain/prescriptions/routes';
 import { STALE_REVISION } from '@loupe/domain/prescriptions/rules';
 import type { Prescription, PrescriptionContent } from '@loupe/domain/prescriptions/schemas';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/api/errors';
 import { shareHtmlAsPdf } from '@/lib/printing';
 
-import type { Account } from './account';
-import { useAccount } from './account-context';
+import type { Account } from '../account';
+import { useAccount } from '../account-context';
 import {
   cachePrescription,
-  findCachedPrescription,
   PRESCRIPTIONS_KEY,
   refreshBooking,
   updateCachedPrescriptions,
-} from './prescription-cache';
-import { prefetchPrescriptionLibrary } from './prescription-library';
-import { refreshQueries } from './query-client';
-
-export function usePrescription(id: string) {
-  const { api, queryClient } = useAccount();
-  return useQuery({
-    queryKey: [...PRESCRIPTIONS_KEY, 'detail', id],
-    queryFn: () => api.callRoute(prescriptionRoutes.get, { params: { id } }),
-    initialData: () => findCachedPrescription(queryClient, id),
-  });
-}
-
-/** This patient's last prescription from another visit. */
-export function usePreviousPrescription(bookingId: string): Prescription | null {
-  const { api } = useAccount();
-  const { data } = useQuery({
-    queryKey: [...PRESCRIPTIONS_KEY, 'previous', bookingId],
-    queryFn: () => api.callRoute(prescriptionRoutes.getPrevious, { params: { id: bookingId } }),
-  });
-  return data?.prescription ?? null;
-}
+} from './cache';
+import { prefetchPrescriptionLibrary } from './library';
+import { refreshQueries } from '../query-client';
 
 /** Sharing and voiding also change the timeline, the past lines and what a later visit repeats. */
 function applyPrescriptionChange(account: Account, prescription: Prescription): void {

@@ -1,0 +1,34 @@
+import type { BookingDetail } from '@loupe/domain/bookings/schemas';
+import { type ComponentProps, Fragment, type ReactNode } from 'react';
+
+import { QueryFallback } from '@/components/ui/query-view';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { useBooking } from '@/data/bookings';
+
+type BookingLoaderProps = {
+  id: string;
+  /** The screen's title until the booking has loaded. */
+  title: string;
+  children: (booking: BookingDetail) => ReactNode;
+};
+
+export function BookingLoader({ id, title, children }: BookingLoaderProps) {
+  const query = useBooking(id);
+  if (!query.data) return <FallbackScreen title={title} query={query} />;
+  // The key resets the screen's state when a link replaces its booking with another patient's.
+  return <Fragment key={id}>{children(query.data)}</Fragment>;
+}
+
+type FallbackScreenProps = ComponentProps<typeof QueryFallback> & { title: string };
+
+/** A whole screen for the loading, error or offline state of `query`. */
+export function FallbackScreen({ title, query }: FallbackScreenProps) {
+  return (
+    <StackScreen title={title}>
+      <ScrollBody>
+        <QueryFallback query={query} />
+      </ScrollBody>
+    </StackScreen>
+  );
+}
