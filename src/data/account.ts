@@ -13,7 +13,7 @@ import { type ChatQueue, openChatQueue } from './chat/queue';
 import { startLiveUpdates } from './live-updates';
 import { startOfflineCache } from './offline-cache';
 import { openPrescriptionDrafts, type PrescriptionDrafts } from './prescriptions/drafts';
-import { openPrivateNotes, type PrivateNotes } from './private-notes';
+import { openPrivateNotes, type PrivateNotes } from './bookings/private-notes';
 import { createQueryClient } from './query-client';
 import { type ServerClock, startServerClock } from './server-clock';
 

@@ -4,7 +4,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { useAccount } from './account-context';
-import { AVAILABILITY_KEY } from './booking-cache';
+import { AVAILABILITY_KEY } from './bookings/cache';
 
 const PREVIEW_QUERY = { dayCount: 14 };
 

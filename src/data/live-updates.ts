@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import type { Account } from './account';
-import { subscribeToBookings } from './bookings';
+import { subscribeToBookings } from './bookings/queries';
 import { recheckNetwork } from './network';
 import { subscribeToNotifications } from './notifications';
 import { refreshQueries } from './query-client';

@@ -4,7 +4,7 @@ import { type ComponentProps, Fragment, type ReactNode } from 'react';
 import { QueryFallback } from '@/components/ui/query-view';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { StackScreen } from '@/components/ui/stack-screen';
-import { useBooking } from '@/data/bookings';
+import { useBooking } from '@/data/bookings/queries';
 
 type BookingLoaderProps = {
   id: string;

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { QueryFallback, QueryView } from '@/components/ui/query-view';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { StackScreen } from '@/components/ui/stack-screen';
-import { useBooking, useListedBooking } from '@/data/bookings';
+import { useBooking, useListedBooking } from '@/data/bookings/queries';
 import { useClock, useToday } from '@/hooks/use-clock';
 import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { spacing } from '@/constants/theme';
-import { useRequests } from '@/data/bookings';
+import { useRequests } from '@/data/bookings/queries';
 
 import type { PastFilterName } from './past-filters';
 import { PastList } from './past-list';

@@ -9,8 +9,8 @@ import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/data/account-context';
-import { useCancelRestOfDay } from '@/data/booking-actions';
-import { useOpenBookings } from '@/data/bookings';
+import { useCancelRestOfDay } from '@/data/bookings/actions';
+import { useOpenBookings } from '@/data/bookings/queries';
 import { useOfflineRefusal } from '@/data/network';
 import { useClock, useToday } from '@/hooks/use-clock';
 

@@ -2,7 +2,7 @@ import { formatSlot } from '@loupe/domain/bookings/format';
 import { checkCancel } from '@loupe/domain/bookings/rules';
 import type { Booking } from '@loupe/domain/bookings/schemas';
 
-import { useCancelBooking } from '@/data/booking-actions';
+import { useCancelBooking } from '@/data/bookings/actions';
 import { useOfflineRefusal } from '@/data/network';
 import { useClock, useToday } from '@/hooks/use-clock';
 

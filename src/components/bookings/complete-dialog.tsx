@@ -2,7 +2,7 @@ import type { Booking } from '@loupe/domain/bookings/schemas';
 import { router } from 'expo-router';
 
 import { Dialog } from '@/components/ui/dialog';
-import { useCompleteBooking } from '@/data/booking-actions';
+import { useCompleteBooking } from '@/data/bookings/actions';
 import { useOfflineRefusal } from '@/data/network';
 
 const QUESTIONS = {

@@ -5,7 +5,7 @@ import { formatTime } from '@loupe/domain/time/format';
 import { router } from 'expo-router';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { useUpcomingVisits } from '@/data/bookings';
+import { useUpcomingVisits } from '@/data/bookings/queries';
 import { useClock } from '@/hooks/use-clock';
 
 type NextPatientButtonProps = Pick<ButtonProps, 'fill'> & { afterBookingId: string };

@@ -10,7 +10,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
-import { useBookingCounts, usePastBookings } from '@/data/bookings';
+import { useBookingCounts, usePastBookings } from '@/data/bookings/queries';
 import { useProfile } from '@/data/profile';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 

@@ -4,7 +4,7 @@ import type { Booking } from '@loupe/domain/bookings/schemas';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { RefusalNote } from '@/components/ui/refusal-note';
 import { Column, Row } from '@/components/ui/stack';
-import { useAcceptBooking, useAcceptingIds } from '@/data/booking-actions';
+import { useAcceptBooking, useAcceptingIds } from '@/data/bookings/actions';
 import { useOfflineRefusal } from '@/data/network';
 import { useProfile } from '@/data/profile';
 import { useClock } from '@/hooks/use-clock';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { Column } from '@/components/ui/stack';
-import { useRequests } from '@/data/bookings';
+import { useRequests } from '@/data/bookings/queries';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 import { BookingCard } from './booking-card';

@@ -11,7 +11,7 @@ import { Heading } from '@/components/ui/heading';
 import { PagedList } from '@/components/ui/paged-list';
 import { Column } from '@/components/ui/stack';
 import { TextButton } from '@/components/ui/text-button';
-import { useUpcomingVisits } from '@/data/bookings';
+import { useUpcomingVisits } from '@/data/bookings/queries';
 import { useOfflineRefusal } from '@/data/network';
 import { useClock, useToday } from '@/hooks/use-clock';
 

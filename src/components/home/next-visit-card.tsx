@@ -11,7 +11,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useUpcomingVisits } from '@/data/bookings';
+import { useUpcomingVisits } from '@/data/bookings/queries';
 import { useIsOnline } from '@/data/network';
 import type { ClockReading } from '@/data/server-clock';
 import { useClock } from '@/hooks/use-clock';

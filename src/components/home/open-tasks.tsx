@@ -7,8 +7,8 @@ import { Avatar } from '@/components/ui/avatar';
 import { ListCard } from '@/components/ui/card';
 import { Heading } from '@/components/ui/heading';
 import { ListRow } from '@/components/ui/list-row';
-import { useBookingCounts, useUpcomingVisits } from '@/data/bookings';
-import { useTodayVisits } from '@/data/today';
+import { useBookingCounts, useUpcomingVisits } from '@/data/bookings/queries';
+import { useTodayVisits } from '@/data/bookings/today';
 import { useClock, useToday } from '@/hooks/use-clock';
 
 import { VisitRow } from './visit-row';

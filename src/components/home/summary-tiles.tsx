@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { ColorName } from '@/constants/theme';
-import { useRequests } from '@/data/bookings';
+import { useRequests } from '@/data/bookings/queries';
 import { useWallet } from '@/data/wallet';
 import { useClock } from '@/hooks/use-clock';
 import { useMoneyFormatter } from '@/hooks/use-money-formatter';

@@ -8,8 +8,8 @@ import { Heading } from '@/components/ui/heading';
 import { QueryView } from '@/components/ui/query-view';
 import { Column } from '@/components/ui/stack';
 import { TextButton } from '@/components/ui/text-button';
-import { useUpcomingVisits } from '@/data/bookings';
-import { useTodayVisits } from '@/data/today';
+import { useUpcomingVisits } from '@/data/bookings/queries';
+import { useTodayVisits } from '@/data/bookings/today';
 import { useToday } from '@/hooks/use-clock';
 
 import { VisitRow } from './visit-row';

@@ -2,7 +2,7 @@ import type { BookingDetail } from '@loupe/domain/bookings/schemas';
 import type { Prescription } from '@loupe/domain/prescriptions/schemas';
 import type { QueryClient } from '@tanstack/react-query';
 
-import { BOOKINGS_KEY, getBookingKey, updateQuery } from '../booking-cache';
+import { BOOKINGS_KEY, getBookingKey, updateQuery } from '../bookings/cache';
 import { refreshQueries } from '../query-client';
 
 export const PRESCRIPTIONS_KEY = ['prescriptions'];

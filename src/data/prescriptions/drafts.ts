@@ -3,7 +3,7 @@ import { findPrescription, STALE_REVISION } from '@loupe/domain/prescriptions/ru
 import type { Prescription, PrescriptionContent } from '@loupe/domain/prescriptions/schemas';
 
 import type { AccountCore } from '../account';
-import { getBookingKey } from '../booking-cache';
+import { getBookingKey } from '../bookings/cache';
 import { BLANK_DRAFT, isUnsent, type LocalDraft, openDraftStore } from './draft-store';
 import { startDraftSync } from './draft-sync';
 import { prefetchPrescriptionLibrary } from './library';

@@ -1,9 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { TabBar } from '@/components/shell/tab-bar';
-import { useRequests } from '@/data/bookings';
-import { usePrefetchedDetails } from '@/data/today';
-import { useVisitReminders } from '@/data/visit-reminders';
+import { useRequests } from '@/data/bookings/queries';
+import { usePrefetchedDetails } from '@/data/bookings/today';
+import { useVisitReminders } from '@/data/bookings/visit-reminders';
 import { useToday } from '@/hooks/use-clock';
 
 export default function TabsLayout() {

@@ -6,9 +6,9 @@ import { useEffect } from 'react';
 import type { Reminder } from '@/lib/reminder';
 import { replaceReminders } from '@/lib/reminder-scheduler';
 
-import { useAccount } from './account-context';
-import { useUpcomingVisits } from './bookings';
-import { useNotificationSettings } from './notification-settings';
+import { useAccount } from '../account-context';
+import { useUpcomingVisits } from './queries';
+import { useNotificationSettings } from '../notification-settings';
 
 // iOS keeps only the 64 soonest scheduled notifications of an app.
 const MAX_REMINDER_COUNT = 60;

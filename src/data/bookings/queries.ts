@@ -6,9 +6,9 @@ import { MINUTE_MS } from '@loupe/domain/time/durations';
 import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import type { AccountCore } from './account';
-import { useAccount } from './account-context';
-import { useAcceptingIds } from './booking-actions';
+import type { AccountCore } from '../account';
+import { useAccount } from '../account-context';
+import { useAcceptingIds } from './actions';
 import {
   applyBookingChange,
   COUNTS_KEY,
@@ -16,8 +16,8 @@ import {
   findListedBooking,
   getBookingKey,
   getListKey,
-} from './booking-cache';
-import { createPagedQueryOptions } from './query-client';
+} from './cache';
+import { createPagedQueryOptions } from '../query-client';
 
 const PAST_PAGE_SIZE = 30;
 const SEARCH_OPTIONS = { meta: { isTransient: true }, gcTime: MINUTE_MS };

@@ -2,9 +2,9 @@ import type { Booking } from '@loupe/domain/bookings/schemas';
 import { addCalendarDays, getInstantDate } from '@loupe/domain/time/calendar';
 import { useEffect } from 'react';
 
-import type { AccountCore } from './account';
-import { useAccount } from './account-context';
-import { createBookingQueryOptions, useFinishedVisits, useUpcomingVisits } from './bookings';
+import type { AccountCore } from '../account';
+import { useAccount } from '../account-context';
+import { createBookingQueryOptions, useFinishedVisits, useUpcomingVisits } from './queries';
 
 /** The visits of `today` in start order, finished ones included. */
 export function useTodayVisits(today: string): Booking[] {

@@ -5,7 +5,7 @@ import type { BookingFilter } from '@loupe/domain/bookings/routes';
 import type { Booking, BookingDetail } from '@loupe/domain/bookings/schemas';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
-import { refreshQueries } from './query-client';
+import { refreshQueries } from '../query-client';
 
 export const BOOKINGS_KEY = ['bookings'];
 const LISTS_KEY = [...BOOKINGS_KEY, 'list'];

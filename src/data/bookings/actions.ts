@@ -4,9 +4,9 @@ import { useMutation, type UseMutationOptions, useMutationState } from '@tanstac
 
 import { isTransientError } from '@/api/errors';
 
-import { useAccount } from './account-context';
-import { applyBookingChange, BOOKINGS_KEY } from './booking-cache';
-import { refreshQueries } from './query-client';
+import { useAccount } from '../account-context';
+import { applyBookingChange, BOOKINGS_KEY } from './cache';
+import { refreshQueries } from '../query-client';
 
 const ACCEPT_KEY = ['accept-booking'];
 const INLINE_ERROR = { showsErrorInline: true };

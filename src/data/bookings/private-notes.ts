@@ -5,8 +5,8 @@ import { createStore } from 'zustand';
 
 import { getErrorMessage, isTransientError } from '@/api/errors';
 
-import type { AccountCore } from './account';
-import { applySavedNotes } from './booking-cache';
+import type { AccountCore } from '../account';
+import { applySavedNotes } from './cache';
 
 const STORAGE_KEY = 'private-notes';
 const SAVE_DELAY_MS = SECOND_MS;
