@@ -2,7 +2,12 @@ import { MINUTE_MS } from '@loupe/domain/time/durations';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createRequestedBooking, type Practice, setUpPractice } from '../support/bookings';
+import {
+  createAcceptedBooking,
+  createRequestedBooking,
+  type Practice,
+  setUpPractice,
+} from '../support/bookings';
 import { connectSocket } from '../support/socket';
 import { waitUntil } from '../support/wait';
 
@@ -43,6 +48,30 @@ test('at most one request SMS is sent in 15 minutes', async (t) => {
   practice.server.advanceTime(1);
   await createRequestedBooking(practice);
   assert.equal((await listRequestSms(practice)).length, 2);
+});
+
+test('a request that arrives soon after an answered one gets its SMS after 15 minutes', async (t) => {
+  const practice = await setUpPractice(t);
+  await createAcceptedBooking(practice);
+  practice.server.advanceTime(5 * MINUTE_MS);
+  await createRequestedBooking(practice);
+
+  practice.server.advanceTime(10 * MINUTE_MS);
+  practice.server.advanceTime(15 * MINUTE_MS);
+
+  const deadlines = (await listRequestSms(practice)).map(({ text }) => text.split(' by ')[1]);
+  assert.deepEqual(deadlines, ['10:00 am.', '10:20 am.']);
+});
+
+test('a request that is answered within the 15 minutes gets no late SMS', async (t) => {
+  const practice = await setUpPractice(t);
+  await createAcceptedBooking(practice);
+  practice.server.advanceTime(5 * MINUTE_MS);
+  await createAcceptedBooking(practice);
+
+  practice.server.advanceTime(10 * MINUTE_MS);
+
+  assert.equal((await listRequestSms(practice)).length, 1);
 });
 
 test('the request SMS can be turned off', async (t) => {

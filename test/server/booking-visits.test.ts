@@ -174,20 +174,3 @@ test('a suspended practitioner can hold and complete an accepted visit', async (
 
   assert.equal((await sendAction(practice, booking, 'complete')).body.status, 'completed');
 });
-
-test('a suspended practitioner loses access to a visit when its chat closes', async (t) => {
-  const practice = await setUpPractice(t);
-  const booking = await createCompletedBooking(practice);
-  await suspendPractitioner(practice.server, practice.practitioner);
-
-  practice.server.advanceTime(7 * DAY_MS - 1);
-  assert.equal((await readBooking(practice, booking)).id, booking.id);
-  practice.server.advanceTime(1);
-
-  assertRefusal(
-    await practice.practitioner.sendRequest('GET', `/bookings/${booking.id}`),
-    409,
-    'not_approved',
-  );
-  assert.deepEqual(await listBookingIds(practice, {}), []);
-});

@@ -4,6 +4,7 @@ import { DAY_MS } from '@loupe/domain/time/durations';
 import type { Context } from '../context';
 import { notifyVisitLeftOpen } from './notifications';
 import { getBooking } from './queries';
+import { sendDeferredRequestSms } from './request-sms';
 import { applyTransition } from './transitions';
 
 // Bounds the event loop stall of one sweep. The next sweep continues a larger backlog.
@@ -13,6 +14,7 @@ export function applyDueDeadlines(context: Context): void {
   context.db.runTransaction(() => {
     endOverdueBookings(context);
     sendLeftOpenReminders(context);
+    sendDeferredRequestSms(context);
   });
 }
 

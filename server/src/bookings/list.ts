@@ -81,16 +81,20 @@ export function listBookings(
   return buildPage(rows, query, (row) => [row[column], row.id], toBooking);
 }
 
-export function countBookings({ db }: Context, practitionerId: string): BookingCounts {
+export function countBookings(context: Context, practitionerId: string): BookingCounts {
+  const { status } = getPractitionerRow(context, practitionerId);
+  const accessCutoff = getAccessCutoff(status, context.getNow());
+  // The index does not hold `endedAt`, so the cutoff is tested only when there is one.
+  const accessCondition = accessCutoff > 0 ? 'endedAt > :accessCutoff' : 'TRUE';
   const countWhere = (condition: string) =>
-    db.getRow<{ rowCount: number }>(
+    context.db.getRow<{ rowCount: number }>(
       `SELECT count(*) AS rowCount FROM bookings
        WHERE practitionerId = :practitionerId AND ${condition}`,
-      { practitionerId },
+      { practitionerId, accessCutoff },
     )?.rowCount ?? 0;
   return {
     requestCount: countWhere(IS_REQUESTED),
-    prescriptionDueCount: countWhere(IS_PRESCRIPTION_DUE),
+    prescriptionDueCount: countWhere(`${IS_PRESCRIPTION_DUE} AND ${accessCondition}`),
   };
 }
 

@@ -24,9 +24,11 @@ export function getBooking({ db }: Context, viewer: BookingViewer, id: string): 
 }
 
 /** Also refuses an old booking to a practitioner who is suspended or under review. */
-export function getAccessibleBooking(context: Context, practitioner: User, id: string): Booking {
-  const booking = getBooking(context, practitioner, id);
-  const { status } = getPractitionerRow(context, practitioner.id);
-  assertAllowed(checkOpenBooking(booking, status, context.getNow()));
+export function getAccessibleBooking(context: Context, user: User, id: string): Booking {
+  const booking = getBooking(context, user, id);
+  if (user.role === 'practitioner') {
+    const { status } = getPractitionerRow(context, user.id);
+    assertAllowed(checkOpenBooking(booking, status, context.getNow()));
+  }
   return booking;
 }

@@ -119,8 +119,11 @@ CREATE TABLE booking_search (
 
 CREATE TABLE request_sms_times (
   practitionerId TEXT PRIMARY KEY REFERENCES practitioners,
-  sentAt INTEGER NOT NULL
+  sentAt INTEGER NOT NULL,
+  -- A later request arrived too soon after sentAt to get its own SMS.
+  isDeferred INTEGER NOT NULL DEFAULT 0 CHECK (isDeferred IN (0, 1))
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX deferred_request_sms ON request_sms_times (sentAt) WHERE isDeferred = 1;
 
 CREATE TABLE refunds (
   bookingId TEXT PRIMARY KEY REFERENCES bookings,

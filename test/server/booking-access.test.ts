@@ -1,0 +1,50 @@
+import { DAY_MS } from '@loupe/domain/time/durations';
+import assert from 'node:assert/strict';
+import { test, type TestContext } from 'node:test';
+
+import { assertRefusal } from '../support/api-client';
+import { createCompletedBooking, setUpPractice } from '../support/bookings';
+import { approvePractitioner, suspendPractitioner, uploadLicence } from '../support/practitioners';
+import { listBookingIds, readBooking } from './booking-steps';
+
+/** A practitioner who is back in review, with a visit that was completed 7 days ago. */
+async function setUpLockedVisit(testContext: TestContext) {
+  const practice = await setUpPractice(testContext);
+  const booking = await createCompletedBooking(practice);
+  practice.server.advanceTime(7 * DAY_MS);
+  await uploadLicence(practice.practitioner);
+  return { practice, booking };
+}
+
+test('a suspended practitioner loses access to a visit when its chat closes', async (t) => {
+  const practice = await setUpPractice(t);
+  const booking = await createCompletedBooking(practice);
+  await suspendPractitioner(practice.server, practice.practitioner);
+
+  practice.server.advanceTime(7 * DAY_MS - 1);
+  assert.equal((await readBooking(practice, booking)).id, booking.id);
+  practice.server.advanceTime(1);
+
+  const reply = await practice.practitioner.sendRequest('GET', `/bookings/${booking.id}`);
+  assertRefusal(reply, 409, 'not_approved');
+});
+
+test('a locked visit is not listed', async (t) => {
+  const { practice } = await setUpLockedVisit(t);
+
+  assert.deepEqual(await listBookingIds(practice, {}), []);
+});
+
+test('a locked visit does not count as a prescription due', async (t) => {
+  const { practice } = await setUpLockedVisit(t);
+
+  assert.equal((await practice.practitioner.get('/me/booking-counts')).prescriptionDueCount, 0);
+});
+
+test('approval unlocks the older visits', async (t) => {
+  const { practice, booking } = await setUpLockedVisit(t);
+
+  await approvePractitioner(practice.server, practice.practitioner);
+
+  assert.deepEqual(await listBookingIds(practice, {}), [booking.id]);
+});
