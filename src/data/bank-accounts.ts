@@ -1,13 +1,13 @@
+import type { Page } from '@loupe/domain/api/page';
 import type { BankAccountInput } from '@loupe/domain/wallet/bank-account-input';
 import { bankAccountRoutes } from '@loupe/domain/wallet/routes';
 import { MAX_BANK_ACCOUNT_COUNT } from '@loupe/domain/wallet/rules';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import type { BankAccount } from '@loupe/domain/wallet/schemas';
+import { type QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useAccount } from './account-context';
 import { refreshQueries } from './query-client';
-import { WALLET_KEY } from './wallet';
-
-const BANK_ACCOUNTS_KEY = [...WALLET_KEY, 'bank-accounts'];
+import { BANK_ACCOUNTS_KEY } from './wallet';
 
 export function useBankAccounts() {
   const { api } = useAccount();
@@ -24,7 +24,7 @@ export function useAddBankAccount() {
   return useMutation({
     mutationFn: ({ holderName, accountNumber, bankCode }: BankAccountInput) =>
       api.callRoute(bankAccountRoutes.add, { body: { holderName, accountNumber, bankCode } }),
-    onSuccess: () => refreshQueries(queryClient, BANK_ACCOUNTS_KEY),
+    onSuccess: (account) => replaceCachedAccount(queryClient, account.id, account),
     meta: { showsErrorInline: true },
   });
 }
@@ -33,6 +33,15 @@ export function useRemoveBankAccount(id: string) {
   const { api, queryClient } = useAccount();
   return useMutation({
     mutationFn: () => api.callRoute(bankAccountRoutes.remove, { params: { id } }),
-    onSuccess: () => refreshQueries(queryClient, BANK_ACCOUNTS_KEY),
+    onSuccess: () => replaceCachedAccount(queryClient, id, null),
   });
+}
+
+/** Applies a confirmed change at once, so that the list is right even if its refetch fails. */
+function replaceCachedAccount(queryClient: QueryClient, id: string, account: BankAccount | null) {
+  queryClient.setQueryData<Page<BankAccount>>(BANK_ACCOUNTS_KEY, (page) => {
+    const otherAccounts = page?.items.filter((item) => item.id !== id) ?? [];
+    return { items: account ? [...otherAccounts, account] : otherAccounts, nextCursor: null };
+  });
+  void refreshQueries(queryClient, BANK_ACCOUNTS_KEY);
 }

@@ -8,6 +8,7 @@ import { createPagedQueryOptions, refreshQueries } from './query-client';
 
 /** Every wallet query is under this key, so that all amounts on a screen refresh together. */
 export const WALLET_KEY = ['wallet'];
+export const BANK_ACCOUNTS_KEY = [...WALLET_KEY, 'bank-accounts'];
 const BALANCES_KEY = [...WALLET_KEY, 'balances'];
 
 // A visit is two entries and one row, so this is about 25 rows.
@@ -46,6 +47,11 @@ export function useMonthlyHistory(lastMonth: string) {
   });
 }
 
+/** The earliest month that has history, or `currentMonth` while none is known. */
+export function useFirstMonth(currentMonth: string): string {
+  return useMonthlyHistory(currentMonth).data?.firstMonth ?? currentMonth;
+}
+
 export function useRefreshWallet(): () => Promise<void> {
   const { queryClient } = useAccount();
   return () => refreshQueries(queryClient, WALLET_KEY);
@@ -55,6 +61,10 @@ export function subscribeToWallet({ socket, clock, queryClient }: Account): void
   const refreshWallet = () => void refreshQueries(queryClient, WALLET_KEY);
 
   socket.addListener('withdrawal.updated', refreshWallet);
+  socket.addListener(
+    'bank_account.updated',
+    () => void refreshQueries(queryClient, BANK_ACCOUNTS_KEY),
+  );
   // Completing a visit posts its earning, and a refunded visit stays completed.
   socket.addListener('booking.updated', ({ status }) => {
     if (status === 'completed') refreshWallet();

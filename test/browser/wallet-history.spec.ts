@@ -5,7 +5,7 @@ import { fundWallet, HOLD_MS, refundBooking } from '../support/wallet';
 import { expect, getButton, openApp, test } from './fixtures';
 import { capturePrinting } from './print-steps';
 import { waitForSocket } from './socket-steps';
-import { expectAvailableBalance } from './wallet-steps';
+import { expectAvailableBalance, failReads } from './wallet-steps';
 
 test('pending money becomes available by itself at its release time', async ({
   page,
@@ -56,7 +56,30 @@ test('a refund leaves the wallet without a refresh', async ({ page, practice }) 
   await expect(getButton(page, /^Refund/)).toContainText('−₹680');
 });
 
-test("a chart bar picks its month's totals and history", async ({ page, practice }) => {
+test('a balance that fails to reload is marked as out of date until it loads', async ({
+  page,
+  practice,
+}) => {
+  const { booking } = await fundWallet(practice);
+  await openApp(page, practice, '/wallet');
+  await expectAvailableBalance(page, '₹680');
+  await waitForSocket(practice);
+  await failReads(page, '/wallet');
+  const notice = page.getByText('These amounts may be out of date');
+
+  await refundBooking(practice, booking.id);
+  await expect(notice).toBeVisible();
+  await page.unrouteAll();
+  await getButton(page, 'Retry').click();
+
+  await expectAvailableBalance(page, '₹0');
+  await expect(notice).toBeHidden();
+});
+
+test('a chart bar picks the month of the totals, the history and the statement', async ({
+  page,
+  practice,
+}) => {
   await createCompletedBooking(practice);
   practice.server.setTime('2027-02-02T09:00:00+05:30');
   await openApp(page, practice, '/wallet');
@@ -66,6 +89,8 @@ test("a chart bar picks its month's totals and history", async ({ page, practice
 
   await expect(page.getByText('1 visit · ₹680 after commission')).toBeVisible();
   await expect(getButton(page, /^Visit with Meera/)).toBeVisible();
+  await getButton(page, 'Statement').click();
+  await expect(page.getByRole('heading', { name: '1 Jan 2027 to 31 Jan 2027' })).toBeVisible();
 });
 
 test("a financial year's CSV is saved as the server wrote it", async ({ page, practice }) => {

@@ -11,3 +11,12 @@ export async function reviewWithdrawal(page: Page, typedAmount: string) {
   await page.getByLabel('Amount').fill(typedAmount);
   await getButton(page, 'Review withdrawal').click();
 }
+
+/** Answers each GET of the API's `path` with a 503, while the socket and `/health` keep working. */
+export function failReads(page: Page, path: string) {
+  return page.route(
+    (url) => url.pathname === path,
+    (route) =>
+      route.request().method() === 'GET' ? route.fulfill({ status: 503 }) : route.continue(),
+  );
+}

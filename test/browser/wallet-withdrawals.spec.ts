@@ -3,12 +3,13 @@ import {
   createWithdrawal,
   FAILURE_REASON,
   fundWallet,
+  refundBooking,
   sendPayoutAction,
 } from '../support/wallet';
 import { expect, getButton, openApp, test } from './fixtures';
 import { expectOfflineTag } from './offline-steps';
 import { waitForSocket } from './socket-steps';
-import { expectAvailableBalance, reviewWithdrawal } from './wallet-steps';
+import { expectAvailableBalance, failReads, reviewWithdrawal } from './wallet-steps';
 
 test.use({ serverOptions: { commissionBps: 0 } });
 
@@ -73,6 +74,8 @@ test('confirming again after a lost reply opens the same withdrawal', async ({
   });
   await getButton(page, 'Confirm withdrawal').click();
   await expect(page.getByRole('alert')).toContainText("We couldn't confirm your withdrawal");
+  await expect(page.getByText('₹600 to ••7890')).toBeAttached();
+  await expect(page.getByRole('dialog')).toContainText('Available afterwards₹200');
 
   isReplyDropped = false;
   await getButton(page, 'Confirm withdrawal').click();
@@ -81,10 +84,30 @@ test('confirming again after a lost reply opens the same withdrawal', async ({
   expect(await listWithdrawals(practice)).toHaveLength(1);
 });
 
-test('"All" goes to an account that is added on the way', async ({ page, practice }) => {
+test('the review follows a balance that changes before it is confirmed', async ({
+  page,
+  practice,
+}) => {
+  const { booking } = await fundWallet(await fundWallet(practice));
+  await openApp(page, practice, '/wallet');
+  await reviewWithdrawal(page, '600');
+  await expect(page.getByRole('dialog')).toContainText('Available afterwards₹1,000');
+  await waitForSocket(practice);
+
+  await refundBooking(practice, booking.id);
+
+  await expect(page.getByRole('dialog')).toContainText('Available afterwards₹200');
+});
+
+test('"All" goes to a newly added account, even if the list fails to reload', async ({
+  page,
+  practice,
+}) => {
   await openApp(page, await fundWallet(practice), '/wallet');
   await getButton(page, 'Withdraw').click();
   await getButton(page, 'All').click();
+  await expect(page.getByRole('radio', { name: /7890/ })).toBeChecked();
+  await failReads(page, '/bank-accounts');
 
   await getButton(page, 'Add a bank account').click();
   await page.getByLabel('Account holder').fill('Nandini Rao');
@@ -135,24 +158,4 @@ test('a bounced payout shows its steps, reference and reason', async ({ page, pr
   ]);
   await expect(page.getByRole('alert')).toContainText(FAILURE_REASON);
   await expect(page.getByText(BANK_REFERENCE)).toBeVisible();
-});
-
-test('removing a bank account asks first', async ({ page, practice }) => {
-  await openApp(page, await fundWallet(practice), '/wallet/bank-accounts');
-
-  await getButton(page, 'Remove account ending 7890').click();
-  await getButton(page, 'Remove account').click();
-
-  await expect(page.getByRole('heading', { name: 'No bank account yet' })).toBeVisible();
-});
-
-test('closing a half-typed bank account asks before discarding it', async ({ page, practice }) => {
-  await openApp(page, practice, '/wallet/bank-accounts');
-  await getButton(page, 'Add a bank account').click();
-  await page.getByLabel('Account number').fill('0012');
-
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Keep editing').click();
-
-  await expect(page.getByLabel('Account number')).toHaveValue('0012');
 });

@@ -21,11 +21,11 @@ export class WalletModel {
   constructor(private readonly getNow: () => number) {}
 
   getBalances() {
-    const keptVisits = this.visits.filter(({ isRefunded }) => !isRefunded);
-    const heldVisits = keptVisits.filter(({ releaseAt }) => releaseAt > this.getNow());
+    const unrefundedVisits = this.visits.filter(({ isRefunded }) => !isRefunded);
+    const pendingVisits = unrefundedVisits.filter(({ releaseAt }) => releaseAt > this.getNow());
     const debits = this.withdrawals.filter(({ status }) => status !== 'failed');
-    const lifetimeMinor = sumAmounts(keptVisits.map(({ netMinor }) => netMinor));
-    const pendingMinor = sumAmounts(heldVisits.map(({ netMinor }) => netMinor));
+    const lifetimeMinor = sumAmounts(unrefundedVisits.map(({ netMinor }) => netMinor));
+    const pendingMinor = sumAmounts(pendingVisits.map(({ netMinor }) => netMinor));
     const withdrawnMinor = sumAmounts(debits.map(({ amountMinor }) => amountMinor));
     const availableMinor = lifetimeMinor - pendingMinor - withdrawnMinor;
     return { availableMinor, pendingMinor, lifetimeMinor };

@@ -2,7 +2,7 @@ import { addCalendarDays } from '../time/calendar';
 import { formatDate, getMonthName } from '../time/format';
 import type { Period } from './schemas';
 
-export const CHART_MONTH_COUNT = 6;
+const CHART_MONTH_COUNT = 6;
 
 /** The first day of the personal tax year, where it is not 1 January. */
 const FINANCIAL_YEAR_STARTS: Record<string, string> = {
@@ -30,7 +30,14 @@ export function getMonthPeriod(month: string): Period {
   return { from: `${month}-01`, to: addCalendarDays(`${addMonths(month, 1)}-01`, -1) };
 }
 
-/** The chart moves back from `currentMonth` a whole page at a time, so a tapped bar stays put. */
+/** Earliest first. */
+export function listChartMonths(lastMonth: string): string[] {
+  return Array.from({ length: CHART_MONTH_COUNT }, (_, index) =>
+    addMonths(lastMonth, index + 1 - CHART_MONTH_COUNT),
+  );
+}
+
+/** The chart moves back from `currentMonth` a whole page at a time, so a tapped bar does not move. */
 export function getChartLastMonth(selectedMonth: string, currentMonth: string): string {
   let lastMonth = currentMonth;
   while (addMonths(lastMonth, -CHART_MONTH_COUNT) >= selectedMonth) {

@@ -7,7 +7,7 @@ import { formatPeriod } from './periods';
 import { EARNING_HOLD_HOURS } from './rules';
 import type { Period, PeriodSummary } from './schemas';
 import { describeEntry, type StatementEntry } from './statement';
-import { listTotalLines } from './totals';
+import { TOTAL_LINES } from './totals';
 
 const STYLES = new Html(`
   @page { size: A4; margin: 40pt; }
@@ -34,11 +34,11 @@ export type StatementHeading = {
 
 export function renderStatementStart(heading: StatementHeading): Html {
   const { practitioner, period, summary, currency } = heading;
-  const totalRows = listTotalLines(summary).map(
-    ({ label, amountMinor }) =>
+  const totalRows = TOTAL_LINES.map(
+    ({ label, field }) =>
       html`<tr>
         <td>${label}</td>
-        <td class="amount">${formatExactMoney(amountMinor, currency)}</td>
+        <td class="amount">${formatExactMoney(summary[field], currency)}</td>
       </tr>`,
   );
   // Prettier would close the elements that `renderStatementEnd` closes.

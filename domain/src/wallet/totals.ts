@@ -10,12 +10,10 @@ export function sumEntries(totals: LedgerTotals): number {
 }
 
 /** The lines that lead from an opening balance to a closing balance. */
-export function listTotalLines(totals: LedgerTotals) {
-  return [
-    { label: 'Fees', amountMinor: totals.feesMinor },
-    { label: 'Commission', amountMinor: totals.commissionMinor },
-    { label: 'Refunds', amountMinor: totals.refundsMinor },
-    { label: 'Withdrawals', amountMinor: totals.withdrawalsMinor },
-    { label: 'Withdrawals returned', amountMinor: totals.returnsMinor },
-  ];
-}
+export const TOTAL_LINES = [
+  { label: 'Fees', field: 'feesMinor' },
+  { label: 'Commission', field: 'commissionMinor' },
+  { label: 'Refunds', field: 'refundsMinor' },
+  { label: 'Withdrawals', field: 'withdrawalsMinor' },
+  { label: 'Withdrawals returned', field: 'returnsMinor' },
+] as const;

@@ -1,7 +1,7 @@
 // No cell holds text that a person typed, so none can be read as a formula, and the file is ASCII.
 import { formatDecimal } from '@loupe/domain/money/format';
 import { describeEntry } from '@loupe/domain/wallet/statement';
-import { listTotalLines } from '@loupe/domain/wallet/totals';
+import { TOTAL_LINES } from '@loupe/domain/wallet/totals';
 import { stringify } from 'csv-stringify/sync';
 
 import type { Statement } from './statement';
@@ -39,11 +39,11 @@ export async function* generateStatementCsv(statement: Statement): AsyncGenerato
     yield stringify(records, CSV_OPTIONS);
   }
 
-  const totals = listTotalLines(summary).map(({ label, amountMinor }) => ({
+  const totals = TOTAL_LINES.map(({ label, field }) => ({
     Type: 'total',
     Description: label,
     Currency: currency,
-    Total: formatAmount(amountMinor),
+    Total: formatAmount(summary[field]),
   }));
   const closing = createBalanceRecord(period.to, 'Closing balance', summary.closingBalanceMinor);
   yield stringify([...totals, closing], CSV_OPTIONS);

@@ -1,6 +1,6 @@
 import { addCalendarDays } from '@loupe/domain/time/calendar';
 import { toNullableInstant } from '@loupe/domain/time/zone';
-import { addMonths, CHART_MONTH_COUNT, getMonthPeriod } from '@loupe/domain/wallet/periods';
+import { getMonthPeriod, listChartMonths } from '@loupe/domain/wallet/periods';
 import type {
   LedgerTotals,
   MonthlyHistory,
@@ -88,10 +88,10 @@ export function getMonthlyHistory(
   practitionerId: string,
   lastMonth: string,
 ): MonthlyHistory {
-  const months = Array.from({ length: CHART_MONTH_COUNT }, (_, index) => {
-    const month = addMonths(lastMonth, index + 1 - CHART_MONTH_COUNT);
-    return { month, ...getPeriodSummary(context, practitionerId, getMonthPeriod(month)) };
-  });
+  const months = listChartMonths(lastMonth).map((month) => ({
+    month,
+    ...getPeriodSummary(context, practitionerId, getMonthPeriod(month)),
+  }));
   const firstEntry = context.db.getRow<{ month: string }>(
     `SELECT substr(postedOn, 1, 7) AS month FROM ledger_entries
      WHERE practitionerId = :practitionerId ORDER BY postedOn LIMIT 1`,

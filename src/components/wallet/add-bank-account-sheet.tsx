@@ -40,13 +40,18 @@ function BankAccountForm({ onAdded }: { onAdded: (account: BankAccount) => void 
   const { numberLabel, isNumberDigitsOnly, codeLabel, codeHint } = getBankFormat(currency);
   const addAccount = useAddBankAccount();
   const offlineRefusal = useOfflineRefusal('add this account');
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(createBankAccountFormSchema(currency)),
     defaultValues: { holderName: '', accountNumber: '', repeatedNumber: '', bankCode: '' },
   });
   useReportUnsavedText(formState.isDirty);
   const submitForm = handleSubmit((input) => addAccount.mutate(input, { onSuccess: onAdded }));
   const numberInputMode = isNumberDigitsOnly ? 'numeric' : 'text';
+
+  function getNextKeyProps(nextField: Parameters<typeof setFocus>[0]) {
+    const onSubmitEditing = () => setFocus(nextField);
+    return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing } as const;
+  }
 
   return (
     <>
@@ -57,6 +62,7 @@ function BankAccountForm({ onAdded }: { onAdded: (account: BankAccount) => void 
         hint="The name exactly as the bank has it."
         autoCapitalize="words"
         autoComplete="name"
+        {...getNextKeyProps('accountNumber')}
       />
       <FormTextField
         {...IDENTIFIER_INPUT_PROPS}
@@ -64,6 +70,7 @@ function BankAccountForm({ onAdded }: { onAdded: (account: BankAccount) => void 
         name="accountNumber"
         label={numberLabel}
         inputMode={numberInputMode}
+        {...getNextKeyProps('repeatedNumber')}
       />
       <FormTextField
         {...IDENTIFIER_INPUT_PROPS}
@@ -71,6 +78,7 @@ function BankAccountForm({ onAdded }: { onAdded: (account: BankAccount) => void 
         name="repeatedNumber"
         label="Repeat the number"
         inputMode={numberInputMode}
+        {...getNextKeyProps('bankCode')}
       />
       <FormTextField
         {...IDENTIFIER_INPUT_PROPS}
@@ -78,6 +86,7 @@ function BankAccountForm({ onAdded }: { onAdded: (account: BankAccount) => void 
         name="bankCode"
         label={codeLabel}
         hint={codeHint}
+        onSubmitEditing={() => void submitForm()}
       />
       <ErrorNotice error={addAccount.error} />
       <Button

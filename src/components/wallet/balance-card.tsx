@@ -8,10 +8,15 @@ import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { sizes } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
+import { useWallet } from '@/data/wallet';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
 import { useWithdrawRefusal } from './use-withdraw-refusal';
+
+// A faster refetch would make the label flicker.
+const UPDATING_LABEL_DELAY_MS = 400;
 
 /** The largest type in which `amount` fits on one line of a 320-point screen. */
 function getAmountVariant(amount: string) {
@@ -41,10 +46,11 @@ export function BalanceCard({ wallet, onWithdraw }: { wallet: Wallet; onWithdraw
           {available}
         </Text>
       </Column>
+      <UpdatingLabel />
       <Row wrap gap="lg">
         <Touchable
           aria-label={`Pending ${pending}`}
-          onPress={() => router.push('/wallet/pending')}
+          onPress={() => router.navigate('/wallet/pending')}
           style={styles.figure}
         >
           <Row gap="xs">
@@ -83,6 +89,17 @@ export function BalanceCard({ wallet, onWithdraw }: { wallet: Wallet; onWithdraw
   );
 }
 
+function UpdatingLabel() {
+  const isFetchSlow = useDebouncedValue(useWallet().isFetching, UPDATING_LABEL_DELAY_MS);
+  if (!isFetchSlow) return null;
+  return (
+    <Text variant="small" color="inverseText" maxFontSizeMultiplier={1.4} style={styles.updating}>
+      Updating…
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   figure: { flexGrow: 2, justifyContent: 'center', minHeight: sizes.touchTarget, maxWidth: '100%' },
+  updating: { position: 'absolute', top: spacing.gutter, right: spacing.gutter },
 });

@@ -16,7 +16,7 @@ type EarningSheetProps = { transaction: Transaction; onClose: () => void };
 
 /** The arithmetic behind a visit's earning or refund. */
 export function EarningSheet({ transaction, onClose }: EarningSheetProps) {
-  const { visit, reference, state, bookingId } = transaction;
+  const { type, visit, reference, state, bookingId, createdAt } = transaction;
   const formatAmount = useMoneyFormatter();
   const today = useToday();
   if (!visit) return null;
@@ -25,7 +25,7 @@ export function EarningSheet({ transaction, onClose }: EarningSheetProps) {
 
   function openBooking() {
     onClose();
-    router.push(`/bookings/${bookingId}`);
+    router.navigate(`/bookings/${bookingId}`);
   }
 
   return (
@@ -42,6 +42,9 @@ export function EarningSheet({ transaction, onClose }: EarningSheetProps) {
       />
       <Divider />
       <DetailRow label="Your earning" value={netEarning} isTotal />
+      {type === 'earning' && (
+        <DetailRow label="Completed" value={formatDayAndTime(createdAt, today)} />
+      )}
       {visit.refundedAt === null ? (
         <DetailRow
           label={state === 'pending' ? 'Available from' : 'Available since'}

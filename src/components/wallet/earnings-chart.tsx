@@ -1,5 +1,5 @@
 import { getMonthName } from '@loupe/domain/time/format';
-import { formatMonth } from '@loupe/domain/wallet/periods';
+import { formatMonth, listChartMonths } from '@loupe/domain/wallet/periods';
 import type { MonthSummary } from '@loupe/domain/wallet/schemas';
 import { sumEarnings } from '@loupe/domain/wallet/totals';
 import { StyleSheet, View } from 'react-native';
@@ -13,19 +13,26 @@ const MAX_BAR_HEIGHT = 60;
 const MIN_BAR_HEIGHT = 3;
 
 type EarningsChartProps = {
-  months: MonthSummary[];
+  lastMonth: string;
+  /** One for each bar, or none until they have loaded. */
+  summaries: MonthSummary[];
   selectedMonth: string;
   onSelect: (month: string) => void;
 };
 
-export function EarningsChart({ months, selectedMonth, onSelect }: EarningsChartProps) {
+export function EarningsChart({
+  lastMonth,
+  summaries,
+  selectedMonth,
+  onSelect,
+}: EarningsChartProps) {
   const formatAmount = useMoneyFormatter();
-  const maxEarningsMinor = Math.max(1, ...months.map(sumEarnings));
+  const maxEarningsMinor = Math.max(1, ...summaries.map(sumEarnings));
   return (
     <View role="radiogroup" aria-label="Earnings by month" style={styles.chart}>
-      {months.map((summary) => {
-        const { month } = summary;
-        const earningsMinor = sumEarnings(summary);
+      {listChartMonths(lastMonth).map((month, index) => {
+        const summary = summaries[index];
+        const earningsMinor = summary ? sumEarnings(summary) : 0;
         const isSelected = month === selectedMonth;
         const height = Math.max(
           MIN_BAR_HEIGHT,
@@ -36,7 +43,7 @@ export function EarningsChart({ months, selectedMonth, onSelect }: EarningsChart
             key={month}
             role="radio"
             aria-checked={isSelected}
-            aria-label={`${formatMonth(month)}, ${formatAmount(earningsMinor)}`}
+            aria-label={`${formatMonth(month)}, ${summary ? formatAmount(earningsMinor) : 'not loaded'}`}
             onPress={() => onSelect(month)}
             style={styles.column}
           >

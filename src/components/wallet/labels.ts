@@ -2,6 +2,9 @@ import type { Withdrawal, WithdrawalStatus } from '@loupe/domain/wallet/schemas'
 
 import type { TagProps } from '@/components/ui/tag';
 
+/** Shown for an amount that has not loaded, which must never read as zero. */
+export const AMOUNT_PLACEHOLDER = '–';
+
 const STATUS_TAGS: Record<WithdrawalStatus, TagProps> = {
   requested: { label: 'Requested', tone: 'caution' },
   processing: { label: 'Processing', tone: 'caution' },

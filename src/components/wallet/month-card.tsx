@@ -1,5 +1,5 @@
 import { formatCount } from '@loupe/domain/text/plural';
-import { addMonths, formatMonth, getChartLastMonth } from '@loupe/domain/wallet/periods';
+import { addMonths, formatMonth, getChartLastMonth, getMonth } from '@loupe/domain/wallet/periods';
 import type { MonthSummary } from '@loupe/domain/wallet/schemas';
 import { sumEarnings } from '@loupe/domain/wallet/totals';
 
@@ -7,21 +7,28 @@ import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { useMonthlyHistory } from '@/data/wallet';
+import { useFirstMonth, useMonthlyHistory } from '@/data/wallet';
+import { useToday } from '@/hooks/use-clock';
 import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
 import { EarningsChart } from './earnings-chart';
+import { AMOUNT_PLACEHOLDER } from './labels';
 import { PeriodStepper } from './period-stepper';
 
-type MonthCardProps = { month: string; currentMonth: string; onChange: (month: string) => void };
+type MonthCardProps = { month: string; onSelect: (month: string) => void };
 
-export function MonthCard({ month, currentMonth, onChange }: MonthCardProps) {
-  const { data: history, isFetching } = useMonthlyHistory(getChartLastMonth(month, currentMonth));
+/** Keeps its layout while it has no data, so that the list below does not move under a tap. */
+export function MonthCard({ month, onSelect }: MonthCardProps) {
+  const currentMonth = getMonth(useToday());
+  const firstMonth = useFirstMonth(currentMonth);
+  const lastMonth = getChartLastMonth(month, currentMonth);
+  const { data: history, isLoading } = useMonthlyHistory(lastMonth);
   const formatAmount = useMoneyFormatter();
-  const summary = history?.months.find((item) => item.month === month);
+  const summaries = history?.months ?? [];
+  const summary = summaries.find((item) => item.month === month);
 
   function describeMonth(): string {
-    if (!summary) return isFetching ? 'Loading totals…' : "Totals didn't load. Pull down to retry.";
+    if (!summary) return isLoading ? 'Loading…' : 'Not loaded yet';
     if (summary.visitCount === 0 && summary.refundsMinor === 0) return 'No visits';
     const deductions = summary.refundsMinor === 0 ? 'commission' : 'commission and refunds';
     const visits = formatCount(summary.visitCount, 'visit');
@@ -34,36 +41,38 @@ export function MonthCard({ month, currentMonth, onChange }: MonthCardProps) {
         unit="month"
         title={formatMonth(month)}
         subtitle={describeMonth()}
-        hasPrevious={month > (history?.firstMonth ?? month)}
+        hasPrevious={month > firstMonth}
         hasNext={month < currentMonth}
-        onStep={(step) => onChange(addMonths(month, step))}
+        onStep={(step) => onSelect(addMonths(month, step))}
       />
-      {history && summary && (
-        <>
-          <EarningsChart months={history.months} selectedMonth={month} onSelect={onChange} />
-          <Divider />
-          <MonthTotals summary={summary} />
-        </>
-      )}
+      <EarningsChart
+        lastMonth={lastMonth}
+        summaries={summaries}
+        selectedMonth={month}
+        onSelect={onSelect}
+      />
+      <Divider />
+      <MonthTotals {...summary} />
     </Card>
   );
 }
 
-function MonthTotals({ summary }: { summary: MonthSummary }) {
+function MonthTotals(totals: Partial<MonthSummary>) {
+  const { feesMinor, commissionMinor, refundsMinor, withdrawalsMinor, returnsMinor } = totals;
   return (
     <Row wrap gap="md" justify="space-between">
-      <Total label="Fees" amountMinor={summary.feesMinor} />
-      <Total label="Commission" amountMinor={summary.commissionMinor} />
-      {summary.refundsMinor !== 0 && <Total label="Refunds" amountMinor={summary.refundsMinor} />}
-      <Total label="Payouts" amountMinor={summary.withdrawalsMinor} />
-      {summary.returnsMinor !== 0 && <Total label="Returned" amountMinor={summary.returnsMinor} />}
+      <Total label="Fees" amountMinor={feesMinor} />
+      <Total label="Commission" amountMinor={commissionMinor} />
+      {refundsMinor ? <Total label="Refunds" amountMinor={refundsMinor} /> : null}
+      <Total label="Payouts" amountMinor={withdrawalsMinor} />
+      {returnsMinor ? <Total label="Returned" amountMinor={returnsMinor} /> : null}
     </Row>
   );
 }
 
-function Total({ label, amountMinor }: { label: string; amountMinor: number }) {
+function Total({ label, amountMinor }: { label: string; amountMinor: number | undefined }) {
   const formatAmount = useMoneyFormatter();
-  const amount = formatAmount(amountMinor);
+  const amount = amountMinor === undefined ? AMOUNT_PLACEHOLDER : formatAmount(amountMinor);
   return (
     <Column role="group" accessible aria-label={`${label} ${amount}`}>
       <Text variant="caption" color="secondaryText">

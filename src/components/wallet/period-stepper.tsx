@@ -8,7 +8,7 @@ import { spacing } from '@/constants/theme';
 type PeriodStepperProps = {
   unit: 'month' | 'year';
   title: string;
-  subtitle: string;
+  subtitle?: string;
   hasPrevious: boolean;
   hasNext: boolean;
   onStep: (step: -1 | 1) => void;
@@ -29,9 +29,11 @@ export function PeriodStepper(props: PeriodStepperProps) {
         <Text role="heading" aria-level={2} variant="subheading" align="center">
           {title}
         </Text>
-        <Text variant="small" color="secondaryText" align="center">
-          {subtitle}
-        </Text>
+        {subtitle ? (
+          <Text variant="small" color="secondaryText" align="center">
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
       <IconButton
         icon="chevron-forward"

@@ -2,7 +2,6 @@ import { addCalendarDays } from '@loupe/domain/time/calendar';
 import {
   formatFinancialYear,
   formatMonth,
-  formatPeriod,
   getFinancialYear,
   getMonth,
   getMonthPeriod,
@@ -15,7 +14,7 @@ import { DateRangeCalendar } from '@/components/ui/date-calendar';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { useProfile } from '@/data/profile';
-import { useMonthlyHistory } from '@/data/wallet';
+import { useFirstMonth } from '@/data/wallet';
 import { useToday } from '@/hooks/use-clock';
 
 import { PeriodStepper } from './period-stepper';
@@ -34,10 +33,8 @@ type StatementPeriodProps = { period: Period; onChange: (period: Period) => void
 export function StatementPeriod({ period, onChange }: StatementPeriodProps) {
   const { currency } = useProfile();
   const today = useToday();
-  const currentMonth = getMonth(today);
-  const firstMonth = useMonthlyHistory(currentMonth).data?.firstMonth ?? currentMonth;
+  const firstMonth = useFirstMonth(getMonth(today));
   const [mode, setMode] = useState<PickerMode>('month');
-  const [pickedDates, setPickedDates] = useState<Period | null>(null);
 
   function selectPeriodAround(date: string, unit: PeriodUnit) {
     onChange(unit === 'year' ? getFinancialYear(date, currency) : getMonthPeriod(getMonth(date)));
@@ -45,13 +42,7 @@ export function StatementPeriod({ period, onChange }: StatementPeriodProps) {
 
   function selectMode(nextMode: PickerMode) {
     setMode(nextMode);
-    setPickedDates(null);
     if (nextMode !== 'dates') selectPeriodAround(today, nextMode);
-  }
-
-  function selectDates(dates: Period) {
-    setPickedDates(dates);
-    onChange(dates);
   }
 
   return (
@@ -59,7 +50,7 @@ export function StatementPeriod({ period, onChange }: StatementPeriodProps) {
       <SegmentedControl segments={MODES} value={mode} onChange={selectMode} />
       {mode === 'dates' ? (
         <Card>
-          <DateRangeCalendar value={pickedDates} maxDate={today} onChange={selectDates} />
+          <DateRangeCalendar value={period} maxDate={today} onChange={onChange} />
           <Text variant="small" color="secondaryText" align="center">
             Tap the first date, then the last.
           </Text>
@@ -68,8 +59,11 @@ export function StatementPeriod({ period, onChange }: StatementPeriodProps) {
         <Card>
           <PeriodStepper
             unit={mode}
-            title={mode === 'year' ? formatFinancialYear(period) : formatMonth(period.from)}
-            subtitle={formatPeriod(period)}
+            title={
+              mode === 'year'
+                ? formatFinancialYear(getFinancialYear(period.from, currency))
+                : formatMonth(period.from)
+            }
             hasPrevious={period.from > getMonthPeriod(firstMonth).from}
             hasNext={period.to < today}
             onStep={(step) =>

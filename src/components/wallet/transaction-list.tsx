@@ -6,11 +6,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/divider';
 import { PagedList } from '@/components/ui/paged-list';
+import { Column } from '@/components/ui/stack';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useRefreshWallet } from '@/data/wallet';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 
 import { EarningSheet } from './earning-sheet';
+import { StaleAmountsNotice } from './stale-amounts-notice';
 import type { TransactionRowProps } from './transaction-row';
 
 type TransactionListProps = {
@@ -29,7 +31,7 @@ export function TransactionList({ query, header, emptyState, RowComponent }: Tra
   const openedTransaction = transactions.find(({ id }) => id === openId);
 
   function openTransaction({ id, withdrawalId }: Transaction) {
-    if (withdrawalId) router.push(`/wallet/withdrawals/${withdrawalId}`);
+    if (withdrawalId) router.navigate(`/wallet/withdrawals/${withdrawalId}`);
     else setOpenId(id);
   }
 
@@ -51,7 +53,12 @@ export function TransactionList({ query, header, emptyState, RowComponent }: Tra
           </View>
         )}
         ItemSeparatorComponent={null}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <Column gap="md">
+            <StaleAmountsNotice isListStale={query.isRefetchError} />
+            {header}
+          </Column>
+        }
         ListHeaderComponentStyle={styles.header}
         emptyState={emptyState}
         refreshControl={refreshControl}

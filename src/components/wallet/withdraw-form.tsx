@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { formatAmountInput, getCurrencySymbol } from '@loupe/domain/money/format';
 import { getMinimumWithdrawal } from '@loupe/domain/wallet/rules';
-import type { Wallet } from '@loupe/domain/wallet/schemas';
+import type { BankAccount, Wallet } from '@loupe/domain/wallet/schemas';
 import { createWithdrawalFormSchema } from '@loupe/domain/wallet/withdrawal-form';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -18,11 +18,12 @@ import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
 import { BankAccountPicker } from './bank-account-picker';
 import { useWithdrawRefusal } from './use-withdraw-refusal';
-import type { WithdrawalDraft } from './withdraw-sheet';
 
 // Long enough that "6" is not called too small while "600" is being typed.
 const ERROR_DELAY_MS = 900;
 const NO_ACCOUNT_REFUSAL = { code: 'no_bank_account', message: 'Add a bank account to continue.' };
+
+export type WithdrawalDraft = { amountMinor: number; account: BankAccount };
 
 type WithdrawFormProps = {
   wallet: Wallet;
@@ -36,6 +37,7 @@ export function WithdrawForm({ wallet, draft, onReview }: WithdrawFormProps) {
   const formatAmount = useMoneyFormatter();
   const refusal = useWithdrawRefusal(wallet);
   const [account, selectAccount] = useSelectedAccount(draft?.account.id);
+  const hasNoAccount = useBankAccounts().data?.length === 0;
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createWithdrawalFormSchema(wallet)),
     defaultValues: { amountMinor: draft ? formatAmountInput(draft.amountMinor, currency) : '' },
@@ -72,7 +74,8 @@ export function WithdrawForm({ wallet, draft, onReview }: WithdrawFormProps) {
       </Text>
       <Button
         label="Review withdrawal"
-        refusal={refusal ?? (account ? null : NO_ACCOUNT_REFUSAL)}
+        refusal={refusal ?? (hasNoAccount ? NO_ACCOUNT_REFUSAL : null)}
+        disabled={!account}
         onPress={() => void submitForm()}
       />
     </>

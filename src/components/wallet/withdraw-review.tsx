@@ -1,4 +1,5 @@
 import { formatExactMoney } from '@loupe/domain/money/format';
+import { checkWithdrawalAmount } from '@loupe/domain/wallet/rules';
 import type { Wallet } from '@loupe/domain/wallet/schemas';
 import { useState } from 'react';
 
@@ -13,7 +14,8 @@ import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
 import { DetailRow } from './detail-row';
 import { PayeeDetails } from './payee-details';
-import type { WithdrawalDraft } from './withdraw-sheet';
+import { useWithdrawRefusal } from './use-withdraw-refusal';
+import type { WithdrawalDraft } from './withdraw-form';
 
 type WithdrawReviewProps = {
   draft: WithdrawalDraft;
@@ -27,18 +29,33 @@ type WithdrawReviewProps = {
 export function WithdrawReview(props: WithdrawReviewProps) {
   const { draft, wallet, isPending, error, onConfirm, onEdit } = props;
   const formatAmount = useMoneyFormatter();
-  // Only being offline disables Confirm. After a lost reply, the open withdrawal may be this very
-  // one, and confirming again is how the user finds that out.
   const offlineRefusal = useOfflineRefusal('withdraw');
-  // Fixed at the start of the review, because the live balance would count the amount twice then.
-  const [remainingMinor] = useState(wallet.availableMinor - draft.amountMinor);
+  const walletRefusal =
+    useWithdrawRefusal(wallet) ?? checkWithdrawalAmount(draft.amountMinor, wallet);
+  const [balanceAtConfirmMinor, setBalanceAtConfirmMinor] = useState(wallet.availableMinor);
+
+  // Until a reply arrives, `wallet` may already include this withdrawal. It must then neither be
+  // debited again on screen nor block the retry that reveals the outcome.
+  const isOutcomeUnknown = isPending || isTransientError(error);
+  const balanceMinor = isOutcomeUnknown ? balanceAtConfirmMinor : wallet.availableMinor;
+  const refusal = isOutcomeUnknown ? offlineRefusal : walletRefusal;
+
+  function confirmWithdrawal() {
+    setBalanceAtConfirmMinor(balanceMinor);
+    onConfirm();
+  }
 
   return (
     <>
       <Text variant="title">{formatExactMoney(draft.amountMinor, wallet.currency)}</Text>
       <PayeeDetails payee={draft.account} />
       <Divider />
-      <DetailRow label="Available afterwards" value={formatAmount(remainingMinor)} />
+      {!refusal && (
+        <DetailRow
+          label="Available afterwards"
+          value={formatAmount(balanceMinor - draft.amountMinor)}
+        />
+      )}
       {!draft.account.verified && (
         <Notice title="This account is not yet verified. Check its details before you confirm." />
       )}
@@ -49,16 +66,16 @@ export function WithdrawReview(props: WithdrawReviewProps) {
           body="Confirm again. If it already went through, it won't be made twice."
         />
       ) : (
-        <ErrorNotice error={error} />
+        <ErrorNotice error={refusal ? null : error} />
       )}
       <Text variant="small" color="secondaryText">
         A withdrawal cannot be cancelled once you confirm it.
       </Text>
       <Button
         label="Confirm withdrawal"
-        refusal={offlineRefusal}
+        refusal={refusal}
         isLoading={isPending}
-        onPress={onConfirm}
+        onPress={confirmWithdrawal}
       />
       <Button label="Edit" variant="secondary" disabled={isPending} onPress={onEdit} />
     </>

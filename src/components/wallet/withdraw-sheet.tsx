@@ -1,14 +1,12 @@
-import type { BankAccount, Wallet, Withdrawal } from '@loupe/domain/wallet/schemas';
+import type { Wallet, Withdrawal } from '@loupe/domain/wallet/schemas';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Sheet } from '@/components/ui/sheet';
 import { useRequestWithdrawal } from '@/data/withdrawals';
 
-import { WithdrawForm } from './withdraw-form';
+import { type WithdrawalDraft, WithdrawForm } from './withdraw-form';
 import { WithdrawReview } from './withdraw-review';
-
-export type WithdrawalDraft = { amountMinor: number; account: BankAccount };
 
 export function WithdrawSheet({ wallet, onClose }: { wallet: Wallet; onClose: () => void }) {
   const [draft, setDraft] = useState<WithdrawalDraft>();
@@ -27,7 +25,7 @@ export function WithdrawSheet({ wallet, onClose }: { wallet: Wallet; onClose: ()
 
   function openWithdrawal({ id }: Withdrawal) {
     onClose();
-    router.push(`/wallet/withdrawals/${id}`);
+    router.navigate(`/wallet/withdrawals/${id}`);
   }
 
   // Closing during the request would hide its result.

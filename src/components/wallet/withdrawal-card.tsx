@@ -20,7 +20,7 @@ export function WithdrawalCard({ withdrawal }: { withdrawal: Withdrawal }) {
   const formatAmount = useMoneyFormatter();
   const today = useToday();
   return (
-    <Touchable onPress={() => router.push(`/wallet/withdrawals/${id}`)}>
+    <Touchable onPress={() => router.navigate(`/wallet/withdrawals/${id}`)}>
       <Card>
         <Row>
           <Column fill>

@@ -39,7 +39,7 @@ export function WithdrawalDetails({ withdrawal }: { withdrawal: Withdrawal }) {
             label="Check bank accounts"
             variant="tinted"
             size="compact"
-            onPress={() => router.push('/wallet/bank-accounts')}
+            onPress={() => router.navigate('/wallet/bank-accounts')}
           />
         )}
       </Card>
@@ -52,7 +52,7 @@ export function WithdrawalDetails({ withdrawal }: { withdrawal: Withdrawal }) {
       <Button
         label="Contact support"
         variant="secondary"
-        onPress={() => router.push('/help/contact')}
+        onPress={() => router.navigate('/help/contact')}
       />
     </>
   );

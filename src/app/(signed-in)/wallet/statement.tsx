@@ -1,7 +1,9 @@
+import { monthSchema } from '@loupe/domain/api/fields';
 import { getMonth, getMonthPeriod, truncatePeriod } from '@loupe/domain/wallet/periods';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { QueryView } from '@/components/ui/query-view';
+import { QueryFallback } from '@/components/ui/query-view';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { StatementActions } from '@/components/wallet/statement-actions';
@@ -12,7 +14,8 @@ import { useToday } from '@/hooks/use-clock';
 
 export default function StatementRoute() {
   const today = useToday();
-  const [selectedPeriod, setSelectedPeriod] = useState(() => getMonthPeriod(getMonth(today)));
+  const initialMonth = monthSchema.safeParse(useLocalSearchParams().month).data ?? getMonth(today);
+  const [selectedPeriod, setSelectedPeriod] = useState(getMonthPeriod(initialMonth));
   const period = truncatePeriod(selectedPeriod, today);
   const query = usePeriodSummary(period);
   return (
@@ -21,10 +24,12 @@ export default function StatementRoute() {
       footer={<StatementActions period={period} summary={query.data} />}
     >
       <ScrollBody onRefresh={query.refetch}>
-        <StatementPeriod period={selectedPeriod} onChange={setSelectedPeriod} />
-        <QueryView query={query}>
-          {(summary) => <StatementSummary period={period} summary={summary} />}
-        </QueryView>
+        <StatementPeriod period={period} onChange={setSelectedPeriod} />
+        {query.data || query.isLoading ? (
+          <StatementSummary period={period} summary={query.data} />
+        ) : (
+          <QueryFallback query={query} />
+        )}
       </ScrollBody>
     </StackScreen>
   );
