@@ -5,6 +5,7 @@ import { deleteExpiredCodes } from './auth/sign-in-codes';
 import { applyDueDeadlines } from './bookings/deadlines';
 import { sweepCalls } from './calls/presence';
 import type { Context } from './context';
+import { deleteUnreferencedFiles } from './files/cleanup';
 
 const SWEEP_INTERVAL_MS = 2 * SECOND_MS;
 
@@ -13,6 +14,7 @@ const jobs: ((context: Context) => void)[] = [
   sweepCalls,
   deleteExpiredCodes,
   deleteExpiredSessions,
+  deleteUnreferencedFiles,
   ({ outboxWorker }) => outboxWorker.deliverDueMessages(),
 ];
 

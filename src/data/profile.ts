@@ -1,6 +1,6 @@
 import { profileRoutes } from '@loupe/domain/profile/routes';
 import { needsSubmission } from '@loupe/domain/profile/rules';
-import type { Practitioner, ProfileInput } from '@loupe/domain/profile/schemas';
+import type { Practitioner, ProfileUpdate } from '@loupe/domain/profile/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
@@ -36,7 +36,7 @@ export function useAcceptTerms() {
 export function useSaveProfile() {
   const { api, queryClient, socket, storage } = useAccount();
   return useMutation({
-    async mutationFn(body: ProfileInput) {
+    async mutationFn(body: ProfileUpdate) {
       const sentEdits = await loadProfileEdits(storage);
       const profile = await api.callRoute(profileRoutes.save, { body });
       await clearSavedEdits(storage, sentEdits);
@@ -50,6 +50,8 @@ export function useSaveProfile() {
       // The slot length and the time zone affect every slot and every displayed time.
       void refreshQueries(queryClient);
     },
+    // The cached revision is stale after a conflict, or after a save whose reply was lost.
+    onError: () => void refreshQueries(queryClient, PROFILE_KEY),
     meta: { showsErrorInline: true },
   });
 }

@@ -33,6 +33,7 @@ test('search puts the answer to a typed question first', async (testContext) => 
     'failed withdrawals': 'What if a withdrawal fails?',
     'patient doesn’t join': "What happens if the patient doesn't join?",
     'no show': "What happens if the patient doesn't join?",
+    'change fees': 'How do I change my fee or the length of a visit?',
     holiday: 'How do I take time off?',
   };
 

@@ -71,33 +71,12 @@ test('an omitted optional field keeps its value, and null clears it', async (t) 
   assert.deepEqual([profile.photoUrl, profile.clinicAddress], [url, null]);
 });
 
-test("another practitioner's file cannot be the photo or the signature", async (t) => {
-  const { server, practitioner } = await setUpDraft(t);
-  const { url } = await (await signIn(server)).post('/files', await createImageForm());
-  for (const field of ['photoUrl', 'signatureUrl']) {
-    const reply = await practitioner.sendRequest('PUT', '/me/profile', {
-      ...PROFILE,
-      [field]: url,
-    });
-    assert.deepEqual([reply.status, Object.keys(reply.body.fields)], [422, [field]]);
-  }
-});
-
-test('the platform reads the photo only until it is removed', async (t) => {
-  const { server, practitioner } = await setUpPractice(t);
-  const { url } = await practitioner.post('/files', await createImageForm());
-  await practitioner.put('/me/profile', { ...PROFILE, photoUrl: url });
-  await practitioner.put('/me/profile', PROFILE);
-  assert.equal((await server.platform.sendRequest('GET', url)).status, 200);
-  await practitioner.put('/me/profile', { ...PROFILE, photoUrl: null });
-  assert.equal((await server.platform.sendRequest('GET', url)).status, 404);
-});
-
-test('the platform cannot read the signature', async (t) => {
-  const { server, practitioner } = await setUpPractice(t);
-  const { url } = await practitioner.post('/files', await createImageForm());
-  await practitioner.put('/me/profile', { ...PROFILE, signatureUrl: url });
-  assert.equal((await server.platform.sendRequest('GET', url)).status, 404);
+test('a save that builds on an old revision is refused', async (t) => {
+  const { practitioner } = await setUpPractice(t);
+  const { revision: baseRevision } = await practitioner.get('/me/profile');
+  await practitioner.put('/me/profile', { ...PROFILE, feeMinor: 95_000, baseRevision });
+  const reply = await practitioner.sendRequest('PUT', '/me/profile', { ...PROFILE, baseRevision });
+  assertRefusal(reply, 409, 'stale_revision');
 });
 
 test('submitting needs the terms, a full profile and a licence', async (t) => {

@@ -8,7 +8,7 @@ import {
   documentKindSchema,
   practitionerSchema,
   practitionerStatusSchema,
-  profileInputSchema,
+  profileUpdateSchema,
   publicPractitionerSchema,
   timeZoneOptionSchema,
 } from './schemas';
@@ -26,7 +26,7 @@ export const profileRoutes = {
     path: '/me/profile',
     summary: 'Save the profile. An omitted optional field keeps its value, and null clears it.',
     roles: ['practitioner'],
-    body: profileInputSchema,
+    body: profileUpdateSchema,
     reply: practitionerSchema,
   }),
   acceptTerms: defineRoute({

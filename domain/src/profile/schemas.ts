@@ -77,6 +77,12 @@ export const profileInputSchema = z.object({
 });
 export type ProfileInput = z.infer<typeof profileInputSchema>;
 
+export const profileUpdateSchema = profileInputSchema.extend({
+  /** The `revision` that the edit builds on. If it is given, a stale one is refused. */
+  baseRevision: z.int().optional(),
+});
+export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
+
 export const documentKindSchema = z.enum(['license', 'degree', 'id']);
 export type DocumentKind = z.infer<typeof documentKindSchema>;
 

@@ -18,14 +18,15 @@ type Attachment = {
   readers: Reader[];
 };
 
-/** Checks that `owner` uploaded the file at `url`, and lets `readers` read it. */
+/** Checks that `owner` uploaded the file at `url`, counts a reference, and lets `readers` read it. */
 export function attachFile({ db }: Context, { url, field, owner, readers }: Attachment): void {
   const fileId = url.startsWith(FILE_URL_PREFIX) ? url.slice(FILE_URL_PREFIX.length) : '';
-  const isOwned = db.getRow(
-    'SELECT 1 FROM files WHERE id = :fileId AND ownerRole = :ownerRole AND ownerId = :ownerId',
+  const changedRowCount = db.runStatement(
+    `UPDATE files SET referenceCount = referenceCount + 1
+     WHERE id = :fileId AND ownerRole = :ownerRole AND ownerId = :ownerId`,
     { fileId, ownerRole: owner.role, ownerId: owner.id },
   );
-  if (!isOwned) throw createInvalidFieldError(field, 'Upload that file first.');
+  if (changedRowCount === 0) throw createInvalidFieldError(field, 'Upload that file first.');
 
   for (const { role, id = EVERY_READER_ID } of readers) {
     db.runStatement(

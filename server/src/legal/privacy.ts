@@ -14,14 +14,15 @@ export function buildPrivacyPolicy({ publicUrl }: ServerConfig): LegalDocument {
           "To run your visits: each patient's name, age, sex, stated allergies, concern and photos, the history of the booking, who was in the call and for how long, chat messages and images, your private notes, and your prescriptions, drafts and templates.",
           'To pay you: your earnings, withdrawals and bank accounts.',
           'To inform and support you: your notifications and their settings, and your support tickets with their screenshots.',
+          'To hold everyone to account: an audit trail of each request that reads or changes patient records, and of all that our reviewers do. An entry has the time, the account, the action and the ids of the records. It has no names or clinical text.',
         ],
       },
       {
         heading: 'Who sees it',
         paragraphs: [
           'Patients, through the patient app, see your approved profile and open slots, and their own bookings, chats and shared prescriptions. They do not see your mobile number, credential documents, drafts, private notes or wallet. Other practitioners see none of your records.',
-          'Our reviewers and support team see your profile, mobile number and documents, your withdrawals with the full account number, your tickets, and any booking that they cancel or refund. The people who run our server have access to its database and backups.',
-          "Anyone who has a prescription's QR code can see the prescriber, the date, the patient's initials, the medicines, and whether it is current. That page shows no diagnosis or notes.",
+          'Our reviewers and support team see your profile, mobile number and documents, your withdrawals with the full account number, your tickets, the audit trail, and any booking that they cancel or refund. The people who run our server have access to its database and backups.',
+          "Anyone who has a prescription's QR code can see the prescriber, the date, the patient's initials, the medicines with their dosing, and whether it is current. That page shows no diagnosis or notes.",
           'Our SMS provider receives your number and the texts that we send you. Banks receive what a payout needs. We disclose other data only where the law requires it.',
         ],
       },
@@ -35,7 +36,7 @@ export function buildPrivacyPolicy({ publicUrl }: ServerConfig): LegalDocument {
       {
         heading: 'On your phone',
         paragraphs: [
-          'So that it works offline, Loupe keeps recent lists, drafts and unsent messages on your phone, encrypted with a key in its secure storage. In a browser the key lasts until you close the tab. Signing out wipes this data. A PDF or spreadsheet that you export is yours to protect.',
+          'So that it works offline, Loupe keeps recent lists, drafts and unsent messages on your phone, encrypted with a key in its secure storage. In a browser the key lasts until you close the tab. Signing out wipes this data. If your sign-in ends in any other way, the lists are wiped, and what you have not sent stays encrypted until you sign in again. A PDF or spreadsheet that you export is yours to protect.',
           'Texts and lock-screen notifications never hold a patient name or clinical text.',
         ],
       },
@@ -54,8 +55,8 @@ export function buildPrivacyPolicy({ publicUrl }: ServerConfig): LegalDocument {
       {
         heading: 'How long we keep it',
         paragraphs: [
-          'A sign-in code works for 5 minutes, and a sign-in ends after 30 days without use. A credential document is deleted when you remove it, though it can remain in a backup.',
-          'Your profile and tickets, and clinical and financial records such as bookings, chats, shared prescriptions and wallet entries, are not deleted automatically. A removed bank account stays in your history by its last four digits.',
+          'A sign-in code works for 5 minutes, and a sign-in ends after 30 days without use. A document, photo or signature is deleted when you remove or replace it, except that a shared prescription keeps its signature. An upload that you never save or send is deleted after 30 days. A deleted file can remain in a backup.',
+          'Your profile and tickets, the audit trail, and clinical and financial records such as bookings, chats, shared prescriptions and wallet entries, are not deleted automatically. A removed bank account stays in your history by its last four digits.',
         ],
       },
       {

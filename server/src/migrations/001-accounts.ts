@@ -83,8 +83,10 @@ CREATE TABLE files (
   ownerRole TEXT NOT NULL CHECK (ownerRole IN ('practitioner', 'patient')),
   ownerId TEXT NOT NULL,
   contentType TEXT NOT NULL,
+  referenceCount INTEGER NOT NULL DEFAULT 0 CHECK (referenceCount >= 0),
   createdAt INTEGER NOT NULL
 ) STRICT;
+CREATE INDEX files_unreferenced ON files (createdAt) WHERE referenceCount = 0;
 
 -- Who may read a file besides its owner. A readerId of '*' is every caller with that role.
 CREATE TABLE file_grants (

@@ -3,20 +3,14 @@ import {
   checkQualificationYears,
   needsSubmission,
 } from '@loupe/domain/profile/rules';
-import type { Practitioner, ProfileInput } from '@loupe/domain/profile/schemas';
+import type { Practitioner, ProfileUpdate } from '@loupe/domain/profile/schemas';
 import { isKnownTimeZone, toLocalDate } from '@loupe/domain/time/zone';
 
 import type { Context } from '../context';
-import { attachFile, type Reader } from '../files/access';
-import { FILE_URL_PREFIX } from '../files/storage';
 import { assertAllowed, createConflictError, createInvalidFieldError } from '../http/refusals';
 import { createNotification } from '../notifications/notifications';
+import { replaceImages } from './images';
 import { getPractitioner, getPractitionerRow } from './practitioners';
-
-const IMAGE_READERS: Record<'photoUrl' | 'signatureUrl', Reader[]> = {
-  photoUrl: [{ role: 'office' }, { role: 'platform' }, { role: 'patient' }],
-  signatureUrl: [{ role: 'office' }],
-};
 
 export function acceptTerms(context: Context, id: string): Practitioner {
   context.db.runStatement(
@@ -26,7 +20,8 @@ export function acceptTerms(context: Context, id: string): Practitioner {
   return getPractitioner(context, id);
 }
 
-export function saveProfile(context: Context, id: string, input: ProfileInput): Practitioner {
+export function saveProfile(context: Context, id: string, update: ProfileUpdate): Practitioner {
+  const { baseRevision, ...input } = update;
   if (!isKnownTimeZone(input.timeZone)) {
     throw createInvalidFieldError('timeZone', 'Choose a time zone such as Asia/Kolkata.');
   }
@@ -35,15 +30,12 @@ export function saveProfile(context: Context, id: string, input: ProfileInput): 
 
   return context.db.runTransaction(() => {
     const current = getPractitionerRow(context, id);
+    if (baseRevision !== undefined && baseRevision !== current.revision) {
+      const message = 'Your profile changed after you opened it. Check it and try again.';
+      throw createConflictError('stale_revision', message);
+    }
     const { qualifications, languages, ...columns } = { ...current, ...input };
-    for (const field of ['photoUrl', 'signatureUrl'] as const) {
-      const url = input[field];
-      const owner = { role: 'practitioner', id } as const;
-      if (url) attachFile(context, { url, field, owner, readers: IMAGE_READERS[field] });
-    }
-    if (current.photoUrl && current.photoUrl !== columns.photoUrl) {
-      unpublishPhoto(context, current.photoUrl);
-    }
+    replaceImages(context, id, current, columns);
     if (input.registrationNo !== current.registrationNo) recordCredentialChange(context, id);
     context.db.runStatement(
       `UPDATE practitioners SET
@@ -97,13 +89,4 @@ export function recordCredentialChange(context: Context, id: string): void {
       targetRoute: '/profile',
     });
   }
-}
-
-/** Patients and the platform can no longer read a photo that was replaced or removed. */
-function unpublishPhoto({ db }: Context, photoUrl: string): void {
-  db.runStatement(
-    `DELETE FROM file_grants
-     WHERE fileId = :fileId AND readerRole IN ('patient', 'platform') AND readerId = '*'`,
-    { fileId: photoUrl.slice(FILE_URL_PREFIX.length) },
-  );
 }

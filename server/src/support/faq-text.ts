@@ -30,7 +30,7 @@ const BOOKING_FAQS: FaqEntry[] = [
   {
     question: 'How do I take time off?',
     answer:
-      'In Availability, block one date or a range of dates. Visits that are already requested or booked stay in place, so decline or cancel those yourself.',
+      'In Availability, open Dates, tap one date or the first and last of several, and tap Block time. Visits that are already requested or booked stay in place, so decline or cancel those yourself.',
     keywords: 'holiday hours leave schedule slots vacation',
   },
 ];
@@ -78,7 +78,7 @@ const PRESCRIPTION_FAQS: FaqEntry[] = [
   {
     question: 'What can the patient and the pharmacist see?',
     answer:
-      "The patient sees everything in a shared prescription, but never a draft or your private notes. Whoever scans its QR code sees the prescriber, the date, the patient's initials, the medicines and whether it is current, with no diagnosis or notes.",
+      "The patient sees everything in a shared prescription, but never a draft or your private notes. Whoever scans its QR code sees the prescriber, the date, the patient's initials, the medicines with their dosing, and whether it is current, but no diagnosis or notes.",
     keywords: 'chemist pdf pharmacy privacy verify',
   },
 ];
@@ -90,6 +90,18 @@ function buildMoneyFaqs({ commissionBps, currency }: ServerConfig): FaqEntry[] {
       question: 'When do I get paid, and what is the commission?',
       answer: `Your fee, less ${formatCommissionRate(commissionBps)} commission, is pending from the moment a visit is complete and available ${EARNING_HOLD_HOURS} hours later. The fee and the rate are fixed when the patient makes the request.`,
       keywords: 'balance earnings money wallet',
+    },
+    {
+      question: 'How do I change my fee or the length of a visit?',
+      answer:
+        'Open Account, then Profile, and edit them under Consultations. The change applies to new requests at once and needs no review. Existing bookings keep their fee and their time.',
+      keywords: 'charge duration minutes price slot',
+    },
+    {
+      question: 'How do I change my bank account?',
+      answer:
+        'In Wallet, open your bank accounts, add the new one and remove the old one. An account cannot be removed while a withdrawal to it is open.',
+      keywords: 'delete details edit ifsc update',
     },
     {
       question: 'How do I withdraw my money?',
@@ -127,13 +139,13 @@ const ACCOUNT_FAQS: FaqEntry[] = [
   {
     question: 'What reaches me when Loupe is closed?',
     answer:
-      'A text message for a new request, at most one in 15 minutes, and a reminder on your phone 10 minutes before each accepted visit. You can turn either off in Settings. We also text you when a bank account is added. Everything else, chat included, waits until you open Loupe.',
+      'A text message for a new request, at most one in 15 minutes, and a reminder on your phone 10 minutes before each accepted visit. You can turn either off in Settings. We also text you when a bank account is added. Everything else, chat and cancellations included, waits until you open Loupe.',
     keywords: 'alerts app notifications push sms',
   },
   {
     question: 'What works offline?',
     answer:
-      'You can read what Loupe last loaded, and work on prescription drafts and private notes. Chat messages wait and are sent when you reconnect. Accepting, declining, sharing, withdrawing and calls need a connection.',
+      'You can read what Loupe last loaded, except photos, and work on prescription drafts and private notes. Chat messages wait and are sent when you reconnect. Accepting, declining, sharing, withdrawing and calls need a connection.',
     keywords: 'internet network signal',
   },
   {

@@ -13,7 +13,11 @@ export function AvailabilityLock({ refusal }: { refusal: Refusal }) {
     <ScrollBody onRefresh={refetch}>
       <ProfileStatusNotice />
       <EmptyState icon="lock-closed" title="Availability is locked" message={refusal.message}>
-        <Button label="Open profile" variant="secondary" onPress={() => router.push('/profile')} />
+        <Button
+          label="Open profile"
+          variant="secondary"
+          onPress={() => router.navigate('/profile')}
+        />
       </EmptyState>
     </ScrollBody>
   );

@@ -13,7 +13,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 import { useOfflineRefusal } from '@/data/network';
 import { useProfile } from '@/data/profile';
-import { useOpenPdf, useRemoveDocument } from '@/data/profile-files';
+import { useOpenPdf, useRemoveDocument } from '@/data/profile-documents';
 
 import { REVIEW_WARNING } from './review-warning';
 

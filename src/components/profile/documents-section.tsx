@@ -15,15 +15,16 @@ import { Sheet } from '@/components/ui/sheet';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
+import { UploadStatus } from '@/components/ui/upload-status';
 import { useOfflineRefusal } from '@/data/network';
 import { useProfile } from '@/data/profile';
-import { type PickFile, useDocumentUpload } from '@/data/profile-files';
+import { useDocumentUpload } from '@/data/profile-documents';
+import type { PickFile } from '@/data/upload-mutations';
 import { pickDocument } from '@/lib/document-picker';
 import { pickImage } from '@/lib/image-picker';
 
 import { DocumentRow } from './document-row';
 import { REVIEW_WARNING } from './review-warning';
-import { UploadStatus } from './upload-status';
 
 const FILE_LIMITS = 'A PDF or an image, up to 10 MB.';
 

@@ -1,5 +1,5 @@
 import { hasLicense, needsSubmission } from '@loupe/domain/profile/rules';
-import type { ProfileInput } from '@loupe/domain/profile/schemas';
+import type { ProfileInput, ProfileUpdate } from '@loupe/domain/profile/schemas';
 import { useState } from 'react';
 
 import { hasErrorCode } from '@/api/errors';
@@ -11,7 +11,7 @@ import { Row } from '@/components/ui/stack';
 import { useAccount } from '@/data/account-context';
 import { useOfflineRefusal } from '@/data/network';
 import { useProfile, useSaveProfile } from '@/data/profile';
-import { useIsUploading } from '@/data/profile-files';
+import { useUploadRefusal } from '@/data/upload-mutations';
 import { navigateBack } from '@/lib/navigation';
 
 import { DiscardButton } from './discard-button';
@@ -19,7 +19,6 @@ import { ErrorSummary } from './error-summary';
 import { REVIEW_WARNING } from './review-warning';
 import type { ProfileForm } from './use-profile-form';
 
-const UPLOAD_PENDING = { code: 'upload_pending', message: 'Wait for the upload to finish.' };
 const NO_EDITS = { code: 'no_edits', message: 'You have no changes to save.' };
 
 type ProfileActionsProps = { form: ProfileForm; hasEdits: boolean; onDiscard: () => void };
@@ -28,17 +27,17 @@ export function ProfileActions({ form, hasEdits, onDiscard }: ProfileActionsProp
   const { banners } = useAccount();
   const profile = useProfile();
   const save = useSaveProfile();
-  const [inputToConfirm, setInputToConfirm] = useState<ProfileInput | null>(null);
+  const [updateToConfirm, setUpdateToConfirm] = useState<ProfileUpdate | null>(null);
 
   const isSubmission = needsSubmission(profile.status);
   const offlineRefusal = useOfflineRefusal(isSubmission ? 'submit' : 'save');
-  const uploadRefusal = useIsUploading() ? UPLOAD_PENDING : null;
+  const uploadRefusal = useUploadRefusal();
   const refusal = offlineRefusal ?? uploadRefusal ?? (isSubmission || hasEdits ? null : NO_EDITS);
   const isErrorResolved = hasErrorCode(save.error, 'license_missing') && hasLicense(profile);
 
-  function saveProfile(input: ProfileInput) {
-    setInputToConfirm(null);
-    save.mutate(input, {
+  function saveProfile(update: ProfileUpdate) {
+    setUpdateToConfirm(null);
+    save.mutate(update, {
       onSuccess({ status }) {
         const title = status === profile.status ? 'Profile saved' : 'Sent for review';
         banners.showBanner({ tone: 'good', title });
@@ -48,10 +47,11 @@ export function ProfileActions({ form, hasEdits, onDiscard }: ProfileActionsProp
   }
 
   function confirmOrSave(input: ProfileInput) {
+    const update = { ...input, baseRevision: profile.revision };
     const startsReview =
       profile.status === 'approved' && input.registrationNo !== profile.registrationNo;
-    if (startsReview) setInputToConfirm(input);
-    else saveProfile(input);
+    if (startsReview) setUpdateToConfirm(update);
+    else saveProfile(update);
   }
 
   return (
@@ -69,15 +69,15 @@ export function ProfileActions({ form, hasEdits, onDiscard }: ProfileActionsProp
           onPress={() => void form.handleSubmit(confirmOrSave)()}
         />
       </Row>
-      {inputToConfirm && (
+      {updateToConfirm && (
         <Dialog
           title="Change your registration number?"
           message={REVIEW_WARNING}
           confirmButton={{
             label: 'Save and send for review',
-            onPress: () => saveProfile(inputToConfirm),
+            onPress: () => saveProfile(updateToConfirm),
           }}
-          onCancel={() => setInputToConfirm(null)}
+          onCancel={() => setUpdateToConfirm(null)}
         />
       )}
     </>

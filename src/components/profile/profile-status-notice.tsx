@@ -1,13 +1,22 @@
 import { hasLicense } from '@loupe/domain/profile/rules';
 import type { Practitioner } from '@loupe/domain/profile/schemas';
+import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
 
 import { Notice } from '@/components/ui/notice';
+import { TextButton } from '@/components/ui/text-button';
 import { useProfile } from '@/data/profile';
 
 /** The verification status, with the reviewer's reason for a rejection or a suspension. */
 export function ProfileStatusNotice() {
-  return <Notice {...describeStatus(useProfile())} />;
+  const profile = useProfile();
+  return (
+    <Notice {...describeStatus(profile)}>
+      {profile.status === 'suspended' && (
+        <TextButton label="Contact support" onPress={() => router.navigate('/help/contact')} />
+      )}
+    </Notice>
+  );
 }
 
 function describeStatus(profile: Practitioner): ComponentProps<typeof Notice> {
@@ -28,7 +37,7 @@ function describeStatus(profile: Practitioner): ComponentProps<typeof Notice> {
           : "Add your medical licence. A reviewer can't approve your profile without it.",
       };
     case 'approved':
-      return { tone: 'good', title: 'Live', body: 'Patients can see your profile and book you.' };
+      return { tone: 'good', title: 'Live', body: 'Patients can find and book you.' };
     case 'rejected':
       return {
         tone: 'bad',

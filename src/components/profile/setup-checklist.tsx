@@ -49,7 +49,7 @@ export function SetupChecklist() {
       <Button
         label={BUTTON_LABELS[status]}
         variant={status === 'pending' ? 'secondary' : 'primary'}
-        onPress={() => router.push('/profile')}
+        onPress={() => router.navigate('/profile')}
       />
     </Card>
   );

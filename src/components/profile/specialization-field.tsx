@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { colors, radii, shadows, sizes, spacing, typography } from '@/constants/theme';
 
 import type { ProfileControlProps } from './use-profile-form';
+import { VoiceOverPicker } from './voice-over-picker';
 
 const LABEL = 'Specialization';
 const PLACEHOLDER = 'Choose one';
@@ -22,32 +23,39 @@ export function SpecializationField({ control }: ProfileControlProps) {
   const { field, fieldState } = useController({ control, name: 'specialization' });
   return (
     <Field label={LABEL} error={fieldState.error?.message}>
-      <Dropdown
-        data={OPTIONS}
-        labelField="name"
-        valueField="name"
+      <VoiceOverPicker
+        label={LABEL}
+        options={SPECIALIZATIONS}
         value={field.value}
-        placeholder={PLACEHOLDER}
-        onChange={({ name }: Option) => field.onChange(name)}
-        onFocus={() => Keyboard.dismiss()}
-        // Below the field, a small screen has room for only three options.
-        mode="modal"
-        backgroundColor={colors.scrim}
-        autoScroll={false}
-        renderItem={renderOption}
-        renderRightIcon={() => <Icon name="chevron-down" color="secondaryText" />}
-        // The library's own wrappers take no role, so the elements inside them carry one.
-        selectedTextProps={{
-          role: 'button',
-          'aria-label': `${LABEL}, ${field.value || PLACEHOLDER}`,
-        }}
-        flatListProps={{ role: 'radiogroup', accessibilityLabel: LABEL }}
-        activeColor={colors.tint}
-        style={[pickerStyles.frame, fieldState.invalid && pickerStyles.invalid]}
-        containerStyle={styles.menu}
-        selectedTextStyle={styles.value}
-        placeholderStyle={[styles.value, styles.placeholder]}
-      />
+        onChange={field.onChange}
+      >
+        <Dropdown
+          data={OPTIONS}
+          labelField="name"
+          valueField="name"
+          value={field.value}
+          placeholder={PLACEHOLDER}
+          onChange={({ name }: Option) => field.onChange(name)}
+          onFocus={() => Keyboard.dismiss()}
+          // Below the field, a small screen has room for only three options.
+          mode="modal"
+          backgroundColor={colors.scrim}
+          autoScroll={false}
+          renderItem={renderOption}
+          renderRightIcon={() => <Icon name="chevron-down" color="secondaryText" />}
+          // The library's own wrappers take no role, so the elements inside them carry one.
+          selectedTextProps={{
+            role: 'button',
+            'aria-label': `${LABEL}, ${field.value || PLACEHOLDER}`,
+          }}
+          flatListProps={{ role: 'radiogroup', accessibilityLabel: LABEL }}
+          activeColor={colors.tint}
+          style={[pickerStyles.frame, fieldState.invalid && pickerStyles.invalid]}
+          containerStyle={styles.menu}
+          selectedTextStyle={styles.value}
+          placeholderStyle={[styles.value, styles.placeholder]}
+        />
+      </VoiceOverPicker>
     </Field>
   );
 }

@@ -13,18 +13,16 @@ import { ScrollBody } from '@/components/ui/scroll-body';
 import { Row } from '@/components/ui/stack';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useOfflineRefusal } from '@/data/network';
-import { useIsUploading } from '@/data/profile-files';
 import { useCreateTicket } from '@/data/support';
 import { NEW_TICKET_DRAFT_ID } from '@/data/support-drafts';
+import { useUploadRefusal } from '@/data/upload-mutations';
 
 import { ScreenshotField } from './screenshot-field';
 import { useSupportDraft } from './use-support-draft';
 
-const UPLOAD_PENDING = { code: 'upload_pending', message: 'Your screenshot is still uploading.' };
-
 export function ContactScreen() {
   const createTicket = useCreateTicket();
-  const isUploading = useIsUploading();
+  const uploadRefusal = useUploadRefusal();
   const offlineRefusal = useOfflineRefusal('send this');
   const { control, handleSubmit, reset, subscribe } = useForm({
     resolver: zodResolver(ticketInputSchema),
@@ -42,7 +40,7 @@ export function ContactScreen() {
           <ErrorNotice error={createTicket.error} />
           <Button
             label="Send ticket"
-            refusal={offlineRefusal ?? (isUploading ? UPLOAD_PENDING : null)}
+            refusal={offlineRefusal ?? uploadRefusal}
             isLoading={createTicket.isPending}
             onPress={() => void submitForm()}
           />
@@ -68,12 +66,18 @@ export function ContactScreen() {
             </Field>
           )}
         />
-        <FormTextField control={control} name="subject" label="Subject" />
+        <FormTextField
+          control={control}
+          name="subject"
+          label="Subject"
+          readOnly={createTicket.isPending}
+        />
         <FormTextField
           control={control}
           name="message"
           label="Message"
           hint="Name a visit by its date and time, not by the patient."
+          readOnly={createTicket.isPending}
           multiline
           style={styles.message}
         />

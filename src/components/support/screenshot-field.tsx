@@ -1,9 +1,9 @@
-import { UploadStatus } from '@/components/profile/upload-status';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { TextButton } from '@/components/ui/text-button';
+import { UploadStatus } from '@/components/ui/upload-status';
 import { useOfflineRefusal } from '@/data/network';
-import { useImageUpload } from '@/data/profile-files';
+import { useImageUpload } from '@/data/upload-mutations';
 import { pickImage } from '@/lib/image-picker';
 
 import { Screenshot } from './screenshot';

@@ -1,28 +1,25 @@
+import type { Refusal } from '@loupe/domain/api/refusal';
 import { fileRoutes } from '@loupe/domain/files/routes';
-import { profileRoutes } from '@loupe/domain/profile/routes';
-import type { CredentialDocument, DocumentKind } from '@loupe/domain/profile/schemas';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { LocalFile } from '@/lib/local-file';
-import { openRemotePdf } from '@/lib/remote-pdf';
 import { deleteTemporaryFile } from '@/lib/temporary-file';
 
 import { useAccount } from './account-context';
-import { PROFILE_KEY } from './profile';
-import { refreshQueries } from './query-client';
 import { uploadFile } from './uploads';
 
-const UPLOAD_KEY = ['profile-upload'];
+const UPLOAD_KEY = ['upload'];
+const UPLOAD_PENDING = { code: 'upload_pending', message: 'Wait for the upload to finish.' };
 
 /** Resolves to null if the user cancels. */
 export type PickFile = () => Promise<LocalFile | null>;
 
 type SendFile = (file: LocalFile, onProgress: (fraction: number) => void) => Promise<void>;
 
-export type ProfileUpload = ReturnType<typeof useUpload>;
+export type Upload = ReturnType<typeof useUpload>;
 
-function useUpload(sendFile: SendFile) {
+export function useUpload(sendFile: SendFile) {
   const [file, setFile] = useState<LocalFile | null>(null);
   const [progress, setProgress] = useState(0);
   // The picked file is unencrypted, so it lives only as long as a retry could need it.
@@ -51,34 +48,7 @@ export function useImageUpload(onUploaded: (url: string) => void) {
   });
 }
 
-export function useDocumentUpload(kind: DocumentKind) {
-  const account = useAccount();
-  return useUpload(async (file, onProgress) => {
-    await uploadFile(account, profileRoutes.addDocument, file, { fields: { kind }, onProgress });
-    await refreshQueries(account.queryClient, PROFILE_KEY);
-  });
-}
-
-export function useIsUploading(): boolean {
-  return useIsMutating({ mutationKey: UPLOAD_KEY }) > 0;
-}
-
-export function useRemoveDocument(id: string) {
-  const { api, queryClient } = useAccount();
-  return useMutation({
-    mutationFn: () => api.callRoute(profileRoutes.removeDocument, { params: { id } }),
-    onSuccess: () => refreshQueries(queryClient, PROFILE_KEY),
-  });
-}
-
-export function useOpenPdf({ fileUrl, kind }: CredentialDocument) {
-  const { api, services } = useAccount();
-  return useMutation({
-    async mutationFn() {
-      // A native download reports no HTTP status to retry on, so it starts with a new token.
-      const accessToken = await api.refreshAccessToken(api.getAccessToken());
-      const headers = { Authorization: `Bearer ${accessToken}` };
-      await openRemotePdf(services.apiUrl + fileUrl, headers, `${kind}.pdf`);
-    },
-  });
+/** Keeps a form from being sent without the file that is still uploading. */
+export function useUploadRefusal(): Refusal | null {
+  return useIsMutating({ mutationKey: UPLOAD_KEY }) > 0 ? UPLOAD_PENDING : null;
 }
