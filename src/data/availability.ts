@@ -2,6 +2,9 @@ import { availabilityRoutes } from '@loupe/domain/availability/routes';
 import type { Availability, Schedule } from '@loupe/domain/availability/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useToday } from '@/hooks/use-clock';
 
 import { useAccount } from './account-context';
 import { AVAILABILITY_KEY } from './bookings/cache';
@@ -10,12 +13,22 @@ const PREVIEW_QUERY = { dayCount: 14 };
 
 export function useAvailability() {
   const { api } = useAccount();
-  return useQuery({
+  const isFocused = useIsFocused();
+  const today = useToday();
+  const query = useQuery({
     queryKey: AVAILABILITY_KEY,
     queryFn: () => api.callRoute(availabilityRoutes.get, { query: PREVIEW_QUERY }),
     // A hidden tab stays mounted, and would download every slot again on each booking event.
-    subscribed: useIsFocused(),
+    subscribed: isFocused,
   });
+
+  // No event reports midnight, when a new day joins the preview.
+  const { data, refetch } = query;
+  const isFromEarlierDay = (data?.dates[0] ?? today) < today;
+  useEffect(() => {
+    if (isFocused && isFromEarlierDay) void refetch();
+  }, [isFocused, isFromEarlierDay, refetch]);
+  return query;
 }
 
 /** Replaces the rules or the overrides of `availability`, and keeps the other. */

@@ -2,8 +2,9 @@ import { MAX_PAGE_SIZE } from '@loupe/domain/api/page';
 import { supportRoutes } from '@loupe/domain/support/routes';
 import type { ReplyInput, Ticket, TicketInput } from '@loupe/domain/support/schemas';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+
+import { useToday } from '@/hooks/use-clock';
 
 import { useAccount } from './account-context';
 import { createPagedQueryOptions, refreshQueries } from './query-client';
@@ -46,39 +47,38 @@ export function useTicket(id: string) {
 
 export function useCreateTicket() {
   const { api } = useAccount();
-  return useTicketMutation(NEW_TICKET_DRAFT_ID, (body: TicketInput, idempotencyKey) =>
-    api.callRoute(supportRoutes.createTicket, { body, idempotencyKey }),
-  );
+  const today = useToday();
+  return useTicketMutation(NEW_TICKET_DRAFT_ID, async (body: TicketInput) => {
+    const idempotencyKey = await deriveIdempotencyKey([today, body]);
+    return api.callRoute(supportRoutes.createTicket, { body, idempotencyKey });
+  });
 }
 
-export function useReplyToTicket(id: string) {
+export function useReplyToTicket({ id, replies }: Ticket) {
   const { api } = useAccount();
-  return useTicketMutation(id, (body: ReplyInput, idempotencyKey) =>
-    api.callRoute(supportRoutes.replyToTicket, { params: { id }, body, idempotencyKey }),
-  );
+  const today = useToday();
+  // After a new answer, the same text is a new reply.
+  const answerCount = replies.filter(({ from }) => from === 'support').length;
+  return useTicketMutation(id, async (body: ReplyInput) => {
+    const idempotencyKey = await deriveIdempotencyKey([today, id, answerCount, body]);
+    return api.callRoute(supportRoutes.replyToTicket, { params: { id }, body, idempotencyKey });
+  });
 }
 
-/** A retry of the same body reuses its key, so a lost reply cannot cause a duplicate. */
-function useTicketMutation<Body>(
-  draftId: string,
-  sendRequest: (body: Body, key: string) => Promise<Ticket>,
-) {
+/** Equal parts give an equal key, so a retry makes no duplicate, even after a restart. */
+function deriveIdempotencyKey(parts: unknown[]): Promise<string> {
+  return digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(parts));
+}
+
+function useTicketMutation<Body>(draftId: string, mutationFn: (body: Body) => Promise<Ticket>) {
   const { queryClient, storage } = useAccount();
-  const attemptRef = useRef<{ bodyJson: string; key: string }>(null);
   return useMutation({
-    meta: { showsErrorInline: true },
-    mutationFn(body: Body) {
-      const bodyJson = JSON.stringify(body);
-      if (attemptRef.current?.bodyJson !== bodyJson) {
-        attemptRef.current = { bodyJson, key: randomUUID() };
-      }
-      return sendRequest(body, attemptRef.current.key);
-    },
+    mutationFn,
     onSuccess(ticket) {
-      attemptRef.current = null;
       void storeSupportDraft(storage, draftId, {});
       queryClient.setQueryData(getTicketKey(ticket.id), ticket);
       void refreshQueries(queryClient, TICKET_LIST_KEY);
     },
+    meta: { showsErrorInline: true },
   });
 }

@@ -3,6 +3,8 @@ import { createApprovedPractitioner, createPendingPractitioner } from '../suppor
 import { createRule } from '../support/ranges';
 import { addWeeklyHours, fillRange, openPreview } from './availability-steps';
 import { expect, getButton, openApp, openTab, test } from './fixtures';
+import { dropNextReply } from './lost-reply-steps';
+import { waitForSocket } from './socket-steps';
 
 const MONDAY_RULE = createRule(1, '10:00-11:00');
 
@@ -52,7 +54,7 @@ test('acceptance 5: an overlapping range is refused with both ranges named', asy
   await addWeeklyHours(page, 'Monday', '10:30', '12:00');
 
   await expect(page.getByRole('alert')).toContainText(
-    'Monday 10:30 am–12:00 pm overlaps 10:00 am–11:00 am.',
+    'Monday 10:30 am–12:00 pm overlaps 10:00–11:00 am.',
   );
   expect((await practitioner.get('/me/availability')).rules).toMatchObject([MONDAY_RULE]);
 });
@@ -62,7 +64,7 @@ test('hours that are edited to end at midnight are copied to other days', async 
   server,
 }) => {
   const { practitioner } = await openAvailability(page, server, [MONDAY_RULE]);
-  await getButton(page, 'Edit Monday 10:00 am–11:00 am').click();
+  await getButton(page, 'Edit Monday 10:00–11:00 am').click();
   await fillRange(page, '22:00', '00:00');
   await getButton(page, 'Save hours').click();
 
@@ -134,8 +136,33 @@ test('an edit never overwrites hours that another device saved', async ({ page, 
 
   await addWeeklyHours(page, 'Friday', '18:00', '19:00');
   await expect(page.getByRole('alert')).toContainText('Your hours changed');
-  await expect(page.getByText('10:00 am–11:00 am')).toBeVisible();
+  await expect(page.getByText('10:00–11:00 am')).toBeVisible();
   await getButton(page, 'Save hours').click();
 
   await expect(getButton(page, /^Edit (Monday|Friday)/)).toHaveCount(2);
+});
+
+test('saving again after a lost reply does not overlap the first save', async ({
+  page,
+  server,
+}) => {
+  const { practitioner } = await openAvailability(page, server, []);
+  await dropNextReply(page, 'PUT', '**/me/availability?*');
+  await addWeeklyHours(page, 'Monday', '10:00', '11:00');
+  await expect(page.getByText('10:00–11:00 am')).toBeVisible();
+
+  await getButton(page, 'Save hours').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await practitioner.get('/me/availability')).rules).toMatchObject([MONDAY_RULE]);
+});
+
+test('the preview gains a day at midnight', async ({ page, server }) => {
+  server.setTime('2027-01-11T23:59:00+05:30');
+  await waitForSocket(await openAvailability(page, server, [MONDAY_RULE]));
+  await openPreview(page, 'Sun 24 Jan');
+
+  server.setTime('2027-01-12T00:01:00+05:30');
+
+  await expect(page.getByRole('radio', { name: 'Mon 25 Jan: 3 open' })).toBeVisible();
 });

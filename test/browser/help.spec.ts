@@ -1,7 +1,8 @@
 import { answerTicket, createTicket, TICKET } from '../support/tickets';
-import { createImage } from '../support/uploads';
 import { expect, getButton, openApp, openTab, test } from './fixtures';
+import { dropNextReply } from './lost-reply-steps';
 import { waitForOfflineCache } from './offline-steps';
+import { chooseFile, createImageFile } from './profile-steps';
 
 async function fillTicketForm(page, practice) {
   await openApp(page, practice, '/help');
@@ -27,10 +28,7 @@ test('a ticket reaches support with its screenshot, and is listed with the answe
   practice,
 }) => {
   await fillTicketForm(page, practice);
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Add a screenshot').click();
-  const buffer = await createImage().toBuffer();
-  await (await fileChooser).setFiles({ name: 'screen.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFile(page, 'Add a screenshot', await createImageFile());
   await expect(getButton(page, 'Remove screenshot')).toBeVisible();
 
   await getButton(page, 'Send ticket').click();
@@ -44,12 +42,14 @@ test('a ticket reaches support with its screenshot, and is listed with the answe
   await expect(getButton(page, /^Payout is late.*Answered.*We sent it today/)).toBeVisible();
 });
 
-test('sending again after a lost reply makes one ticket', async ({ page, practice }) => {
+test('reopening and resending after a lost reply makes one ticket', async ({ page, practice }) => {
   await fillTicketForm(page, practice);
-  const dropReply = (route) => route.fetch().then(() => route.abort());
-  await page.route('**/tickets', dropReply, { times: 1 });
+  await dropNextReply(page, 'POST', '**/tickets');
   await getButton(page, 'Send ticket').click();
   await expect(page.getByRole('alert')).toContainText("We can't reach Loupe");
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Contact support').click();
+  await expect(page.getByLabel('Message')).toHaveValue(TICKET.message);
 
   await getButton(page, 'Send ticket').click();
 

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { PDF_BYTES } from '../support/uploads';
-import { expect, getButton } from './fixtures';
+import { signIn } from '../support/practitioners';
+import { createImage, PDF_BYTES } from '../support/uploads';
+import { expect, getButton, openApp } from './fixtures';
 
 export const LICENCE_FILE = {
   name: 'Licence 2027.pdf',
@@ -9,8 +10,23 @@ export const LICENCE_FILE = {
   buffer: PDF_BYTES,
 };
 
+export async function createImageFile() {
+  return { name: 'scan.jpeg', mimeType: 'image/jpeg', buffer: await createImage().toBuffer() };
+}
+
+export async function openDraftProfile(page: Page, server) {
+  const practitioner = await signIn(server);
+  await practitioner.post('/me/terms');
+  await openApp(page, { server, practitioner }, '/profile');
+  return { server, practitioner };
+}
+
 export function getField(scope: Pick<Page, 'getByRole'>, name: string) {
   return scope.getByRole('textbox', { name, exact: true });
+}
+
+export function getDocument(page: Page, fileName: string) {
+  return page.getByRole('button', { name: `View ${fileName},` });
 }
 
 export async function chooseFile(page: Page, buttonName: string, file: typeof LICENCE_FILE) {
@@ -26,7 +42,7 @@ export async function chooseLicence(page: Page, file = LICENCE_FILE) {
 
 export async function addLicence(page: Page) {
   await chooseLicence(page);
-  await expect(getButton(page, `View ${LICENCE_FILE.name}`)).toBeVisible();
+  await expect(getDocument(page, LICENCE_FILE.name)).toBeVisible();
 }
 
 export async function fillQualification(page: Page, number: number, degree: string, year: string) {

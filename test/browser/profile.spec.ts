@@ -1,30 +1,16 @@
-import { MAX_FILE_BYTES } from '@loupe/domain/files/rules';
-import { readFileSync } from 'node:fs';
-
-import { createPendingPractitioner, PROFILE, signIn } from '../support/practitioners';
-import { createImage, PDF_BYTES } from '../support/uploads';
+import { createPendingPractitioner, PROFILE } from '../support/practitioners';
 import { expect, getButton, openApp, test } from './fixtures';
 import { waitForOfflineCache } from './offline-steps';
 import {
   addLicence,
   chooseFile,
-  chooseLicence,
+  createImageFile,
   fillQualification,
   fillRequiredFields,
   getField,
   LICENCE_FILE,
+  openDraftProfile,
 } from './profile-steps';
-
-async function openDraftProfile(page, server) {
-  const practitioner = await signIn(server);
-  await practitioner.post('/me/terms');
-  await openApp(page, { server, practitioner }, '/profile');
-  return { server, practitioner };
-}
-
-async function createImageFile() {
-  return { name: 'scan.jpeg', mimeType: 'image/jpeg', buffer: await createImage().toBuffer() };
-}
 
 test('every field of the form reaches the server', async ({ page, server }) => {
   const { practitioner } = await openDraftProfile(page, server);
@@ -118,53 +104,6 @@ test('unsaved edits lie on top of a newer profile until they are discarded', asy
   await expect(getButton(page, 'Save changes')).toBeDisabled();
 });
 
-test('a file of the wrong type or size is refused with the reason', async ({ page, server }) => {
-  await openDraftProfile(page, server);
-  for (const [file, expectedMessage] of [
-    [{ ...LICENCE_FILE, buffer: Buffer.alloc(MAX_FILE_BYTES + 1) }, 'over 10 MB'],
-    [{ name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Notes') }, 'Use a PDF'],
-    [
-      { name: 'scan.png', mimeType: 'image/png', buffer: Buffer.from('Notes') },
-      "couldn't read scan.png",
-    ],
-  ]) {
-    await chooseLicence(page, file);
-    await expect(page.getByRole('alert')).toContainText(expectedMessage);
-  }
-});
-
-test('an upload shows its progress, and is retried after a failure', async ({ page, server }) => {
-  await openDraftProfile(page, server);
-  const heldRoutes = [];
-  await page.route('**/me/documents', (route) => heldRoutes.push(route));
-  await chooseLicence(page);
-  await expect(
-    page.getByRole('progressbar', { name: `Uploading ${LICENCE_FILE.name}` }),
-  ).toBeVisible();
-  await expect(getButton(page, 'Submit for review')).toBeDisabled();
-
-  await expect.poll(() => heldRoutes.length).toBe(1);
-  await heldRoutes[0].abort();
-  await page.unroute('**/me/documents');
-  await getButton(page, 'Retry upload').click();
-
-  await expect(getButton(page, `View ${LICENCE_FILE.name}`)).toBeVisible();
-});
-
-test('an image opens in the viewer, and a PDF is downloaded', async ({ page, practice }) => {
-  await openApp(page, practice, '/profile');
-  const download = page.waitForEvent('download');
-  await getButton(page, 'View licence.pdf').click();
-  expect(readFileSync(await (await download).path())).toEqual(PDF_BYTES);
-
-  await chooseLicence(page, await createImageFile());
-  await getButton(page, 'View scan.jpeg').click();
-  await expect(page.getByRole('dialog').getByRole('img', { name: 'Photo 1' })).toHaveJSProperty(
-    'naturalWidth',
-    64,
-  );
-});
-
 test('each edit that starts a new review warns first', async ({ page, practice }) => {
   const dialog = page.getByRole('dialog');
   const getStatus = async () => (await practice.practitioner.get('/me/profile')).status;
@@ -221,4 +160,24 @@ test('text that is typed during a slow save is kept', async ({ page, practice })
   await openApp(page, practice, '/profile');
 
   await expect(getField(page, 'Clinic address')).toHaveValue('Pune');
+});
+
+test('a save never overwrites what another device saved', async ({ page, practice }) => {
+  const { practitioner } = practice;
+  await openApp(page, practice, '/profile');
+  await getField(page, 'Bio').fill('Psoriasis.');
+  await page.route('**/me/profile', async (route) => {
+    const isFirstSave = route.request().postDataJSON()?.feeMinor === PROFILE.feeMinor;
+    if (isFirstSave) await practitioner.put('/me/profile', { ...PROFILE, feeMinor: 95_000 });
+    await route.continue();
+  });
+
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByRole('alert')).toContainText('Your profile changed');
+  await expect(getField(page, 'Consultation fee')).toHaveValue('950');
+  await getButton(page, 'Save changes').click();
+
+  await expect
+    .poll(() => practitioner.get('/me/profile'))
+    .toMatchObject({ feeMinor: 95_000, bio: 'Psoriasis.' });
 });

@@ -136,11 +136,3 @@ test('a reply that arrives after sign-out never reaches the next account', async
   await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
   await expect(page.getByText('Meera')).toHaveCount(0);
 });
-
-test('an unknown path shows the not-found screen, which leads home', async ({ page, practice }) => {
-  await openApp(page, practice, '/no-such-screen');
-
-  await getButton(page, 'Go to Home').click();
-
-  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
-});

@@ -1,3 +1,4 @@
+import { parseCodeInput } from '@loupe/domain/auth/code-input';
 import { normalizePhone } from '@loupe/domain/auth/phone';
 import { codeSchema } from '@loupe/domain/auth/schemas';
 import assert from 'node:assert/strict';
@@ -43,3 +44,18 @@ for (const text of ['', '98765', '98765432101234', 'call 9876543210']) {
 test('a code keeps its leading zeros, in any script and with spaces', () => {
   assert.equal(codeSchema.parse(' ٠٠٤ ٢١٧ '), '004217');
 });
+
+for (const [previousCode, text, expectedCode] of [
+  ['00', '004', '004'],
+  ['004', '00', '00'],
+  ['00421', '004217', '004217'],
+  ['', '004 217', '004217'],
+  ['00', '00004217', '004217'],
+  ['00', '004217', '004217'],
+  ['111111', '111111004217', '004217'],
+  ['', '[7:12 pm] 004217 is your code. It works for 5 minutes.', '004217'],
+]) {
+  test(`the code input turns "${text}" after "${previousCode}" into ${expectedCode}`, () => {
+    assert.equal(parseCodeInput(text, previousCode), expectedCode);
+  });
+}

@@ -3,8 +3,9 @@ import {
   copyRules,
   groupIntoPeriods,
   removePeriod,
+  suggestRange,
 } from '@loupe/domain/availability/edits';
-import { describeSlots } from '@loupe/domain/availability/format';
+import { describeSlots, formatMinuteRange } from '@loupe/domain/availability/format';
 import { checkRuleOverlap } from '@loupe/domain/availability/rules';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
@@ -19,7 +20,7 @@ const HOLIDAY = createPeriod('block', '00:00-24:00', '2027-02-27', '2027-03-01')
 
 test('the overlap error names the day and both ranges', () => {
   const refusal = checkRuleOverlap([createRule(1, '10:00-11:00'), createRule(1, '10:30-12:00')]);
-  assert.equal(refusal.message, 'Monday 10:30 am–12:00 pm overlaps 10:00 am–11:00 am.');
+  assert.equal(refusal.message, 'Monday 10:30 am–12:00 pm overlaps 10:00–11:00 am.');
 });
 
 test('adjacent ranges, and equal ranges on different days, do not overlap', () => {
@@ -92,4 +93,13 @@ test('a range is described by the slots that it gives', () => {
     '3 slots of 20 min, ending at 11:00 am.',
   );
   assert.equal(describeSlots(createRange('10:00-10:10'), 20), 'Too short for a visit of 20 min.');
+});
+
+test('the suggested range avoids the hours that the day has', () => {
+  const takenRanges = ['10:00-12:00', '18:00-21:00'].map(createRange);
+  assert.deepEqual(suggestRange(takenRanges), createRange('14:00-17:00'));
+});
+
+test('a range from the morning until midnight does not read as a morning range', () => {
+  assert.equal(formatMinuteRange(createRange('10:00-24:00')), '10:00 am–12:00 am');
 });

@@ -14,7 +14,7 @@ export const phoneSchema = typedPhoneSchema
 
 /** The sign-in form, which takes the country code in a field of its own. */
 export const phoneFormSchema = z
-  .object({ callingCode: typedPhoneSchema, phone: typedPhoneSchema })
+  .object({ callingCode: typedPhoneSchema, phone: typedPhoneSchema.min(1, 'Enter your number.') })
   .transform(({ callingCode, phone }) => ({ phone: normalizePhone(phone, callingCode) }))
   .pipe(z.object({ phone: z.string('Check the country code and the number of digits.') }));
 

@@ -1,10 +1,21 @@
 // The edits that the app offers. Each returns a new list and leaves its arguments unchanged.
 import { addCalendarDays } from '../time/calendar';
-import { ALL_DAY, isRangeCovered, subtractRange } from './ranges';
-import type { OverrideInput, RuleInput } from './schemas';
+import { ALL_DAY, doRangesOverlap, isRangeCovered, subtractRange } from './ranges';
+import type { MinuteRange, OverrideInput, RuleInput } from './schemas';
 
 /** The same override on every date from `from` to `to`, such as a holiday. */
 export type OverridePeriod = Omit<OverrideInput, 'date'> & { from: string; to: string };
+
+const EVENING: MinuteRange = { startMin: 18 * 60, endMin: 21 * 60 };
+const MORNING: MinuteRange = { startMin: 9 * 60, endMin: 12 * 60 };
+const AFTERNOON: MinuteRange = { startMin: 14 * 60, endMin: 17 * 60 };
+
+/** The range that a form opens with. It avoids `takenRanges` if it can. */
+export function suggestRange(takenRanges: MinuteRange[]): MinuteRange {
+  const isFree = (range: MinuteRange) =>
+    !takenRanges.some((taken) => doRangesOverlap(taken, range));
+  return [EVENING, MORNING, AFTERNOON].find(isFree) ?? EVENING;
+}
 
 /** Replaces the rules of `targetWeekdays` with those of `sourceWeekday`. */
 export function copyRules(

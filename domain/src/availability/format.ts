@@ -4,10 +4,15 @@ import { formatMinuteOfDay, formatWeekdayAndDate } from '../time/format';
 import { splitRange } from './ranges';
 import type { MinuteRange } from './schemas';
 
-/** "10:00 am–11:00 am", or "All day". */
+const MINUTES_PER_HALF_DAY = MINUTES_PER_DAY / 2;
+
+/** "10:00–11:00 am", "10:00 am–12:00 am" until midnight, or "All day". */
 export function formatMinuteRange({ startMin, endMin }: MinuteRange): string {
   if (endMin - startMin === MINUTES_PER_DAY) return 'All day';
-  return `${formatMinuteOfDay(startMin)}–${formatMinuteOfDay(endMin)}`;
+  const startText = formatMinuteOfDay(startMin);
+  const isSameHalfDay =
+    Math.floor(startMin / MINUTES_PER_HALF_DAY) === Math.floor(endMin / MINUTES_PER_HALF_DAY);
+  return `${isSameHalfDay ? startText.slice(0, -3) : startText}–${formatMinuteOfDay(endMin)}`;
 }
 
 /** "3 slots of 20 min, ending at 11:00 am." */

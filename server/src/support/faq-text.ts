@@ -133,7 +133,7 @@ const ACCOUNT_FAQS: FaqEntry[] = [
   {
     question: 'Which changes send my profile back to review?',
     answer:
-      'Changing your registration number, or adding or removing a credential document. During a review or a suspension you cannot take new bookings or withdraw, but the visits that you already accepted go ahead.',
+      'Changing your registration number, or adding or removing a credential document. During a review or a suspension you cannot take new bookings, withdraw or open visits that ended over 7 days ago, but the visits that you already accepted go ahead.',
     keywords: 'edit licence license suspended',
   },
   {

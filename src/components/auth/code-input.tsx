@@ -1,5 +1,5 @@
+import { parseCodeInput } from '@loupe/domain/auth/code-input';
 import { CODE_LENGTH } from '@loupe/domain/auth/schemas';
-import { normalizeDigits } from '@loupe/domain/text/digits';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Row } from '@/components/ui/stack';
@@ -10,11 +10,6 @@ type CodeInputProps = { code: string; hasError: boolean; onChange: (code: string
 
 /** One real input lies over the six cells, so that paste, autofill and screen readers all work. */
 export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
-  // No `maxLength`: it would cut a pasted "004 217" before the space is removed.
-  function handleChangeText(text: string) {
-    onChange(normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH));
-  }
-
   return (
     <View>
       <Row aria-hidden>
@@ -37,7 +32,8 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
         aria-label="Six-digit code"
         aria-invalid={hasError}
         value={code}
-        onChangeText={handleChangeText}
+        // No `maxLength`: it would truncate a pasted text message before it is parsed.
+        onChangeText={(text) => onChange(parseCodeInput(text, code))}
         autoFocus
         caretHidden
         inputMode="numeric"

@@ -49,7 +49,7 @@ export function CodeScreen({ phone, resendAt }: { phone: string; resendAt: numbe
   return (
     <BrandScreen
       title="Enter your code"
-      message={`We sent it to ${formatPhone(phone)}. It works for 5 minutes.`}
+      message={`We sent it to ${formatPhone(phone)}.\nIt works for 5 minutes.`}
       footer={
         <Button
           label="Sign in"

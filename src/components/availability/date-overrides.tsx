@@ -48,7 +48,7 @@ export function DateOverrides({ availability }: { availability: Availability }) 
           markers={markers}
         />
         <Text variant="small" color="secondaryText" align="center" aria-live="polite">
-          {dates ? formatPeriodDates(dates) : 'Tap a date, or the first and last of a holiday.'}
+          {dates ? formatPeriodDates(dates) : 'Tap a date, or two for a range.'}
         </Text>
         <Row wrap>
           <Button

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { addPeriod } from '@loupe/domain/availability/edits';
+import { addPeriod, suggestRange } from '@loupe/domain/availability/edits';
 import { ALL_DAY } from '@loupe/domain/availability/ranges';
 import {
   type Availability,
@@ -7,6 +7,7 @@ import {
   minuteRangeSchema,
   type OverrideInput,
 } from '@loupe/domain/availability/schemas';
+import { getWeekday } from '@loupe/domain/time/calendar';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -17,7 +18,7 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { useSaveSchedule } from '@/data/availability';
 import { useOfflineRefusal } from '@/data/network';
 
-import { DEFAULT_RANGE, RangeFields } from './range-fields';
+import { RangeFields } from './range-fields';
 
 type OverrideFormProps = {
   availability: Availability;
@@ -31,9 +32,12 @@ export function OverrideForm({ availability, kind, dates, onSaved }: OverrideFor
   const save = useSaveSchedule(availability);
   const offlineRefusal = useOfflineRefusal('change your hours');
   const [isAllDay, setIsAllDay] = useState(isBlock);
+  const weekdayRules = availability.rules.filter(
+    ({ weekday }) => weekday === getWeekday(dates.from),
+  );
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(minuteRangeSchema),
-    defaultValues: DEFAULT_RANGE,
+    defaultValues: suggestRange(isBlock ? [] : weekdayRules),
   });
 
   function saveRange(range: MinuteRange) {

@@ -10,8 +10,6 @@ import { useProfile } from '@/data/profile';
 
 import { TimeField } from './time-field';
 
-export const DEFAULT_RANGE: MinuteRange = { startMin: 18 * 60, endMin: 21 * 60 };
-
 type RangeFieldsProps = {
   control: Control<MinuteRange>;
   /** Says how many slots the range gives. */

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { suggestRange } from '@loupe/domain/availability/edits';
 import { checkRuleOverlap } from '@loupe/domain/availability/rules';
 import {
   type Availability,
@@ -13,7 +14,7 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { useSaveSchedule } from '@/data/availability';
 import { useOfflineRefusal } from '@/data/network';
 
-import { DEFAULT_RANGE, RangeFields } from './range-fields';
+import { RangeFields } from './range-fields';
 
 type RuleFormProps = {
   availability: Availability;
@@ -29,11 +30,13 @@ export function RuleForm({ availability, weekday, rule, onSaved }: RuleFormProps
   const offlineRefusal = useOfflineRefusal('change your hours');
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(minuteRangeSchema),
-    defaultValues: rule ?? DEFAULT_RANGE,
+    defaultValues:
+      rule ?? suggestRange(availability.rules.filter((other) => other.weekday === weekday)),
   });
-  // A rule gets a new id on every save, so its weekday and start identify it.
+  // A save whose reply was lost may have stored its rule, and the retry must not overlap that.
+  const lastSentRule = save.variables?.rules?.at(-1);
   const otherRules = availability.rules.filter(
-    (other) => other.weekday !== weekday || other.startMin !== rule?.startMin,
+    (other) => !isSameRule(other, rule) && !isSameRule(other, lastSentRule),
   );
 
   function saveRange(range: MinuteRange) {
@@ -64,5 +67,14 @@ export function RuleForm({ availability, weekday, rule, onSaved }: RuleFormProps
         />
       )}
     </>
+  );
+}
+
+/** Compares by value, because a rule gets a new id on every save. */
+function isSameRule(first: RuleInput, second: RuleInput | undefined): boolean {
+  return (
+    first.weekday === second?.weekday &&
+    first.startMin === second.startMin &&
+    first.endMin === second.endMin
   );
 }

@@ -15,6 +15,9 @@ import { TextButton } from '@/components/ui/text-button';
 export function ScheduleWarnings({ warnings }: { warnings: ScheduleWarning[] }) {
   const bookingIds = warnings.map(({ bookingId }) => bookingId);
   const [dismissedIds, setDismissedIds] = useState(bookingIds);
+  // A booking that is covered again is listed anew if a later edit uncovers it.
+  const currentDismissedIds = dismissedIds.filter((id) => bookingIds.includes(id));
+  if (currentDismissedIds.length < dismissedIds.length) setDismissedIds(currentDismissedIds);
   if (warnings.length === 0) return null;
 
   const isListOpen = bookingIds.some((id) => !dismissedIds.includes(id));
@@ -22,7 +25,7 @@ export function ScheduleWarnings({ warnings }: { warnings: ScheduleWarning[] }) 
 
   function openBooking(id: string) {
     closeList();
-    router.push(`/bookings/${id}`);
+    router.navigate(`/bookings/${id}`);
   }
 
   return (

@@ -104,7 +104,7 @@ function DayHours({ availability, day }: { availability: Availability; day: Day 
       {sheet?.type === 'copy' && (
         <Sheet
           title={`Copy ${day.name} to other days`}
-          subtitle="This replaces the hours that those days have now."
+          subtitle="This replaces their current hours."
           onClose={closeSheet}
         >
           <CopyDayForm

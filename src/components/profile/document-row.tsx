@@ -25,11 +25,12 @@ export function DocumentRow({ document }: DocumentProps) {
   const [overlay, setOverlay] = useState<'viewer' | 'removal' | null>(null);
   const closeOverlay = () => setOverlay(null);
   const isImage = contentType.startsWith('image/');
+  const caption = openPdf.isPending ? 'Opening…' : `Added ${formatDate(uploadedAt)}`;
 
   return (
     <Row>
       <Touchable
-        aria-label={`View ${fileName}`}
+        aria-label={`View ${fileName}, ${caption}`}
         disabled={openPdf.isPending}
         onPress={() => (isImage ? setOverlay('viewer') : openPdf.mutate())}
         style={styles.file}
@@ -40,7 +41,7 @@ export function DocumentRow({ document }: DocumentProps) {
             {fileName}
           </Text>
           <Text variant="caption" color="secondaryText">
-            {openPdf.isPending ? 'Opening…' : `Added ${formatDate(uploadedAt)}`}
+            {caption}
           </Text>
         </Column>
       </Touchable>

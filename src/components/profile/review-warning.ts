@@ -1,4 +1,5 @@
 /** Shown before any change that moves an approved profile back to pending. */
 export const REVIEW_WARNING =
   "Your profile will go back to review. Until it is approved again, patients can't book you, " +
-  "and you can't accept requests or withdraw. Visits that you accepted still stand.";
+  "and you can't accept requests, withdraw or open visits that ended over 7 days ago. " +
+  'Visits that you accepted still stand.';

@@ -13,7 +13,7 @@ import { useReplyToTicket } from '@/data/support';
 import { useSupportDraft } from './use-support-draft';
 
 export function ReplyForm({ ticket }: { ticket: Ticket }) {
-  const reply = useReplyToTicket(ticket.id);
+  const reply = useReplyToTicket(ticket);
   const offlineRefusal = useOfflineRefusal('reply');
   const { control, handleSubmit, reset, subscribe, formState } = useForm({
     resolver: zodResolver(replyInputSchema),
