@@ -69,8 +69,8 @@ export const periodSummarySchema = ledgerTotalsSchema.extend({
 export type PeriodSummary = z.infer<typeof periodSummarySchema>;
 
 export const monthlyHistorySchema = z.object({
-  /** Earliest first. */
-  months: z.array(periodSummarySchema.extend({ month: monthSchema })),
+  /** Earliest first. These can precede the first month that `monthSchema` accepts as input. */
+  months: z.array(periodSummarySchema.extend({ month: z.string() })),
   /** The month of the practitioner's first entry. */
   firstMonth: monthSchema.nullable(),
 });
