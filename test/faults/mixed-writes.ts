@@ -32,9 +32,14 @@ async function declineBooking(practice, expectRow) {
 async function chatAndCancelBooking(practice, expectRow) {
   const id = await acceptBooking(practice, expectRow);
   await sendMessages(practice, id, expectRow);
-  await practice.server.office.post(`/office/bookings/${id}/cancel`, { reason: 'Duplicate' });
+  const { patientId } = await practice.server.office.post(`/office/bookings/${id}/cancel`, {
+    reason: 'Duplicate',
+  });
   expectRow('bookings', { id, status: 'cancelled' });
-  expectRow('audit_events', { actorRole: 'office', recordIdsJson: JSON.stringify([id]) });
+  expectRow('audit_events', {
+    actorRole: 'office',
+    recordIdsJson: JSON.stringify([id, patientId]),
+  });
 }
 
 /** Resolves when the socket closes, after the last receipt, a refusal or a kill. */

@@ -2,9 +2,11 @@ import { recordAuditEvent } from '@loupe/server/audit/trail';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createRequestedBooking, setUpPractice } from '../support/bookings';
+import { createPatientClient, createRequestedBooking, setUpPractice } from '../support/bookings';
 import { signIn } from '../support/practitioners';
+import { setUpVisit, sharePrescription } from '../support/prescriptions';
 import { setUpServer } from '../support/test-server';
+import { createImageForm } from '../support/uploads';
 import { createWithdrawal, sendPayoutAction, setUpWallet } from '../support/wallet';
 
 async function listEvents(server, id) {
@@ -26,6 +28,26 @@ test('a page of bookings is recorded with its reader and its ids, and nothing el
     recordIds: [booking.id],
     createdAt: '2027-01-11T03:30:00.000Z',
   });
+});
+
+test("a search by patient finds the reads of that patient's records", async (t) => {
+  const visit = await setUpVisit(t);
+  const { server, practitioner, booking } = visit;
+  const { id } = await sharePrescription(visit);
+  const patient = createPatientClient(server);
+  const { url } = await patient.post('/files', await createImageForm());
+
+  await practitioner.get('/bookings');
+  await practitioner.get(`/prescriptions/${id}/document`);
+  await patient.get(url);
+  await server.office.get('/office/practitioners');
+
+  const actions = (await listEvents(server, booking.patientId)).map(({ action }) => action);
+  assert.deepEqual(actions.slice(0, 3), [
+    'GET /files/:id',
+    'GET /prescriptions/:id/document',
+    'GET /bookings',
+  ]);
 });
 
 test('a read of bank numbers is recorded', async (t) => {

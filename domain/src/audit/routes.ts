@@ -24,7 +24,7 @@ export const auditRoutes = {
     method: 'get',
     path: '/office/audit-events',
     summary:
-      'List audit events, newest first. Filtered by an actor or record `id`, a page may be empty.',
+      'List audit events, newest first. Filtered by a user or record `id`, a page may be empty.',
     roles: ['office'],
     query: auditQuerySchema,
     reply: createPageSchema(auditEventSchema),

@@ -7,7 +7,15 @@ import { buildPage, encodeCursor, getPageParams } from '../db/paging';
 
 // An index on record ids would cost every audited read one write for each id. A search instead
 // scans at most this many rows for each page.
-const MAX_SCANNED_ROW_COUNT = 10_000;
+const MAX_SCANNED_ROW_COUNT = 5000;
+
+/** `:id` itself and, if it is a patient's, the ids of that patient's records. */
+const SELECT_RELATED_IDS = `
+  SELECT :id
+  UNION ALL SELECT id FROM bookings WHERE patientId = :id
+  UNION ALL SELECT prescriptions.id FROM bookings JOIN prescriptions ON bookingId = bookings.id
+    WHERE bookings.patientId = :id
+  UNION ALL SELECT id FROM files WHERE ownerRole = 'patient' AND ownerId = :id`;
 
 type AuditRow = Omit<AuditEvent, 'recordIds' | 'createdAt'> & {
   recordIdsJson: string;
@@ -41,7 +49,9 @@ export function listAuditEvents({ db }: Context, query: AuditQuery): Page<AuditE
   const rows = db.getRows<AuditRow>(
     `SELECT * FROM audit_events
      WHERE sequence >= :startSequence AND sequence < :endSequence
-       AND (:id IS NULL OR actorId = :id OR instr(recordIdsJson, json_quote(:id)))
+       AND (:id IS NULL OR actorId = :id OR EXISTS (
+         SELECT 1 FROM json_each(recordIdsJson) WHERE value IN (${SELECT_RELATED_IDS})
+       ))
      ORDER BY sequence DESC LIMIT :limit`,
     { startSequence, endSequence, id: query.id ?? null, limit },
   );

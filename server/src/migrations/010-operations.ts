@@ -15,6 +15,9 @@ CREATE TABLE audit_events (
   recordIdsJson TEXT NOT NULL
 ) STRICT;
 
+-- A search of the audit trail by patient includes the patient's files.
+CREATE INDEX files_by_owner ON files (ownerRole, ownerId);
+
 CREATE TRIGGER audit_events_are_immutable BEFORE UPDATE ON audit_events
 BEGIN SELECT RAISE(ABORT, 'the audit trail is append-only'); END;
 CREATE TRIGGER audit_events_are_permanent BEFORE DELETE ON audit_events

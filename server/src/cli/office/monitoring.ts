@@ -17,7 +17,7 @@ export function addMonitoringCommands(program: Command): void {
   program
     .command('audit')
     .description('list audit events, newest first')
-    .option('--id <id>', 'only the events by this user or about this record')
+    .option('--id <id>', 'only the events by this user, or about this patient or record')
     .option('--limit <count>', 'the most rows to show', parseWholeNumber, DEFAULT_ROW_COUNT)
     .action(listAuditEvents);
 }
