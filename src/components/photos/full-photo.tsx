@@ -41,9 +41,7 @@ export function FullPhoto({ url, label, containerSize }: FullPhotoProps) {
         }}
         style={StyleSheet.absoluteFill}
       />
-      {!isLoaded && (
-        <Tag label={isOnline ? 'Loading full detail…' : 'Reconnect to see full detail'} />
-      )}
+      {!isLoaded && <Tag label={isOnline ? 'Loading full detail…' : 'Reconnect for detail'} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
 
 import { PhotoModal } from './photo-modal';
 import { PhotoPager } from './photo-pager';
@@ -20,8 +21,9 @@ type PhotoComparisonProps = {
 
 /** An earlier photo beside one from this visit. Each side zooms and swipes by itself. */
 export function PhotoComparison({ earlierPhotos, currentPhotos, onClose }: PhotoComparisonProps) {
-  // On an upright phone, stacked photos are larger than photos in two columns.
-  const [isStacked, setIsStacked] = useState(true);
+  const [isStacked, setIsStacked] = useState(false);
+  // Fitted to half of an upright phone, a photo would be too small to judge.
+  const maxWidthRatio = isStacked ? 1 : 2;
   const layoutButton = (
     <IconButton
       icon={isStacked ? 'swap-horizontal' : 'swap-vertical'}
@@ -32,14 +34,21 @@ export function PhotoComparison({ earlierPhotos, currentPhotos, onClose }: Photo
   return (
     <PhotoModal title="Compare photos" actions={layoutButton} onClose={onClose}>
       <Column fill gap="xs" style={!isStacked && styles.sideBySide}>
-        <ComparisonPane title="Earlier" photos={earlierPhotos} />
-        <ComparisonPane title="This visit" photos={currentPhotos} />
+        <ComparisonPane title="Earlier" photos={earlierPhotos} maxWidthRatio={maxWidthRatio} />
+        <ComparisonPane title="This visit" photos={currentPhotos} maxWidthRatio={maxWidthRatio} />
       </Column>
+      {!isStacked && (
+        <Text variant="caption" color="inverseText" align="center" style={styles.hint}>
+          Drag a photo to see its sides. Pinch to zoom.
+        </Text>
+      )}
     </PhotoModal>
   );
 }
 
-function ComparisonPane({ title, photos }: { title: string; photos: DatedPhoto[] }) {
+type ComparisonPaneProps = { title: string; photos: DatedPhoto[]; maxWidthRatio: number };
+
+function ComparisonPane({ title, photos, maxWidthRatio }: ComparisonPaneProps) {
   const [index, setIndex] = useState(0);
   const photo = photos[index];
   return (
@@ -52,11 +61,16 @@ function ComparisonPane({ title, photos }: { title: string; photos: DatedPhoto[]
           {photo && formatDate(photo.date)}
         </Text>
       </Column>
-      <PhotoPager urls={photos.map(({ url }) => url)} onIndexChange={setIndex} />
+      <PhotoPager
+        urls={photos.map(({ url }) => url)}
+        maxWidthRatio={maxWidthRatio}
+        onIndexChange={setIndex}
+      />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
+  hint: { paddingBottom: spacing.md, paddingHorizontal: spacing.gutter },
 });

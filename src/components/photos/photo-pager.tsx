@@ -15,19 +15,26 @@ const MOUNTED_PHOTO_COUNT = 3;
 type PhotoPagerProps = {
   urls: string[];
   initialIndex?: number;
+  /** How many times wider than the pager a photo may be drawn. Dragging reveals the rest. */
+  maxWidthRatio?: number;
   onIndexChange?: (index: number) => void;
 };
 
 /** Photos to pinch, double-tap and swipe. The buttons do the same as a swipe. */
-export function PhotoPager({ urls, initialIndex = 0, onIndexChange }: PhotoPagerProps) {
+export function PhotoPager(props: PhotoPagerProps) {
+  const { urls, initialIndex = 0, maxWidthRatio = 1, onIndexChange } = props;
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
   const [size, setSize] = useState<Size<number>>({ width: 0, height: 0 });
   const renderPhoto = useCallback(
     (url: string, photoIndex: number) => (
-      <FullPhoto url={url} label={`Photo ${photoIndex + 1}`} containerSize={size} />
+      <FullPhoto
+        url={url}
+        label={`Photo ${photoIndex + 1}`}
+        containerSize={{ width: size.width * maxWidthRatio, height: size.height }}
+      />
     ),
-    [size],
+    [size, maxWidthRatio],
   );
 
   function handleIndexChange(newIndex: number) {
@@ -53,7 +60,7 @@ export function PhotoPager({ urls, initialIndex = 0, onIndexChange }: PhotoPager
           tapOnEdgeToItem={false}
         />
       </Column>
-      <Row justify="center" style={styles.controls}>
+      <Row gap="xs" justify="center" style={styles.controls}>
         {urls.length > 1 && (
           <>
             <IconButton
@@ -67,6 +74,8 @@ export function PhotoPager({ urls, initialIndex = 0, onIndexChange }: PhotoPager
               color="inverseText"
               maxFontSizeMultiplier={1.2}
               aria-live="polite"
+              align="center"
+              style={styles.position}
             >
               {index + 1} of {urls.length}
             </Text>
@@ -85,5 +94,6 @@ export function PhotoPager({ urls, initialIndex = 0, onIndexChange }: PhotoPager
 
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden' },
+  position: { minWidth: sizes.control },
   controls: { minHeight: sizes.touchTarget, marginVertical: spacing.md },
 });
