@@ -16,6 +16,8 @@ type UnsavedEdit = {
   text: string;
   /** The server's text when the edit began. */
   baseText: string;
+  /** The text of a save that has had no reply, which the server may or may not have stored. */
+  sentText?: string;
   /** Why the server refused `text`. */
   errorMessage?: string;
 };
@@ -32,8 +34,8 @@ export async function openPrivateNotes({ api, storage, socket, queryClient, sign
   let lastSave = Promise.resolve();
 
   function editNotes(bookingId: string, savedText: string, text: string): void {
-    const baseText = store.getState()[bookingId]?.baseText ?? savedText;
-    store.setState({ [bookingId]: { text, baseText } });
+    const { baseText = savedText, sentText } = store.getState()[bookingId] ?? {};
+    store.setState({ [bookingId]: { text, baseText, sentText } });
     scheduleSave(SAVE_DELAY_MS);
   }
 
@@ -54,16 +56,17 @@ export async function openPrivateNotes({ api, storage, socket, queryClient, sign
   async function saveEdit(id: string): Promise<void> {
     const edit = store.getState()[id];
     if (!edit) return;
+    // An unanswered save is repeated first, or the server would take its text for another device's.
+    const { baseText, sentText = edit.text } = edit;
+    store.setState({ [id]: { ...edit, sentText } });
     try {
-      const body = { text: edit.text, baseText: edit.baseText };
+      const body = { text: sentText, baseText };
       const reply = await api.callRoute(bookingRoutes.savePrivateNotes, { params: { id }, body });
       applySavedNotes(queryClient, id, reply.text);
-      rebaseEdit(id, edit.text, reply.text);
+      rebaseEdit(id, sentText, reply.text);
     } catch (error) {
       if (isTransientError(error)) scheduleSave(RETRY_DELAY_MS);
-      else if (store.getState()[id] === edit) {
-        store.setState({ [id]: { ...edit, errorMessage: getErrorMessage(error) } });
-      }
+      else recordRefusal(id, sentText, getErrorMessage(error));
     }
   }
 
@@ -74,6 +77,14 @@ export async function openPrivateNotes({ api, storage, socket, queryClient, sign
     // The server puts another device's text before the text that was sent.
     const mergedPrefix = savedText.slice(0, savedText.length - sentText.length);
     store.setState({ [id]: { text: mergedPrefix + edit.text, baseText: savedText } });
+    scheduleSave(SAVE_DELAY_MS);
+  }
+
+  function recordRefusal(id: string, sentText: string, errorMessage: string): void {
+    const edit = store.getState()[id];
+    if (!edit) return;
+    store.setState({ [id]: { text: edit.text, baseText: edit.baseText, errorMessage } });
+    if (edit.text !== sentText) scheduleSave(SAVE_DELAY_MS);
   }
 
   scheduleSave(0);
