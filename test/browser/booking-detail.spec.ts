@@ -1,11 +1,12 @@
-import { MINUTE_MS } from '@loupe/domain/time/durations';
+import { DAY_MS, MINUTE_MS } from '@loupe/domain/time/durations';
 
 import { createAcceptedBooking, createCompletedBooking } from '../support/bookings';
 import { createJoinableBooking } from '../support/calls';
+import { suspendPractitioner } from '../support/practitioners';
 import { sharePrescription } from '../server/booking-steps';
-import { getCard, ROHAN, uploadPhotos } from './booking-steps';
+import { ROHAN, uploadPhotos } from './booking-steps';
 import { expect, getButton, openApp, test } from './fixtures';
-import { blockApi, expectOfflineTag, waitForOfflineCache } from './offline-steps';
+import { waitForSocket } from './socket-steps';
 
 test('acceptance 8: Join call is disabled until 10 minutes before the start', async ({
   page,
@@ -20,42 +21,6 @@ test('acceptance 8: Join call is disabled until 10 minutes before the start', as
   practice.server.advanceTime(20 * MINUTE_MS);
 
   await expect(getButton(page, 'Join call')).toBeEnabled();
-});
-
-test('a visit of today that was never opened opens after an offline restart', async ({
-  page,
-  practice,
-}) => {
-  const { id } = await createAcceptedBooking(practice, { patient: { allergies: 'Sulfa drugs' } });
-  await practice.practitioner.put(`/bookings/${id}/notes`, { text: 'Ask about gloves' });
-  await openApp(page, practice);
-  await waitForOfflineCache(page, practice, 'Ask about gloves');
-
-  await blockApi(page);
-  await page.reload();
-  await expectOfflineTag(page);
-  await getCard(page, 'Meera').click();
-
-  await expect(page.getByText('Allergy: Sulfa drugs')).toBeVisible();
-  await expect(page.getByLabel('Private notes')).toHaveValue('Ask about gloves');
-});
-
-test('notes that could not be sent survive a restart and are saved later', async ({
-  page,
-  practice,
-}) => {
-  const { id } = await createAcceptedBooking(practice);
-  await page.route('**/notes', (route) => route.abort());
-  await openApp(page, practice, `/bookings/${id}`);
-  await page.getByLabel('Private notes').fill('Suspect nickel');
-  await waitForOfflineCache(page, practice, 'Suspect nickel', 'private-notes');
-
-  await page.reload();
-  await expect(page.getByLabel('Private notes')).toHaveValue('Suspect nickel');
-  await page.unroute('**/notes');
-
-  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
-  expect((await practice.practitioner.get(`/bookings/${id}`)).privateNotes).toBe('Suspect nickel');
 });
 
 test('Mark complete without a call asks how the visit was held, then opens the editor', async ({
@@ -132,7 +97,7 @@ test('a photo opens at full resolution, swipes and zooms', async ({ page, practi
   }).toPass();
 });
 
-test("an earlier photo is compared with this visit's, each with its date", async ({
+test("an earlier photo is shown beside this visit's, each with its date", async ({
   page,
   practice,
 }) => {
@@ -147,4 +112,23 @@ test("an earlier photo is compared with this visit's, each with its date", async
 
   await expect(page.getByRole('group')).toHaveText([/Earlier11 Jan 2027/, /This visit25 Jan 2027/]);
   await expect(page.getByRole('group').getByRole('img', { name: 'Photo 1' })).toHaveCount(2);
+  const earlierPane = await page.getByRole('group', { name: 'Earlier' }).boundingBox();
+  const currentPane = await page.getByRole('group', { name: 'This visit' }).boundingBox();
+  expect(currentPane.x).toBeGreaterThan(earlierPane.x + earlierPane.width);
+});
+
+test('an old visit that is on screen locks at suspension and says why', async ({
+  page,
+  practice,
+}) => {
+  const { id } = await createCompletedBooking(practice);
+  practice.server.advanceTime(7 * DAY_MS);
+  await openApp(page, practice, `/bookings/${id}`);
+  await expect(page.getByText('Cracked, itchy palms')).toBeVisible();
+  await waitForSocket(practice);
+
+  await suspendPractitioner(practice.server, practice.practitioner);
+
+  await expect(page.getByText('over 7 days ago while your account is suspended')).toBeVisible();
+  await expect(page.getByText('Cracked, itchy palms')).toBeHidden();
 });

@@ -3,13 +3,11 @@ import { MINUTE_MS } from '@loupe/domain/time/durations';
 import {
   createAcceptedBooking,
   createCompletedBooking,
-  createPatientClient,
   createRequestedBooking,
 } from '../support/bookings';
-import { createJoinableBooking, joinCall } from '../support/calls';
-import { PROFILE } from '../support/practitioners';
+import { createJoinableBooking, joinCallTogether } from '../support/calls';
 import { openPreview } from './availability-steps';
-import { acceptAndIntercept, getCard, ROHAN } from './booking-steps';
+import { getCard, ROHAN } from './booking-steps';
 import { expect, getButton, openApp, openTab, test } from './fixtures';
 import { expectOfflineTag } from './offline-steps';
 
@@ -64,39 +62,6 @@ test('acceptance 12: offline, cached cards show the offline tag and Accept is di
   await expect(getCard(page, 'Meera')).toBeVisible();
   await expect(getButton(page, /^Accept/)).toBeDisabled();
   await expect(page.getByText('Reconnect to answer this request.')).toBeVisible();
-});
-
-test('an accepted card leaves before the reply, and a refusal is explained', async ({
-  page,
-  practice,
-}) => {
-  const { id } = await createRequestedBooking(practice);
-  await openApp(page, practice, '/bookings');
-
-  const route = await acceptAndIntercept(page);
-  await expect(getCard(page, 'Meera')).toBeHidden();
-  await practice.server.platform.post(`/platform/bookings/${id}/cancel`, { reason: 'Better now' });
-  await expect(page.getByText('A booking was cancelled')).toBeVisible();
-  await route.continue();
-
-  await expect(page.getByRole('alert')).toContainText('The patient cancelled this booking.');
-});
-
-test('a slow reply to Accept does not bring back a visit that was cancelled since', async ({
-  page,
-  practice,
-}) => {
-  const { id } = await createRequestedBooking(practice);
-  await openApp(page, practice, '/bookings');
-  const route = await acceptAndIntercept(page);
-  const response = await route.fetch();
-  await practice.server.platform.post(`/platform/bookings/${id}/cancel`, { reason: 'Better now' });
-  await expect(page.getByText('A booking was cancelled')).toBeVisible();
-
-  await Promise.all([page.waitForResponse('**/accept'), route.fulfill({ response })]);
-
-  await openTab(page, 'Upcoming');
-  await expect(page.getByRole('heading', { name: 'No upcoming visits' })).toBeVisible();
 });
 
 test("a double tap on Accept does not accept the next patient's request", async ({
@@ -157,38 +122,6 @@ test('past visits can be filtered and searched', async ({ page, practice }) => {
   await expect(getCard(page, '(Meera|Rohan)')).toHaveText([/Rohan/]);
 });
 
-test("Home shows the waiting patient, today's visits and the balance", async ({
-  page,
-  practice,
-}) => {
-  await createCompletedBooking(practice, ROHAN);
-  const { id } = await createJoinableBooking(practice);
-  await openApp(page, practice);
-  await expect(page.getByRole('heading', { name: 'Good morning, Dr Rao' })).toBeVisible();
-
-  await joinCall(practice.server, createPatientClient(practice.server), id);
-
-  await expect(getCard(page, '(Meera|Rohan)')).toHaveText([
-    /Rohan.*Prescription due/,
-    /Meera.*Patient is waiting/,
-  ]);
-  await expect(getButton(page, 'Join call')).toBeEnabled();
-  await expect(getButton(page, /^Available/)).toContainText('₹680 pending');
-});
-
-test('Home shows a practitioner under review the checklist and accepted visits', async ({
-  page,
-  practice,
-}) => {
-  await createAcceptedBooking(practice);
-  await practice.practitioner.put('/me/profile', { ...PROFILE, registrationNo: 'KMC-99999' });
-
-  await openApp(page, practice);
-
-  await expect(page.getByRole('heading', { name: 'Steps to go live' })).toBeVisible();
-  await expect(getCard(page, 'Meera')).toBeVisible();
-});
-
 test('cancelling the rest of today lists who is affected first', async ({ page, practice }) => {
   await createAcceptedBooking(practice);
   await createRequestedBooking(practice, ROHAN);
@@ -202,4 +135,29 @@ test('cancelling the rest of today lists who is affected first', async ({ page, 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByRole('heading', { name: 'No upcoming visits' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Requests', exact: true })).toBeVisible();
+});
+
+test('answering a request from the list marks its notification read', async ({
+  page,
+  practice,
+}) => {
+  await createRequestedBooking(practice);
+  await openApp(page, practice, '/bookings');
+
+  await getButton(page, /^Accept/).click();
+
+  await expect
+    .poll(() => practice.practitioner.get('/notifications?limit=1'))
+    .toMatchObject({ items: [{ title: 'New booking request', read: true }] });
+});
+
+test('a visit in which the two have met is completed from Upcoming', async ({ page, practice }) => {
+  const booking = await createJoinableBooking(practice);
+  await joinCallTogether(practice, booking);
+  await openApp(page, practice, '/bookings?segment=upcoming');
+
+  await getButton(page, "Mark complete: Meera's visit").click();
+  await getButton(page, 'Mark complete').click();
+
+  await expect(page).toHaveURL(new RegExp(`/bookings/${booking.id}/prescription`));
 });

@@ -1,4 +1,8 @@
-import { describeOutcome, formatVisitNumber } from '@loupe/domain/bookings/format';
+import {
+  describeDeadline,
+  describeOutcome,
+  formatVisitNumber,
+} from '@loupe/domain/bookings/format';
 import { findNextVisit, getMainAction } from '@loupe/domain/bookings/next-step';
 import { mergePrivateNotes } from '@loupe/domain/bookings/private-notes';
 import { checkJoin } from '@loupe/domain/bookings/rules';
@@ -76,6 +80,20 @@ test('an outcome says what happened, who did it and why', () => {
       'Completed automatically: The call lasted at least half the slot.',
     ],
   );
+});
+
+test('a visit warns of its no-show from its start until the deadline', () => {
+  const titles = ['17:59', '18:04', '18:15'].map(
+    (time) => describeDeadline(buildBooking(), parseTime(time))?.title,
+  );
+
+  assert.deepEqual(titles, [undefined, 'Becomes a no-show in 11 min', undefined]);
+});
+
+test('a visit in which the two missed each other warns of its cancellation', () => {
+  const booking = buildBooking({ status: 'in_progress', attendance: { ...MET, met: false } });
+
+  assert.equal(describeDeadline(booking, parseTime('18:30')).title, 'Will be cancelled in 5 min');
 });
 
 test('a visit number has the right ordinal suffix', () => {

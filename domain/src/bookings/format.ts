@@ -1,7 +1,7 @@
 // What a booking's history is called on screen. The reader is the practitioner.
 import { formatCount } from '../text/plural';
-import { formatRelativeDay, formatTimeRange } from '../time/format';
-import { isFinalStatus } from './lifecycle';
+import { formatDuration, formatRelativeDay, formatTimeRange } from '../time/format';
+import { getDeadline, isFinalStatus } from './lifecycle';
 import type { Actor, Booking, EarlierVisit, TimelineEvent } from './schemas';
 
 const ACTOR_PHRASES: Record<Actor, string> = {
@@ -69,5 +69,24 @@ export function describeOutcome(booking: Booking): { title: string; reason: stri
   return {
     title: formatTimelineEvent({ type: status, by: outcome.by }),
     reason: outcome.reason ?? defaultReason,
+  };
+}
+
+/** Warns that a visit whose slot has started will be refunded unless somebody acts. */
+export function describeDeadline(
+  booking: Booking,
+  now: number,
+): { title: string; body: string } | null {
+  const deadline = getDeadline(booking);
+  const hasStarted = now >= Date.parse(booking.slot.start);
+  if (!deadline || !hasStarted || now >= deadline.at || booking.isPatientWaiting) return null;
+  const timeLeft = formatDuration(deadline.at - now);
+  const [title, cause] =
+    deadline.status === 'no_show'
+      ? [`Becomes a no-show in ${timeLeft}`, 'The patient has not joined.']
+      : [`Will be cancelled in ${timeLeft}`, 'The patient joined, but you have not met yet.'];
+  return {
+    title,
+    body: `${cause} If you hold the visit another way, mark it complete before then.`,
   };
 }

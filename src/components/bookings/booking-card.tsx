@@ -4,7 +4,6 @@ import { formatPatient } from '@loupe/domain/patients/format';
 import { formatCount } from '@loupe/domain/text/plural';
 import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { NotSentTag } from '@/components/chat/not-sent-tag';
 import { UnreadTag } from '@/components/chat/unread-tag';
@@ -34,10 +33,10 @@ export function BookingCard({ booking, children }: PropsWithChildren<{ booking: 
           <Row gap="md">
             <Avatar name={patient.firstName} />
             <Column fill>
-              <Row wrap justify="space-between" style={styles.titleRow}>
-                <Text variant="subheading" style={styles.name}>
-                  {formatPatient(patient)}
-                </Text>
+              <Row align="flex-start">
+                <Column fill>
+                  <Text variant="subheading">{formatPatient(patient)}</Text>
+                </Column>
                 <Text variant="subheading">{formatAmount(booking.feeMinor)}</Text>
               </Row>
               <Text variant="small" color="secondaryText">
@@ -72,8 +71,3 @@ export function BookingCard({ booking, children }: PropsWithChildren<{ booking: 
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: { rowGap: 0 },
-  name: { maxWidth: '100%' },
-});

@@ -6,18 +6,20 @@ import { useState } from 'react';
 
 import { PrescriptionList } from '@/components/prescriptions/prescription-list';
 import { IconButton } from '@/components/ui/icon-button';
-import { QueryFallback, QueryView } from '@/components/ui/query-view';
+import { QueryView } from '@/components/ui/query-view';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useBooking, useListedBooking } from '@/data/bookings/queries';
 import { useClock, useToday } from '@/hooks/use-clock';
 import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
+import { FallbackScreen, isVisitLocked } from './booking-loader';
 import { BookingMenu } from './booking-menu';
 import { CancelDaySheet } from './cancel-day-sheet';
 import { CancelSheet } from './cancel-sheet';
 import { CompleteDialog } from './complete-dialog';
 import { ConcernCard } from './concern-card';
+import { DeadlineNotice } from './deadline-notice';
 import { DeclineSheet } from './decline-sheet';
 import { EarlierVisits } from './earlier-visits';
 import { OutcomeNotice } from './outcome-notice';
@@ -32,14 +34,8 @@ export function BookingScreen({ id }: { id: string }) {
   const query = useBooking(id);
   const listedBooking = useListedBooking(id);
   const booking = query.data ?? listedBooking;
-  if (booking) return <LoadedBookingScreen booking={booking} query={query} />;
-  return (
-    <StackScreen title="Booking">
-      <ScrollBody onRefresh={query.refetch}>
-        <QueryFallback query={query} />
-      </ScrollBody>
-    </StackScreen>
-  );
+  if (!booking || isVisitLocked(query)) return <FallbackScreen title="Booking" query={query} />;
+  return <LoadedBookingScreen booking={booking} query={query} />;
 }
 
 type LoadedBookingScreenProps = { booking: Booking; query: ReturnType<typeof useBooking> };
@@ -75,6 +71,7 @@ function LoadedBookingScreen({ booking, query }: LoadedBookingScreenProps) {
     >
       <ScrollBody onRefresh={query.refetch}>
         <OutcomeNotice booking={booking} />
+        <DeadlineNotice booking={booking} />
         <ConcernCard booking={booking} />
         <OtherVisitActions booking={booking} onComplete={confirmCompletion} />
         <QueryView query={query}>

@@ -1,11 +1,11 @@
 import { isStillToBeHeld } from '@loupe/domain/bookings/lifecycle';
 import type { Booking } from '@loupe/domain/bookings/schemas';
-import { formatPatient } from '@loupe/domain/patients/format';
 import { formatCount } from '@loupe/domain/text/plural';
 import { formatTime } from '@loupe/domain/time/format';
+import { StyleSheet } from 'react-native';
 
 import { QueryView } from '@/components/ui/query-view';
-import { Column, Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/data/account-context';
@@ -62,16 +62,19 @@ export function CancelDaySheet({ onClose }: { onClose: () => void }) {
 function AffectedBookings({ bookings }: { bookings: Booking[] }) {
   if (bookings.length === 0) return <Text>No patient is affected.</Text>;
   return (
-    <Column gap="sm" role="list" aria-label="Affected patients">
-      {bookings.map(({ id, patient, slot, status }) => (
-        <Row key={id} role="listitem">
-          <Column fill>
-            <Text weight="semibold">{formatPatient(patient)}</Text>
-          </Column>
-          {status === 'requested' && <Tag label="Request" />}
-          <Text color="secondaryText">{formatTime(slot.start)}</Text>
-        </Row>
-      ))}
-    </Column>
+    <Row wrap gap="xs" role="list" aria-label="Affected patients">
+      {bookings.map(({ id, patient, slot, status }) => {
+        const suffix = status === 'requested' ? ' (request)' : '';
+        return (
+          <Row key={id} role="listitem" style={styles.item}>
+            <Tag label={`${patient.firstName}, ${formatTime(slot.start)}${suffix}`} tone="bad" />
+          </Row>
+        );
+      })}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  item: { maxWidth: '100%' },
+});

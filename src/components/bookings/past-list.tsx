@@ -1,4 +1,4 @@
-import { type BookingFilter, MAX_SEARCH_LENGTH } from '@loupe/domain/bookings/routes';
+import { MAX_SEARCH_LENGTH } from '@loupe/domain/bookings/routes';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -30,7 +30,6 @@ export function PastList({ isSearching, filterName, onFilterChange }: PastListPr
   const dueCount = useBookingCounts()?.prescriptionDueCount ?? 0;
   const [searchText, setSearchText] = useState('');
   const q = useDebouncedValue(isSearching ? searchText.trim() : '', SEARCH_DELAY_MS);
-  const filter = useMemo(() => ({ ...PAST_FILTERS[filterName].filter, q }), [filterName, q]);
 
   return (
     <Column fill gap="sm">
@@ -72,22 +71,23 @@ export function PastList({ isSearching, filterName, onFilterChange }: PastListPr
       </View>
       {status !== 'approved' && (
         <View style={styles.section}>
-          <Notice title="While your profile is not live, you can see the last 7 days only." />
+          <Notice
+            icon="lock-closed"
+            title="Showing the last 7 days only"
+            body="Older visits are kept, and return when your profile is live."
+          />
         </View>
       )}
       {/* The key starts each new result at the top. */}
-      <PastResults
-        key={`${filterName}:${q}`}
-        filter={filter}
-        isFiltered={filterName !== 'all' || q !== ''}
-      />
+      <PastResults key={`${filterName}:${q}`} filterName={filterName} q={q} />
     </Column>
   );
 }
 
-function PastResults({ filter, isFiltered }: { filter: BookingFilter; isFiltered: boolean }) {
-  const query = usePastBookings(filter);
-  const emptyState = isFiltered ? (
+function PastResults({ filterName, q }: { filterName: PastFilterName; q: string }) {
+  const { filter, emptyTitle } = PAST_FILTERS[filterName];
+  const query = usePastBookings(useMemo(() => ({ ...filter, q }), [filter, q]));
+  const emptyState = q ? (
     <EmptyState
       icon="search"
       title="No matching visits"
@@ -96,8 +96,12 @@ function PastResults({ filter, isFiltered }: { filter: BookingFilter; isFiltered
   ) : (
     <EmptyState
       icon="time-outline"
-      title="No past visits"
-      message="A booking appears here once it is completed, cancelled, declined or expired."
+      title={emptyTitle}
+      message={
+        filterName === 'due'
+          ? 'A completed visit stays here until you share its prescription.'
+          : 'A booking moves here when it ends, with what happened and why.'
+      }
     />
   );
   return (

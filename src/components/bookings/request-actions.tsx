@@ -40,7 +40,7 @@ export function RequestActions({ booking, size, onDecline }: RequestActionsProps
           fill
           disabled={acceptRefusal !== null}
           isLoading={isAccepting}
-          onPress={() => accept.mutate(booking.id)}
+          onPress={() => accept.mutate(booking)}
         />
       </Row>
     </Column>

@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/stack';
 import { useRequests } from '@/data/bookings/queries';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
+import { AcceptingNotice } from './accepting-notice';
 import { BookingCard } from './booking-card';
 import { DeclineSheet } from './decline-sheet';
 import { RequestActions } from './request-actions';
@@ -43,6 +44,7 @@ export function RequestList() {
           />
         }
       />
+      <AcceptingNotice />
       {hasJustShifted && <Column collapsable={false} style={StyleSheet.absoluteFill} />}
       {decliningBooking && (
         <DeclineSheet booking={decliningBooking} onClose={() => setDecliningBooking(null)} />

@@ -1,3 +1,4 @@
+import { getMainAction } from '@loupe/domain/bookings/next-step';
 import { checkJoin } from '@loupe/domain/bookings/rules';
 import type { Booking } from '@loupe/domain/bookings/schemas';
 import { getInstantDate } from '@loupe/domain/time/calendar';
@@ -17,11 +18,13 @@ import { useClock, useToday } from '@/hooks/use-clock';
 
 import { BookingCard } from './booking-card';
 import { CancelDaySheet } from './cancel-day-sheet';
+import { CompleteDialog } from './complete-dialog';
 
 export function UpcomingList() {
   const query = useUpcomingVisits();
   const today = useToday();
   const [isCancellingDay, setIsCancellingDay] = useState(false);
+  const [completingVisit, setCompletingVisit] = useState<Booking | null>(null);
   const visits = query.data;
   const cancelDayButton = (
     <TextButton label="Cancel the rest of today" onPress={() => setIsCancellingDay(true)} />
@@ -41,7 +44,11 @@ export function UpcomingList() {
               />
             )}
             <BookingCard booking={item}>
-              <JoinShortcut booking={item} />
+              {getMainAction(item) === 'complete' ? (
+                <CompleteShortcut booking={item} onPress={() => setCompletingVisit(item)} />
+              ) : (
+                <JoinShortcut booking={item} />
+              )}
             </BookingCard>
           </Column>
         )}
@@ -54,6 +61,9 @@ export function UpcomingList() {
         }
       />
       {isCancellingDay && <CancelDaySheet onClose={() => setIsCancellingDay(false)} />}
+      {completingVisit && (
+        <CompleteDialog booking={completingVisit} onClose={() => setCompletingVisit(null)} />
+      )}
     </>
   );
 }
@@ -78,6 +88,19 @@ function JoinShortcut({ booking }: { booking: Booking }) {
       variant={booking.isPatientWaiting ? 'primary' : 'tinted'}
       refusal={offlineRefusal}
       onPress={() => router.navigate(`/bookings/${booking.id}/call`)}
+    />
+  );
+}
+
+function CompleteShortcut({ booking, onPress }: { booking: Booking; onPress: () => void }) {
+  return (
+    <Button
+      label="Mark complete"
+      accessibilityLabel={`Mark complete: ${booking.patient.firstName}'s visit`}
+      size="compact"
+      variant="tinted"
+      refusal={useOfflineRefusal('complete this visit')}
+      onPress={onPress}
     />
   );
 }

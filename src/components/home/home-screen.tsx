@@ -25,6 +25,7 @@ export function HomeScreen() {
   const today = useToday();
   const greeting = useClock(({ minuteOfDay }) => formatGreeting(name, minuteOfDay));
   const isApproved = status === 'approved';
+  const refreshAll = () => refreshQueries(queryClient);
   const subtitle = (
     <Row wrap>
       <Text variant="small" color="secondaryText">
@@ -36,13 +37,13 @@ export function HomeScreen() {
 
   return (
     <TabScreen title={greeting} subtitle={subtitle} actions={<NotificationBell />}>
-      <ScrollBody onRefresh={() => refreshQueries(queryClient)}>
+      <ScrollBody onRefresh={refreshAll}>
         {!isApproved && <ProfileStatusNotice />}
         <NextVisitCard />
-        <SetupChecklist />
         {(isApproved || status === 'suspended') && <SummaryTiles />}
-        <TodayVisits showsEmptyState={isApproved} />
+        <TodayVisits showsEmptyState={isApproved} onRetry={refreshAll} />
         <OpenTasks />
+        <SetupChecklist />
       </ScrollBody>
     </TabScreen>
   );

@@ -17,8 +17,10 @@ import { VisitRow } from './visit-row';
 // Beyond this, finished visits are collapsed so that they do not push the rest off the screen.
 const MAX_SHOWN_FINISHED_COUNT = 2;
 
-export function TodayVisits({ showsEmptyState }: { showsEmptyState: boolean }) {
-  const query = useUpcomingVisits();
+type TodayVisitsProps = { showsEmptyState: boolean; onRetry: () => Promise<void> };
+
+export function TodayVisits({ showsEmptyState, onRetry }: TodayVisitsProps) {
+  const { data, error, isPaused } = useUpcomingVisits();
   const visits = useTodayVisits(useToday());
   const [isExpanded, setIsExpanded] = useState(false);
   if (visits.length === 0 && !showsEmptyState) return null;
@@ -38,7 +40,7 @@ export function TodayVisits({ showsEmptyState }: { showsEmptyState: boolean }) {
           />
         }
       />
-      {visits.length > 0 ? (
+      {visits.length > 0 && (
         <ListCard>
           {isCollapsed && (
             <TextButton
@@ -51,9 +53,11 @@ export function TodayVisits({ showsEmptyState }: { showsEmptyState: boolean }) {
             <VisitRow key={visit.id} visit={visit} />
           ))}
         </ListCard>
-      ) : (
-        <QueryView query={query}>{() => <NoVisits />}</QueryView>
       )}
+      {/* The finished visits load separately, and alone they would pass for the whole day. */}
+      <QueryView query={{ data, error, isPaused, refetch: onRetry }}>
+        {() => visits.length === 0 && <NoVisits />}
+      </QueryView>
     </Column>
   );
 }

@@ -3,11 +3,12 @@ import { OPEN_STATUSES, UPCOMING_STATUSES } from '@loupe/domain/bookings/lifecyc
 import { type BookingFilter, bookingRoutes } from '@loupe/domain/bookings/routes';
 import type { Booking } from '@loupe/domain/bookings/schemas';
 import { MINUTE_MS } from '@loupe/domain/time/durations';
-import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { notifyManager, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
 import type { AccountCore } from '../account';
 import { useAccount } from '../account-context';
+import { createPagedQueryOptions } from '../query-client';
 import { useAcceptingIds } from './actions';
 import {
   applyBookingChange,
@@ -17,7 +18,6 @@ import {
   getBookingKey,
   getListKey,
 } from './cache';
-import { createPagedQueryOptions } from '../query-client';
 
 const PAST_PAGE_SIZE = 30;
 const SEARCH_OPTIONS = { meta: { isTransient: true }, gcTime: MINUTE_MS };
@@ -84,10 +84,17 @@ export function useBooking(id: string) {
   return useQuery(createBookingQueryOptions(useAccount().api, id));
 }
 
-/** The booking as a list last showed it, for a screen to show while the detail loads. */
+/** The booking as the lists have it, for a screen to show until the detail has loaded. */
 export function useListedBooking(id: string): Booking | undefined {
   const { queryClient } = useAccount();
-  return useMemo(() => findListedBooking(queryClient, id), [queryClient, id]);
+  const subscribeToCache = useCallback(
+    (onChange: () => void) =>
+      queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
+    [queryClient],
+  );
+  return useSyncExternalStore(subscribeToCache, () =>
+    queryClient.getQueryData(getBookingKey(id)) ? undefined : findListedBooking(queryClient, id),
+  );
 }
 
 export function subscribeToBookings({ socket, queryClient }: AccountCore): void {
