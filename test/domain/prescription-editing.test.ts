@@ -3,6 +3,7 @@ import {
   addTreatment,
   BLANK_CONTENT,
   BLANK_LINE,
+  checkContentLimits,
   moveLine,
   parseDurationDays,
 } from '@loupe/domain/prescriptions/editing';
@@ -48,6 +49,7 @@ test('a taper reads back step by step', () => {
 
 test('a number in the dose never runs into a number in the frequency', () => {
   assert.equal(readLine({ dose: '1', frequency: '2 times a day' }), '1, 2 times a day for 5 days.');
+  assert.equal(readLine({ dose: '१', frequency: '२ बार' }), '१, २ बार for 5 days.');
 });
 
 test('right-to-left text is isolated from the rest of the sentence', () => {
@@ -131,17 +133,28 @@ test("a line's warnings cover its blanks, weekday and notation", () => {
   const line = createLine({ strength: '.5 mg', frequency: 'weekly', durationDays: null });
 
   assert.deepEqual(listLineWarnings(line), [
-    'Needs number of days',
-    'Name the weekday',
+    'Needs number of days, weekday',
     '“.5” can be misread',
   ]);
 });
 
 test('only a weekly frequency without a weekday is missing one', () => {
-  const missing = ['Weekly', 'once a week', '1x/wk', 'every other week'];
+  const missing = ['Weekly', 'once a week', '1x/wk', 'every other week', 'once weekly if needed'];
   const others = ['weekly on Mondays', 'once a week (Sat)', 'twice a day', 'daily for a week'];
 
   assert.deepEqual([...missing, ...others].filter(isWeekdayMissing), missing);
+});
+
+test('a frequency that no fixed weekdays fit asks for none', () => {
+  const frequencies = [
+    '2-3 times a week',
+    'once or twice a week',
+    '5 days a week',
+    'up to twice a week',
+    'daily, less each week',
+  ];
+
+  assert.deepEqual(frequencies.filter(isWeekdayMissing), []);
 });
 
 test('choosing a weekday keeps the typed frequency', () => {
@@ -153,4 +166,12 @@ test('a twice-weekly frequency asks for two weekdays', () => {
 
   assert.equal(frequency, 'twice a week on Monday and Thursday');
   assert.equal(isWeekdayMissing(frequency), false);
+});
+
+test('text past its limit is reported with its medicine', () => {
+  const medicines = [createLine(), createLine({ instructions: 'a'.repeat(1001) })];
+
+  const { message } = checkContentLimits({ ...BLANK_CONTENT, medicines });
+
+  assert.equal(message, 'Medicine 2: Use at most 1000 characters.');
 });

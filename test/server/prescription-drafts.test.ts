@@ -12,6 +12,7 @@ import {
   sendDraft,
   sendShare,
   setUpVisit,
+  sharePrescription,
 } from '../support/prescriptions';
 
 test('a draft may have blanks', async (t) => {
@@ -56,6 +57,16 @@ test("a follow-up date before the practitioner's today is refused", async (t) =>
 
   assertRefusal(await sendDraft(visit, { followUpDate: '2027-01-11' }), 422, 'invalid_input');
   assert.equal((await sendDraft(visit, { followUpDate: '2027-01-12' })).status, 200);
+});
+
+test("a correction is saved with the original's follow-up date after it has passed", async (t) => {
+  const visit = await setUpVisit(t);
+  const { id, followUpDate } = await sharePrescription(visit, { followUpDate: '2027-01-12' });
+  visit.server.advanceTime(3 * DAY_MS);
+
+  const draft = await saveDraft(visit, { replacesId: id, followUpDate });
+
+  assert.equal(draft.followUpDate, '2027-01-12');
 });
 
 test('a follow-up date that has passed since it was saved blocks sharing but not saving', async (t) => {

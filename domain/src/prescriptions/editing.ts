@@ -1,7 +1,8 @@
 // Pure changes to a draft. Each keeps the identity of the lines that it does not change.
-import { createFieldRefusal, type Refusal } from '../api/refusal';
+import type { Refusal } from '../api/refusal';
 import { normalizeDigits } from '../text/digits';
 import { normalizeSearchText } from '../text/search';
+import { capitalizeText } from './dosing-phrases';
 import { getLineKey, listDosingSteps } from './medicine-line';
 import {
   type DosingStep,
@@ -25,7 +26,11 @@ export function toContent(source: PrescriptionContent): PrescriptionContent {
 /** Whether `content` is within the limits that the server accepts. */
 export function checkContentLimits(content: PrescriptionContent): Refusal | null {
   const issue = prescriptionContentSchema.safeParse(content).error?.issues[0];
-  return issue ? createFieldRefusal('invalid_input', issue.path.join('.'), issue.message) : null;
+  if (!issue) return null;
+  const [field, lineIndex] = issue.path;
+  const fieldLabel = field === 'correctionReason' ? 'Reason' : capitalizeText(String(field));
+  const label = typeof lineIndex === 'number' ? `Medicine ${lineIndex + 1}` : fieldLabel;
+  return { code: 'invalid_input', message: `${label}: ${issue.message}` };
 }
 
 function appendText(existing: string, addition: string, separator: string): string {
@@ -54,17 +59,17 @@ export function addTreatment(
   };
 }
 
-export function removeLine(lines: MedicineLine[], index: number): MedicineLine[] {
-  return lines.filter((_, lineIndex) => lineIndex !== index);
+export function removeItem<Item>(items: Item[], index: number): Item[] {
+  return items.filter((_, itemIndex) => itemIndex !== index);
 }
 
-export function insertLine(lines: MedicineLine[], index: number, line: MedicineLine) {
-  return [...lines.slice(0, index), line, ...lines.slice(index)];
+export function insertItem<Item>(items: Item[], index: number, item: Item): Item[] {
+  return [...items.slice(0, index), item, ...items.slice(index)];
 }
 
 export function moveLine(lines: MedicineLine[], fromIndex: number, toIndex: number) {
   const line = lines[fromIndex];
-  return line ? insertLine(removeLine(lines, fromIndex), toIndex, line) : lines;
+  return line ? insertItem(removeItem(lines, fromIndex), toIndex, line) : lines;
 }
 
 /** `stepIndex` counts the line's own dosing as step 0. */

@@ -1,7 +1,6 @@
-import { isWeekdayMissing } from './dosing-phrases';
 import { listDosingSteps } from './medicine-line';
 import { findNotationIssues } from './notation';
-import { listMissingFields } from './rules';
+import { listMissingFields, needsWeekday } from './rules';
 import type { MedicineLine, PrescriptionContent } from './schemas';
 import { getMedicineKey } from './vocabulary/search';
 
@@ -34,10 +33,9 @@ export function listLineWarnings(line: MedicineLine): string[] {
   ];
   const stepTexts = steps.flatMap(({ dose, frequency }) => [dose, frequency]);
   const missingLabels = listMissingFields(line).map(({ label }) => label);
+  if (needsWeekday(line)) missingLabels.push('weekday');
 
-  const warnings: string[] = [];
-  if (missingLabels.length > 0) warnings.push(`Needs ${missingLabels.join(', ')}`);
-  if (steps.some(({ frequency }) => isWeekdayMissing(frequency))) warnings.push('Name the weekday');
+  const warnings = missingLabels.length > 0 ? [`Needs ${missingLabels.join(', ')}`] : [];
   return [...warnings, ...listNotationWarnings([...lineTexts, ...stepTexts])];
 }
 

@@ -31,7 +31,7 @@ export function formatDosingStep({ dose, frequency, durationDays }: DosingStep, 
   const duration = durationDays === null ? '' : `for ${formatCount(durationDays, 'day')}`;
   if (!site) {
     // Without a comma, dose "1" and frequency "2 times a day" could be read as 12.
-    const separator = /[\d½¼¾]\s*$/.test(dose) || /^\s*\d/.test(frequency) ? ', ' : ' ';
+    const separator = /\p{N}\s*$/u.test(dose) || /^\s*\p{N}/u.test(frequency) ? ', ' : ' ';
     const parts = [joinTypedParts([dose]), joinTypedParts([frequency, duration])];
     return parts.filter(Boolean).join(separator);
   }

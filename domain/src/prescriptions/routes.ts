@@ -67,6 +67,13 @@ export const prescriptionRoutes = {
     roles: ['practitioner', 'patient'],
     reply: 'text/html',
   }),
+  getSignature: defineRoute({
+    method: 'get',
+    path: '/prescriptions/:id/signature',
+    summary: "Read a prescription's signature image as a data URI, for printing offline",
+    roles: ['practitioner'],
+    reply: z.object({ dataUri: z.string().nullable() }),
+  }),
   verify: defineRoute({
     method: 'get',
     path: '/rx/:token',

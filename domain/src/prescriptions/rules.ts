@@ -3,6 +3,7 @@ import { getEffectiveStatus, getFollowUpEnd, isFinalStatus } from '../bookings/l
 import type { Booking } from '../bookings/schemas';
 import { checkApproved } from '../profile/rules';
 import type { PractitionerStatus } from '../profile/schemas';
+import { isWeekdayMissing } from './dosing-phrases';
 import { listDosingSteps } from './medicine-line';
 import {
   MAX_MEDICINE_COUNT,
@@ -43,7 +44,7 @@ export function checkPrescribe(
   if (status !== 'in_progress' && status !== 'completed') {
     const message = isFinalStatus(status)
       ? "This visit did not take place, so you can't prescribe for it."
-      : 'You can prescribe once the visit has started.';
+      : 'You can prescribe once the call has begun or the visit is complete.';
     return { code: `booking_${status}`, message };
   }
   const isChatOpen = now < (getFollowUpEnd(booking) ?? Infinity);
@@ -79,6 +80,17 @@ export function listMissingFields(line: MedicineLine): { path: string; label: st
     ),
   );
   return isBlank(line.name) ? [{ path: 'name', label: 'name' }, ...stepFields] : stepFields;
+}
+
+export function needsWeekday(line: MedicineLine): boolean {
+  return listDosingSteps(line).some(({ frequency }) => isWeekdayMissing(frequency));
+}
+
+/** Only the app applies this check: it interprets free text, which the API accepts as typed. */
+export function checkWeekdays({ medicines }: Treatment): Refusal | null {
+  const line = medicines.find(needsWeekday);
+  if (!line) return null;
+  return { code: 'weekday_missing', message: `Choose the weekday for ${line.name.trim()}.` };
 }
 
 export function checkAddMedicine(lines: MedicineLine[]): Refusal | null {

@@ -36,7 +36,7 @@ export function saveDraft(
     assertAllowed(checkRevision(draft, input.revision));
     assertReplacesCurrent(context, practitioner, input.replacesId, prescriptions);
     // A stored date that has since passed must not block saving other fields. Sharing checks it.
-    if (input.followUpDate !== draft?.followUpDate) {
+    if (!prescriptions.some(({ followUpDate }) => followUpDate === input.followUpDate)) {
       assertAllowed(checkFollowUpDate(input.followUpDate, toLocalDate(now, timeZone)));
     }
 

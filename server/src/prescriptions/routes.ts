@@ -1,12 +1,13 @@
+import { renderPrintHtml } from '@loupe/domain/prescriptions/document/print-html';
 import { prescriptionLibraryRoutes, prescriptionRoutes } from '@loupe/domain/prescriptions/routes';
 
-import { getBooking } from '../bookings/queries';
+import { getAccessibleBooking } from '../bookings/queries';
 import { implementRoute, type ResponseWriter } from '../http/endpoint';
-import { renderDocument } from './document';
 import { discardDraft, saveDraft } from './drafts';
 import { listPastLines } from './past-lines';
 import { findPreviousPrescription, getPrescription } from './queries';
 import { sharePrescription, voidPrescription } from './sharing';
+import { readSignature } from './signature';
 import { createTemplate, deleteTemplate, listTemplates, renameTemplate } from './templates';
 import { verificationEndpoint } from './verification';
 
@@ -16,7 +17,10 @@ export const prescriptionEndpoints = [
   ),
 
   implementRoute(prescriptionRoutes.getPrevious, (context, { caller, params }) => ({
-    prescription: findPreviousPrescription(context, getBooking(context, caller, params.id)),
+    prescription: findPreviousPrescription(
+      context,
+      getAccessibleBooking(context, caller, params.id),
+    ),
   })),
 
   implementRoute(prescriptionRoutes.discardDraft, (context, { caller, params, body }) => {
@@ -39,10 +43,16 @@ export const prescriptionEndpoints = [
   implementRoute(
     prescriptionRoutes.getDocument,
     async (context, { caller, params }): Promise<ResponseWriter> => {
-      const markup = await renderDocument(context, caller, params.id);
+      const prescription = getPrescription(context, caller, params.id);
+      const signatureUri = await readSignature(context, caller, prescription);
+      const markup = renderPrintHtml(prescription, signatureUri);
       return (response) => void response.send(markup);
     },
   ),
+
+  implementRoute(prescriptionRoutes.getSignature, async (context, { caller, params }) => ({
+    dataUri: await readSignature(context, caller, getPrescription(context, caller, params.id)),
+  })),
 
   verificationEndpoint,
 

@@ -4,8 +4,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Column, Row } from '@/components/ui/stack';
-import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+import type { TextFieldProps } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
+
+import { LimitedTextField } from './limited-text-field';
 
 const MAX_VISIBLE_ISSUE_COUNT = 3;
 
@@ -21,7 +23,7 @@ export function ClinicalTextField(props: ClinicalTextFieldProps) {
   return (
     <Column gap="sm">
       {/* The keyboard's autocorrect turns one medicine's name into another word. */}
-      <TextField autoCorrect={false} {...props} />
+      <LimitedTextField autoCorrect={false} {...props} />
       {issues.map((issue) => (
         <Notice
           key={issue.index}

@@ -2,7 +2,9 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 
-export function UndoNotice({ message, onUndo }: { message: string; onUndo: () => void }) {
+export type UndoNoticeProps = { message: string; onUndo: () => void };
+
+export function UndoNotice({ message, onUndo }: UndoNoticeProps) {
   return (
     <Row role="status" aria-live="polite">
       <Column fill>

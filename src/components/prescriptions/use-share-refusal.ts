@@ -1,6 +1,12 @@
 import type { Refusal } from '@loupe/domain/api/refusal';
 import type { Booking } from '@loupe/domain/bookings/schemas';
-import { checkPrescribe, checkShareable, isDraftConflict } from '@loupe/domain/prescriptions/rules';
+import { checkContentLimits } from '@loupe/domain/prescriptions/editing';
+import {
+  checkPrescribe,
+  checkShareable,
+  checkWeekdays,
+  isDraftConflict,
+} from '@loupe/domain/prescriptions/rules';
 
 import { useDraft } from '@/data/prescriptions/draft-hooks';
 import { useProfile } from '@/data/profile';
@@ -13,5 +19,11 @@ export function useShareRefusal(booking: Booking): Refusal | null {
   const bookingRefusal = useClock(({ now }) => checkPrescribe(booking, status, now));
   const { content, refusal } = useDraft(booking.id, (draft) => draft);
   const conflict = isDraftConflict(refusal) ? refusal : null;
-  return bookingRefusal ?? conflict ?? checkShareable(content, today);
+  return (
+    bookingRefusal ??
+    conflict ??
+    checkContentLimits(content) ??
+    checkShareable(content, today) ??
+    checkWeekdays(content)
+  );
 }

@@ -4,7 +4,6 @@ import type { Prescription, PrescriptionContent } from '@loupe/domain/prescripti
 import { useMutation } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/api/errors';
-import { shareHtmlAsPdf } from '@/lib/printing';
 
 import type { Account } from '../account';
 import { useAccount } from '../account-context';
@@ -92,16 +91,5 @@ export function useVoidPrescription(id: string) {
     mutationFn: (body: { reason: string }) =>
       account.api.callRoute(prescriptionRoutes.void, { params: { id }, body }),
     onSuccess: (prescription) => applyPrescriptionChange(account, prescription),
-  });
-}
-
-/** Prints the server's own document, so that the PDF is marked if it was replaced or voided. */
-export function useSharePdf({ id, serialNumber }: Prescription) {
-  const { api } = useAccount();
-  return useMutation({
-    async mutationFn() {
-      const html = await api.callRoute(prescriptionRoutes.getDocument, { params: { id } });
-      await shareHtmlAsPdf(html, `prescription-${serialNumber}.pdf`);
-    },
   });
 }

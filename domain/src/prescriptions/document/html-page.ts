@@ -5,7 +5,7 @@ const BASE_STYLES = new Html(`
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-text-size-adjust: 100%; }
   body { font-family: Helvetica, Arial, sans-serif; color: #26190f; overflow-wrap: anywhere; }
-  p { width: fit-content; white-space: pre-wrap; }
+  p { width: fit-content; white-space: pre-wrap; unicode-bidi: plaintext; }
   .secondary { color: #6b5a4e; }
 `);
 
@@ -28,7 +28,7 @@ export function renderHtmlPage(title: string, styles: Html, body: Html): string 
     </html>`.markup;
 }
 
-/** Keeps the spaces and line breaks of `text`, and takes its direction from its first letter. */
+/** Keeps the spaces and line breaks of `text`, and gives each line the direction of its first letter. */
 export function renderParagraph(text: string, className = ''): Html {
   return html`<p dir="auto" class="${className}">${text}</p>`;
 }

@@ -1,13 +1,15 @@
 // WebKit, which prints on iOS, cannot be relied on to repeat a table's header. For every page to
-// name the patient, the document is cut into pages here, from a cautious estimate of its height.
+// name the patient, the document is cut into pages here, from an upper estimate of its height.
 
-/** What fits between a page's header and footer, with slack for the platforms' differing fonts. */
-export const LINES_PER_PAGE = 43;
+/** The height of a page above its footer, with a margin for the platforms' differing fonts. */
+export const LINES_PER_PAGE = 44;
+/** A block of this height fits on one page with the tallest header and the sign-off. */
+export const MAX_BLOCK_LINES = 31;
 
 /** A part of the document that is never split across pages. */
 export type Block<Content> = { content: Content; lineCount: number };
 
-function estimateWidthEm(character: string): number {
+function estimateCharacterWidthEm(character: string): number {
   if (/[ .,:;'()ijlft]/.test(character)) return 0.3;
   if (/[mwMW@%]/.test(character)) return 0.95;
   if (/[a-z\d]/.test(character)) return 0.56;
@@ -15,23 +17,55 @@ function estimateWidthEm(character: string): number {
   return /[\u0b80-\u0bff\u0d00-\u0d7f\u2e80-\uffff]/.test(character) ? 1.1 : 0.72;
 }
 
-export function estimateLineCount(paragraphs: string[], lineWidthEm: number): number {
-  let lineCount = 0;
-  for (const line of paragraphs.join('\n').split('\n')) {
-    const widthEm = [...line].reduce((sum, character) => sum + estimateWidthEm(character), 0);
-    lineCount += Math.max(1, Math.ceil(widthEm / lineWidthEm));
-  }
-  return lineCount;
+function estimateWidthEm(text: string): number {
+  return [...text].reduce((sum, character) => sum + estimateCharacterWidthEm(character), 0);
 }
 
-/** A block that is taller than a page gets a page of its own, and overflows it. */
-export function paginateBlocks<Content>(blocks: Block<Content>[]): Content[][] {
+/** The estimated lines of `text`. Their concatenation equals `text`. */
+function wrapText(text: string, lineWidthEm: number): string[] {
+  const words = text.match(/[^ \n]*[ \n]|[^ \n]+/g) ?? [];
+  // A word that is wider than a line breaks between characters, each with its combining marks.
+  const segments = words.flatMap((word) =>
+    estimateWidthEm(word) > lineWidthEm ? (word.match(/[\s\S]\p{M}*/gu) ?? []) : [word],
+  );
+  const lines: string[] = [];
+  let freeWidthEm = 0;
+  for (const segment of segments) {
+    const widthEm = estimateWidthEm(segment);
+    if (widthEm > freeWidthEm) {
+      lines.push('');
+      freeWidthEm = lineWidthEm;
+    }
+    lines[lines.length - 1] += segment;
+    freeWidthEm = segment.endsWith('\n') ? 0 : freeWidthEm - widthEm;
+  }
+  return lines;
+}
+
+export function estimateLineCount(paragraphs: string[], lineWidthEm: number): number {
+  return wrapText(paragraphs.join('\n'), lineWidthEm).length;
+}
+
+/** Cuts `text` between words into parts of at most `maxLineCount` lines, and drops blank parts. */
+export function splitText(text: string, lineWidthEm: number, maxLineCount: number): string[] {
+  const lines = wrapText(text, lineWidthEm);
+  const parts: string[] = [];
+  for (let start = 0; start < lines.length; start += maxLineCount) {
+    parts.push(lines.slice(start, start + maxLineCount).join(''));
+  }
+  return parts.map((part) => part.trim()).filter(Boolean);
+}
+
+export function paginateBlocks<Content>(
+  blocks: Block<Content>[],
+  linesPerPage: number,
+): Content[][] {
   const pages: Content[][] = [];
   let freeLineCount = 0;
   for (const { content, lineCount } of blocks) {
     if (lineCount > freeLineCount) {
       pages.push([]);
-      freeLineCount = LINES_PER_PAGE;
+      freeLineCount = linesPerPage;
     }
     pages.at(-1)?.push(content);
     freeLineCount -= lineCount;

@@ -44,7 +44,7 @@ function renderCheckPage(content: Html): string {
 }
 
 export function renderVerificationHtml(prescription: Prescription): string {
-  const { warning, prescriber, credentials, patientName, date } = toDocument(prescription);
+  const { warning, prescriber, patientName, date } = toDocument(prescription);
   const { state, serialNumber, medicines } = prescription;
   const medicineList = html`<ol>
     ${medicines.map(renderMedicine)}
@@ -57,7 +57,9 @@ export function renderVerificationHtml(prescription: Prescription): string {
       <dt>Date</dt>
       <dd>${date}</dd>
       <dt>Prescriber</dt>
-      <dd><b>${prescriber.name}</b><br />${credentials}</dd>
+      <dd><b>${prescriber.name}</b><br />${prescriber.degrees.join(', ')}</dd>
+      <dt>Registration</dt>
+      <dd>${prescriber.registrationNo}</dd>
       <dt>Patient</dt>
       <dd><bdi>${formatInitials(patientName)}</bdi></dd>
     </dl>

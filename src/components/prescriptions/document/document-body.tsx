@@ -7,6 +7,8 @@ import { Divider } from '@/components/ui/divider';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 
+import { Paragraphs } from '../paragraphs';
+
 /** What the practitioner wrote, without the letterhead and the sign-off. */
 export function DocumentBody({ document }: { document: PrescriptionDocument }) {
   const { openingTexts, medicines, closingTexts } = document;
@@ -19,9 +21,7 @@ export function DocumentBody({ document }: { document: PrescriptionDocument }) {
           <Text weight="bold">{`${number}.`}</Text>
           <Column fill>
             <Text weight="bold">{product}</Text>
-            {directions.map((text, index) => (
-              <Text key={index}>{text}</Text>
-            ))}
+            <Paragraphs texts={directions} />
           </Column>
         </Row>
       ))}
@@ -37,7 +37,7 @@ function LabelledTexts({ texts }: { texts: LabelledText[] }) {
       <Text variant="caption" color="secondaryText">
         {label}
       </Text>
-      <Text>{text}</Text>
+      <Paragraphs texts={[text]} />
     </Column>
   ));
 }

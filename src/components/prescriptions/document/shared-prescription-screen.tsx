@@ -12,10 +12,10 @@ import { ScrollBody } from '@/components/ui/scroll-body';
 import { Column, Row } from '@/components/ui/stack';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { TextButton } from '@/components/ui/text-button';
-import { useOfflineRefusal } from '@/data/network';
-import { useSharePdf } from '@/data/prescriptions/mutations';
+import { useSharePdf } from '@/data/prescriptions/pdf';
 import { navigateBack } from '@/lib/navigation';
 
+import { PinnedSection } from '../pinned-section';
 import { StateTag } from '../state-tag';
 import { CorrectionButton } from './correction-button';
 import { DocumentView } from './document-view';
@@ -32,12 +32,11 @@ export function SharedPrescriptionScreen(props: SharedPrescriptionScreenProps) {
   const { booking, prescription, offersNextStep = false } = props;
   const { state, serialNumber, patient, sharedAt, replacesId, replacedById } = prescription;
   const document = toDocument(prescription);
-  const sharePdf = useSharePdf(prescription);
-  const offlineRefusal = useOfflineRefusal('get the PDF');
+  const { sharePdf, isPending, refusal } = useSharePdf(prescription);
 
   const footer = (
     <>
-      <RefusalNote refusal={offlineRefusal} />
+      <RefusalNote refusal={refusal} />
       <Row>
         <Button
           label={offersNextStep ? 'PDF' : 'Print or send the PDF'}
@@ -45,9 +44,9 @@ export function SharedPrescriptionScreen(props: SharedPrescriptionScreenProps) {
           icon="share-outline"
           variant={offersNextStep ? 'secondary' : 'primary'}
           fill={!offersNextStep}
-          disabled={offlineRefusal !== null}
-          isLoading={sharePdf.isPending}
-          onPress={sharePdf.mutate}
+          disabled={refusal !== null}
+          isLoading={isPending}
+          onPress={sharePdf}
         />
         {offersNextStep && (
           <Column fill>
@@ -69,12 +68,14 @@ export function SharedPrescriptionScreen(props: SharedPrescriptionScreenProps) {
       actions={<StateTag state={state} />}
       footer={footer}
     >
-      <ScrollBody>
-        {document.warning && (
+      {document.warning && (
+        <PinnedSection>
           <Notice tone="bad" title={document.warning}>
             {replacedById && <VersionLink id={replacedById} label="Open the correction" />}
           </Notice>
-        )}
+        </PinnedSection>
+      )}
+      <ScrollBody>
         {!document.warning && sharedAt && (
           <Notice
             tone="good"

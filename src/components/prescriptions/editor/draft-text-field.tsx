@@ -1,9 +1,10 @@
 import { TEXT_LIMITS } from '@loupe/domain/prescriptions/schemas';
 
-import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+import type { TextFieldProps } from '@/components/ui/text-field';
 import { useDraft, useDraftActions } from '@/data/prescriptions/draft-hooks';
 
 import { ClinicalTextField } from '../clinical-text-field';
+import { LimitedTextField } from '../limited-text-field';
 
 type DraftTextFieldProps = TextFieldProps & {
   bookingId: string;
@@ -14,7 +15,7 @@ export function DraftTextField({ bookingId, name, ...props }: DraftTextFieldProp
   const value = useDraft(bookingId, ({ content }) => content[name]);
   const { changeContent } = useDraftActions(bookingId);
   // Only these two hold dosing. In a diagnosis, "HS" is hidradenitis suppurativa.
-  const Input = name === 'advice' || name === 'notes' ? ClinicalTextField : TextField;
+  const Input = name === 'advice' || name === 'notes' ? ClinicalTextField : LimitedTextField;
   return (
     <Input
       {...props}

@@ -1,5 +1,6 @@
 import type { BookingDetail } from '@loupe/domain/bookings/schemas';
 import { isDraftConflict } from '@loupe/domain/prescriptions/rules';
+import type { Template } from '@loupe/domain/prescriptions/schemas';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
@@ -12,10 +13,17 @@ import { TemplatesSheet } from '../templates/templates-sheet';
 import { useShareRefusal } from '../use-share-refusal';
 import { ConflictSheet } from './conflict-sheet';
 
-export function EditorFooter({ booking }: { booking: BookingDetail }) {
+type EditorFooterProps = { booking: BookingDetail; onApplyTemplate: (template: Template) => void };
+
+export function EditorFooter({ booking, onApplyTemplate }: EditorFooterProps) {
   const refusal = useShareRefusal(booking);
   const [openSheet, setOpenSheet] = useState<'templates' | 'conflict' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+
+  function applyTemplate(template: Template) {
+    onApplyTemplate(template);
+    closeSheet();
+  }
 
   return (
     <>
@@ -47,7 +55,9 @@ export function EditorFooter({ booking }: { booking: BookingDetail }) {
           </Row>
         </>
       )}
-      {openSheet === 'templates' && <TemplatesSheet bookingId={booking.id} onClose={closeSheet} />}
+      {openSheet === 'templates' && (
+        <TemplatesSheet bookingId={booking.id} onApply={applyTemplate} onClose={closeSheet} />
+      )}
       {openSheet === 'conflict' && <ConflictSheet booking={booking} onClose={closeSheet} />}
     </>
   );

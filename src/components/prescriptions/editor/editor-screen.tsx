@@ -1,15 +1,16 @@
 import type { BookingDetail } from '@loupe/domain/bookings/schemas';
 import { formatPatient } from '@loupe/domain/patients/format';
-import { StyleSheet, View } from 'react-native';
 
 import { Heading } from '@/components/ui/heading';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { StackScreen } from '@/components/ui/stack-screen';
-import { spacing } from '@/constants/theme';
+import { sizes } from '@/constants/theme';
 import { useDraft } from '@/data/prescriptions/draft-hooks';
 
 import { AllergyNotice } from '../allergy-notice';
+import { PinnedSection } from '../pinned-section';
 import { TreatmentChips } from '../templates/treatment-chips';
+import { useApplyTreatment } from '../templates/use-apply-treatment';
 import { DiscardDraftButton } from './discard-draft-button';
 import { DraftTextField } from './draft-text-field';
 import { EditorFooter } from './editor-footer';
@@ -17,33 +18,47 @@ import { FollowUpField } from './follow-up-field';
 import { MedicineList } from './medicine-list';
 import { SaveStatus } from './save-status';
 
+/** Starts at the height of a single-line input, and wraps so that long text stays readable. */
+const GROWING_INPUT_PROPS = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  style: { minHeight: sizes.touchTarget },
+} as const;
+
 /** Each part subscribes to its own field of the draft, so a keystroke renders only that part. */
 export function EditorScreen({ booking }: { booking: BookingDetail }) {
   const { id, patient } = booking;
   const isCorrection = useDraft(id, ({ content }) => content.replacesId !== null);
   const hint = `${patient.firstName} sees this.`;
+  const { applyTreatment, undo } = useApplyTreatment(id);
 
   return (
     <StackScreen
       title={isCorrection ? 'Correction' : 'Prescription'}
       subtitle={formatPatient(patient)}
       actions={<SaveStatus bookingId={id} />}
-      footer={<EditorFooter booking={booking} />}
+      footer={<EditorFooter booking={booking} onApplyTemplate={applyTreatment} />}
     >
-      <View style={styles.pinned}>
+      <PinnedSection>
         <AllergyNotice patient={patient} />
-      </View>
+      </PinnedSection>
       <ScrollBody>
-        <TreatmentChips bookingId={id} />
+        <TreatmentChips bookingId={id} undo={undo} onApply={applyTreatment} />
         {isCorrection && (
           <DraftTextField
             bookingId={id}
             name="correctionReason"
             label="Reason for the correction"
             hint={hint}
+            {...GROWING_INPUT_PROPS}
           />
         )}
-        <DraftTextField bookingId={id} name="diagnosis" label="Diagnosis" />
+        <DraftTextField
+          bookingId={id}
+          name="diagnosis"
+          label="Diagnosis"
+          {...GROWING_INPUT_PROPS}
+        />
         <Heading title="Medicines" />
         <MedicineList bookingId={id} patient={patient} />
         <FollowUpField bookingId={id} />
@@ -67,7 +82,3 @@ export function EditorScreen({ booking }: { booking: BookingDetail }) {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  pinned: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-});

@@ -1,8 +1,7 @@
 import type { Patient } from '@loupe/domain/patients/schemas';
-import { insertLine, moveLine, removeLine } from '@loupe/domain/prescriptions/editing';
+import { moveLine } from '@loupe/domain/prescriptions/editing';
 import { listDuplicateWarnings } from '@loupe/domain/prescriptions/line-warnings';
 import { checkAddMedicine } from '@loupe/domain/prescriptions/rules';
-import type { MedicineLine } from '@loupe/domain/prescriptions/schemas';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -13,36 +12,25 @@ import { useDraft, useDraftActions } from '@/data/prescriptions/draft-hooks';
 
 import { MedicineSheet } from '../medicine/medicine-sheet';
 import { UndoNotice } from '../undo-notice';
+import { useUndoableRemoval } from '../use-undoable-removal';
 import { MedicineActions } from './medicine-actions';
 import { MedicineRow } from './medicine-row';
-
-type Removal = { line: MedicineLine; index: number };
 
 export function MedicineList({ bookingId, patient }: { bookingId: string; patient: Patient }) {
   const lines = useDraft(bookingId, ({ content }) => content.medicines);
   const { updateLines } = useDraftActions(bookingId);
   const [sheetIndex, setSheetIndex] = useState<number | null>(null);
   const [actionsIndex, setActionsIndex] = useState<number | null>(null);
-  const [removals, setRemovals] = useState<Removal[]>([]);
-  const lastRemoval = removals.at(-1);
+  const { removedItem, removeWithUndo, undoRemoval } = useUndoableRemoval(lines, (medicines) => {
+    updateLines(() => medicines);
+    setActionsIndex(null);
+  });
   const duplicateWarnings = listDuplicateWarnings(lines);
   const addRefusal = checkAddMedicine(lines);
 
   function moveMedicine(fromIndex: number, toIndex: number) {
     updateLines((current) => moveLine(current, fromIndex, toIndex));
     setActionsIndex(toIndex);
-  }
-
-  function removeMedicine(removal: Removal) {
-    updateLines((current) => removeLine(current, removal.index));
-    setRemovals([...removals, removal]);
-    setActionsIndex(null);
-  }
-
-  function undoRemoval({ line, index }: Removal) {
-    updateLines((current) => insertLine(current, index, line));
-    setRemovals(removals.slice(0, -1));
-    setActionsIndex(null);
   }
 
   return (
@@ -63,16 +51,13 @@ export function MedicineList({ bookingId, patient }: { bookingId: string; patien
               index={index}
               lineCount={lines.length}
               onMove={(toIndex) => moveMedicine(index, toIndex)}
-              onRemove={() => removeMedicine({ line, index })}
+              onRemove={() => removeWithUndo(line, index)}
             />
           )}
         </Column>
       ))}
-      {lastRemoval && !addRefusal && (
-        <UndoNotice
-          message={`Removed ${lastRemoval.line.name || 'a medicine'}.`}
-          onUndo={() => undoRemoval(lastRemoval)}
-        />
+      {removedItem && !addRefusal && (
+        <UndoNotice message={`Removed ${removedItem.name || 'a medicine'}.`} onUndo={undoRemoval} />
       )}
       <Button
         label="Add medicine"

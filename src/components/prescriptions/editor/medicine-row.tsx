@@ -11,6 +11,8 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
+import { Paragraphs } from '../paragraphs';
+
 type MedicineRowProps = {
   line: MedicineLine;
   index: number;
@@ -40,11 +42,9 @@ export const MedicineRow = memo(function MedicineRow(props: MedicineRowProps) {
         </View>
         <Column fill gap="xs">
           <Text variant="subheading">{product}</Text>
-          {listDirections(line).map((text, position) => (
-            <Text key={position} variant="small" color="secondaryText">
-              {text}
-            </Text>
-          ))}
+          <Column>
+            <Paragraphs texts={listDirections(line)} variant="small" color="secondaryText" />
+          </Column>
           {warnings.map((warning) => (
             <Row key={warning}>
               <Tag label={warning} tone="caution" icon="warning" />

@@ -19,11 +19,14 @@ type DosingStepFieldsProps = {
 
 export function DosingStepFields({ form, step, stepIndex, onChange }: DosingStepFieldsProps) {
   // The draft holds only a valid duration, so the typed text is kept here.
-  const [durationText, setDurationText] = useState(String(step.durationDays ?? ''));
+  const [typedDuration, setTypedDuration] = useState('');
+  const isTypedDurationCurrent =
+    parseDurationDays(typedDuration).durationDays === step.durationDays;
+  const durationText = isTypedDurationCurrent ? typedDuration : String(step.durationDays ?? '');
   const dosePhrases = listDosePhrases(form);
 
   function changeDuration(text: string) {
-    setDurationText(text);
+    setTypedDuration(text);
     onChange({ durationDays: parseDurationDays(text).durationDays });
   }
 

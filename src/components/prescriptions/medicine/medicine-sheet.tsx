@@ -1,5 +1,5 @@
 import type { Patient } from '@loupe/domain/patients/schemas';
-import { listMissingFields } from '@loupe/domain/prescriptions/rules';
+import { listMissingFields, needsWeekday } from '@loupe/domain/prescriptions/rules';
 import type { MedicineLine } from '@loupe/domain/prescriptions/schemas';
 import { Keyboard } from 'react-native';
 
@@ -29,7 +29,7 @@ export function MedicineSheet({ bookingId, patient, index, onClose }: MedicineSh
     Keyboard.dismiss();
     // A second tap while the sheet slides away must not add a second line.
     updateLines((lines) => (lines.length > index ? lines : [...lines, newLine]));
-    if (listMissingFields(newLine).length === 0) onClose();
+    if (listMissingFields(newLine).length === 0 && !needsWeekday(newLine)) onClose();
   }
 
   const sheetProps = { hasForm: true, pinned: <AllergyNotice patient={patient} />, onClose };

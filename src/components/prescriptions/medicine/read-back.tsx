@@ -5,6 +5,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
 
+import { Paragraphs } from '../paragraphs';
+
 export function ReadBack({ line }: { line: MedicineLine }) {
   const directions = listDirections(line);
   return (
@@ -17,9 +19,7 @@ export function ReadBack({ line }: { line: MedicineLine }) {
       <Text variant="small" weight="semibold" color="accentDark">
         The patient reads
       </Text>
-      {directions.map((text, index) => (
-        <Text key={index}>{text}</Text>
-      ))}
+      <Paragraphs texts={directions} />
       {directions.length === 0 && (
         <Text color="secondaryText">Choose a dose, frequency and days.</Text>
       )}

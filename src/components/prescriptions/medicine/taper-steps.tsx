@@ -11,6 +11,8 @@ import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
+import { UndoNotice } from '../undo-notice';
+import { useUndoableRemoval } from '../use-undoable-removal';
 import { DosingStepFields } from './dosing-step-fields';
 
 type TaperStepsProps = { line: MedicineLine; onChange: (line: MedicineLine) => void };
@@ -19,15 +21,15 @@ type TaperStepsProps = { line: MedicineLine; onChange: (line: MedicineLine) => v
 export function TaperSteps({ line, onChange }: TaperStepsProps) {
   const { furtherSteps } = line;
   const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const { removedItem, removeWithUndo, undoRemoval } = useUndoableRemoval(furtherSteps, (steps) => {
+    onChange({ ...line, furtherSteps: steps });
+    setOpenIndex(null);
+  });
+  const canAddStep = furtherSteps.length < MAX_FURTHER_STEP_COUNT;
 
   function addStep() {
     onChange({ ...line, furtherSteps: [...furtherSteps, BLANK_STEP] });
     setOpenIndex(furtherSteps.length);
-  }
-
-  function removeStep(index: number) {
-    onChange({ ...line, furtherSteps: furtherSteps.filter((_, other) => other !== index) });
-    setOpenIndex(null);
   }
 
   return (
@@ -46,7 +48,7 @@ export function TaperSteps({ line, onChange }: TaperStepsProps) {
               icon="close"
               label={`Remove step ${index + 2}`}
               variant="plain"
-              onPress={() => removeStep(index)}
+              onPress={() => removeWithUndo(step, index)}
             />
           </Row>
           {index === openIndex && (
@@ -61,9 +63,8 @@ export function TaperSteps({ line, onChange }: TaperStepsProps) {
           )}
         </Column>
       ))}
-      {furtherSteps.length < MAX_FURTHER_STEP_COUNT && (
-        <TextButton label="Add a step" icon="add" onPress={addStep} />
-      )}
+      {removedItem && canAddStep && <UndoNotice message="Removed a step." onUndo={undoRemoval} />}
+      {canAddStep && <TextButton label="Add a step" icon="add" onPress={addStep} />}
     </Column>
   );
 }

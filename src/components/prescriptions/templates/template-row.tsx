@@ -3,15 +3,18 @@ import { useState } from 'react';
 
 import { Dialog } from '@/components/ui/dialog';
 import { ErrorNotice } from '@/components/ui/error-notice';
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
 import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { useOfflineRefusal } from '@/data/network';
 import { useDeleteTemplate, useRenameTemplate } from '@/data/prescriptions/library';
 
 import { TemplateNameForm } from './template-name-form';
 
-export function TemplateRow({ template: { id, name, medicines } }: { template: Template }) {
+type TemplateRowProps = { template: Template; onApply: () => void };
+
+export function TemplateRow({ template: { id, name, medicines }, onApply }: TemplateRowProps) {
   const rename = useRenameTemplate(id);
   const deletion = useDeleteTemplate(id);
   const offlineRefusal = useOfflineRefusal('delete it');
@@ -22,10 +25,12 @@ export function TemplateRow({ template: { id, name, medicines } }: { template: T
     <Column gap="sm">
       <Row gap="xs">
         <Column fill>
-          <Text weight="semibold">{name}</Text>
-          <Text variant="small" color="secondaryText" numberOfLines={2}>
-            {medicines.map((line) => line.name).join(', ') || 'Advice only'}
-          </Text>
+          <ListRow
+            title={name}
+            subtitle={medicines.map((line) => line.name).join(', ') || 'Advice only'}
+            trailing={<Icon name="add-circle-outline" size={24} color="accent" />}
+            onPress={onApply}
+          />
         </Column>
         <IconButton
           icon="pencil"

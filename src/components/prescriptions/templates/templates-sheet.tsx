@@ -1,5 +1,6 @@
+import { checkContentLimits } from '@loupe/domain/prescriptions/editing';
 import { checkHasTreatment } from '@loupe/domain/prescriptions/rules';
-import { treatmentSchema } from '@loupe/domain/prescriptions/schemas';
+import { type Template, treatmentSchema } from '@loupe/domain/prescriptions/schemas';
 
 import { Divider } from '@/components/ui/divider';
 import { FormSheet } from '@/components/ui/form-sheet';
@@ -12,7 +13,13 @@ import { useCreateTemplate, usePrescriptionLibrary } from '@/data/prescriptions/
 import { TemplateNameForm } from './template-name-form';
 import { TemplateRow } from './template-row';
 
-export function TemplatesSheet({ bookingId, onClose }: { bookingId: string; onClose: () => void }) {
+type TemplatesSheetProps = {
+  bookingId: string;
+  onApply: (template: Template) => void;
+  onClose: () => void;
+};
+
+export function TemplatesSheet({ bookingId, onApply, onClose }: TemplatesSheetProps) {
   const content = useDraft(bookingId, (draft) => draft.content);
   const library = usePrescriptionLibrary();
   const create = useCreateTemplate();
@@ -23,7 +30,7 @@ export function TemplatesSheet({ bookingId, onClose }: { bookingId: string; onCl
         label="Save this prescription as"
         hint="Keeps the diagnosis, medicines, advice and investigations. Notes and dates are left out."
         submitLabel="Save template"
-        refusal={checkHasTreatment(content)}
+        refusal={checkHasTreatment(content) ?? checkContentLimits(content)}
         onSubmit={(name) => create.mutateAsync({ ...treatmentSchema.parse(content), name })}
       />
       <Divider />
@@ -35,7 +42,13 @@ export function TemplatesSheet({ bookingId, onClose }: { bookingId: string; onCl
               None yet. Each one you save appears at the top of the editor.
             </Text>
           ) : (
-            templates.map((template) => <TemplateRow key={template.id} template={template} />)
+            templates.map((template) => (
+              <TemplateRow
+                key={template.id}
+                template={template}
+                onApply={() => onApply(template)}
+              />
+            ))
           )
         }
       </QueryView>
