@@ -1,4 +1,5 @@
-import { getJoinWindow, isLeftOpen, isPrescriptionDue } from '@loupe/domain/bookings/lifecycle';
+import { isLeftOpen, isPrescriptionDue } from '@loupe/domain/bookings/lifecycle';
+import { checkJoin } from '@loupe/domain/bookings/rules';
 import type { Booking } from '@loupe/domain/bookings/schemas';
 import type { Patient } from '@loupe/domain/patients/schemas';
 import { MINUTE_MS } from '@loupe/domain/time/durations';
@@ -32,7 +33,7 @@ function getStatusTag(booking: Booking, now: number): TagProps {
   if (status === 'completed') return { label: 'Completed', tone: 'good' };
   if (status === 'requested') return getExpiryTag(booking, now);
   if (status === 'in_progress') return { label: 'In progress', tone: 'accent' };
-  return now < getJoinWindow(booking).opensAt
+  return checkJoin(booking, now)
     ? { label: 'Accepted', icon: 'checkmark' }
     : { label: 'Call is open', tone: 'accent', icon: 'videocam' };
 }

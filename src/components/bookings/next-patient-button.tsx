@@ -23,7 +23,7 @@ export function NextPatientButton({ afterBookingId, fill }: NextPatientButtonPro
   });
 
   function openNextScreen() {
-    // Without this, the screens of every patient of the evening would pile up on the stack.
+    // Without this, every earlier patient's screens would stay on the stack.
     router.dismissTo('/');
     if (nextVisit) router.push(`/bookings/${nextVisit.id}`);
   }

@@ -33,7 +33,8 @@ export function MainVisitActions(props: VisitActionsProps) {
   const buttons = useActionButtons(props);
   const mainAction = getMainAction(props.booking);
   const mainButton = mainAction && buttons[mainAction];
-  const isDoneToday = !mainButton && status === 'completed' && getInstantDate(slot.start) === today;
+  const isOver = status === 'completed' || status === 'no_show';
+  const isDoneToday = !mainButton && isOver && getInstantDate(slot.start) === today;
 
   return (
     <>

@@ -16,8 +16,11 @@ export function SummaryTiles() {
   const { requests, requestCount } = useRequests();
   const { data: wallet } = useWallet();
   const formatAmount = useMoneyFormatter();
-  const expiresAt = requests?.[0]?.expiresAt;
-  const timeLeft = useClock(({ now }) => expiresAt && formatDuration(Date.parse(expiresAt) - now));
+  const timeLeft = useClock(({ now }) => {
+    // Offline, a request stays in the cached list after it has expired.
+    const request = requests?.find(({ expiresAt }) => Date.parse(expiresAt) > now);
+    return request && formatDuration(Date.parse(request.expiresAt) - now);
+  });
 
   return (
     <Row wrap gap="md" align="stretch">

@@ -7,8 +7,8 @@ import type { Reminder } from '@/lib/reminder';
 import { replaceReminders } from '@/lib/reminder-scheduler';
 
 import { useAccount } from '../account-context';
-import { useUpcomingVisits } from './queries';
 import { useNotificationSettings } from '../notification-settings';
+import { useUpcomingVisits } from './queries';
 
 // iOS keeps only the 64 soonest scheduled notifications of an app.
 const MAX_REMINDER_COUNT = 60;
