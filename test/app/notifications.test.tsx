@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { createLocalPushGateway } from '../../dev/push/local-push-gateway';
 import { backend, pressControl, renderApp, renderSignedInApp, startPractice } from './render-app';
@@ -39,6 +39,18 @@ test('a tap while signed out opens its target after sign-in', async () => {
   renderApp();
 
   await signInOnScreen(practice);
+
+  expect(await findBookingHeading()).toBeVisible();
+});
+
+test('a loupe:// link that launched the app opens its screen', async () => {
+  const practice = await startPractice();
+  const url = `loupe://bookings/${(await backend.createRequestedBooking(practice)).id}`;
+  // The router reads the launch URL from expo-linking on iOS, and from React Native on Android.
+  jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValueOnce(url);
+  Linking.getInitialURL.mockResolvedValueOnce(url);
+
+  await renderSignedInApp(practice);
 
   expect(await findBookingHeading()).toBeVisible();
 });

@@ -37,6 +37,7 @@ test('an invalid value is refused with the name of its field', async (t) => {
     ['languages', { languages: [] }],
     ['feeMinor', { feeMinor: 0 }],
     ['slotMinutes', { slotMinutes: 25 }],
+    ['timeZone', { timeZone: 'BST' }],
     ['timeZone', { timeZone: 'Asia/Atlantis' }],
   ]) {
     const reply = await practitioner.sendRequest('PUT', '/me/profile', { ...PROFILE, ...fields });

@@ -12,6 +12,9 @@ import { createNotification } from '../notifications/notifications';
 import { replaceImages } from './images';
 import { getPractitioner, getPractitionerRow } from './practitioners';
 
+// Intl accepts these ambiguous names, and reads BST as Bangladesh's time.
+const ZONE_ABBREVIATION = /^(?!UTC|GMT)[a-z]{3}$/i;
+
 export function acceptTerms(context: Context, id: string): Practitioner {
   context.db.runStatement(
     'UPDATE practitioners SET termsAcceptedAt = :now WHERE id = :id AND termsAcceptedAt IS NULL',
@@ -22,7 +25,7 @@ export function acceptTerms(context: Context, id: string): Practitioner {
 
 export function saveProfile(context: Context, id: string, update: ProfileUpdate): Practitioner {
   const { baseRevision, ...input } = update;
-  if (!isKnownTimeZone(input.timeZone)) {
+  if (!isKnownTimeZone(input.timeZone) || ZONE_ABBREVIATION.test(input.timeZone)) {
     throw createInvalidFieldError('timeZone', 'Choose a time zone such as Asia/Kolkata.');
   }
   const today = toLocalDate(context.getNow(), input.timeZone);
