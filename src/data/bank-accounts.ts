@@ -40,8 +40,9 @@ export function useRemoveBankAccount(id: string) {
 /** Applies a confirmed change at once, so that the list is right even if its refetch fails. */
 function replaceCachedAccount(queryClient: QueryClient, id: string, account: BankAccount | null) {
   queryClient.setQueryData<Page<BankAccount>>(BANK_ACCOUNTS_KEY, (page) => {
-    const otherAccounts = page?.items.filter((item) => item.id !== id) ?? [];
-    return { items: account ? [...otherAccounts, account] : otherAccounts, nextCursor: null };
+    if (!page) return undefined;
+    const otherAccounts = page.items.filter((item) => item.id !== id);
+    return { ...page, items: account ? [...otherAccounts, account] : otherAccounts };
   });
   void refreshQueries(queryClient, BANK_ACCOUNTS_KEY);
 }

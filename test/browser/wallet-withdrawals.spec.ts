@@ -60,6 +60,28 @@ test('a typed amount is shown back, and a double tap makes one withdrawal', asyn
   await expectAvailableBalance(page, '₹199.50');
 });
 
+test('a double tap on Review cannot press the Confirm that replaces it', async ({
+  page,
+  practice,
+}) => {
+  await openApp(page, await fundWallet(practice), '/wallet');
+  // The observer stands in for the second tap, so that the test does not depend on timing.
+  await page.evaluate(() => {
+    const observer = new MutationObserver(() => {
+      const button = document.querySelector<HTMLElement>('[aria-label="Confirm withdrawal"]');
+      if (!button) return;
+      observer.disconnect();
+      button.click();
+    });
+    observer.observe(document.body, { childList: true, subtree: true });
+  });
+
+  await reviewWithdrawal(page, '600');
+
+  await expect(getButton(page, 'Confirm withdrawal')).toBeEnabled();
+  expect(await listWithdrawals(practice)).toEqual([]);
+});
+
 test('confirming again after a lost reply opens the same withdrawal', async ({
   page,
   practice,

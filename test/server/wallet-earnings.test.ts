@@ -147,6 +147,15 @@ test("a refund's notification leads to its reason in the booking's timeline", as
   assert.deepEqual({ type, reason }, { type: 'refunded', reason: 'Charged twice' });
 });
 
+test("a refund's notification names the net amount", async (t) => {
+  const practice = await setUpWallet(t, { commissionBps: 1500 });
+
+  await refundBooking(practice, practice.booking.id);
+
+  const [notification] = (await practice.practitioner.get('/notifications')).items;
+  assert.match(notification.body, /^Your ₹680 for visit V-/);
+});
+
 test('refunding a pending earning leaves the available balance alone', async (t) => {
   const practice = await setUpWallet(t);
   const { id } = await createCompletedBooking(practice);

@@ -36,8 +36,11 @@ export function postEarning(context: Context, bookingId: string): void {
   appendEntry(context, source, 'commission', -calculateCommission(feeMinor, commissionBps));
 }
 
-/** The reversal shares its earning's `dueAt`, so it leaves whichever balance the earning is in. */
-export function postRefund(context: Context, bookingId: string): void {
+/**
+ * Returns the net amount that it reverses. The reversal shares its earning's `dueAt`, so it debits
+ * whichever balance the earning is in.
+ */
+export function postRefund(context: Context, bookingId: string): number {
   const earning = context.db.getRow<VisitSource & { netMinor: number }>(
     `SELECT practitionerId, bookingId, dueAt, SUM(amountMinor) AS netMinor FROM ledger_entries
      WHERE bookingId = :bookingId GROUP BY bookingId`,
@@ -45,6 +48,7 @@ export function postRefund(context: Context, bookingId: string): void {
   );
   if (!earning) throw new Error(`Booking ${bookingId} has no earning to reverse`);
   appendEntry(context, earning, 'refund', -earning.netMinor);
+  return earning.netMinor;
 }
 
 export function postWithdrawal(context: Context, source: WithdrawalSource, amountMinor: number) {

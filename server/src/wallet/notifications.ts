@@ -40,11 +40,12 @@ export function notifyBankAccountAdded(
   enqueueSms(context, { to: getPractitionerRow(context, practitionerId).phone, text });
 }
 
-export function notifyVisitRefunded(context: Context, booking: Booking): void {
+export function notifyVisitRefunded(context: Context, booking: Booking, netMinor: number): void {
+  const amount = formatMoney(netMinor, context.config.currency);
   createNotification(context, booking.practitionerId, {
     type: 'payout',
     title: 'A visit was refunded',
-    body: `Your earning for visit ${booking.reference} has left your wallet. Open it to see why.`,
+    body: `Your ${amount} for visit ${booking.reference} has left your wallet. Open it to see why.`,
     targetRoute: `/bookings/${booking.id}`,
   });
 }

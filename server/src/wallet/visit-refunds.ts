@@ -21,9 +21,9 @@ export function refundVisit(context: Context, id: string, reason: string): Booki
     if (db.getRow('SELECT 1 FROM refunds WHERE bookingId = :id', { id })) return booking;
 
     requestRefund(context, booking, 'office_refund', 'office');
-    postRefund(context, id);
+    const netMinor = postRefund(context, id);
     addTimelineEvent(context, id, { type: 'refunded', by: 'office', reason });
-    notifyVisitRefunded(context, booking);
+    notifyVisitRefunded(context, booking, netMinor);
     return syncBooking(context, id);
   });
 }

@@ -21,6 +21,8 @@ import { useWithdrawRefusal } from './use-withdraw-refusal';
 
 // Long enough that "6" is not called too small while "600" is being typed.
 const ERROR_DELAY_MS = 900;
+// The field clips a longer amount on a 320-point screen.
+const MAX_LARGE_TYPE_LENGTH = 9;
 const NO_ACCOUNT_REFUSAL = { code: 'no_bank_account', message: 'Add a bank account to continue.' };
 
 export type WithdrawalDraft = { amountMinor: number; account: BankAccount };
@@ -34,6 +36,7 @@ type WithdrawFormProps = {
 
 export function WithdrawForm({ wallet, draft, onReview }: WithdrawFormProps) {
   const { currency, availableMinor } = wallet;
+  const availableInput = formatAmountInput(availableMinor, currency);
   const formatAmount = useMoneyFormatter();
   const refusal = useWithdrawRefusal(wallet);
   const [account, selectAccount] = useSelectedAccount(draft?.account.id);
@@ -51,7 +54,7 @@ export function WithdrawForm({ wallet, draft, onReview }: WithdrawFormProps) {
   });
 
   function fillAvailableBalance() {
-    setValue('amountMinor', formatAmountInput(availableMinor, currency), { shouldValidate: true });
+    setValue('amountMinor', availableInput, { shouldValidate: true });
   }
 
   return (
@@ -63,7 +66,8 @@ export function WithdrawForm({ wallet, draft, onReview }: WithdrawFormProps) {
         hint={`${formatAmount(availableMinor)} available`}
         inputMode="decimal"
         autoComplete="off"
-        style={styles.amount}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.amount, availableInput.length > MAX_LARGE_TYPE_LENGTH && styles.longAmount]}
         leading={<Text variant="heading">{getCurrencySymbol(currency)}</Text>}
         trailing={<TextButton label="All" onPress={fillAvailableBalance} style={styles.all} />}
         onSubmitEditing={() => void submitForm()}
@@ -101,5 +105,6 @@ const styles = StyleSheet.create({
     fontFamily: typography.title.fontFamily,
     fontSize: typography.title.fontSize,
   },
+  longAmount: { fontSize: typography.heading.fontSize },
   all: { justifyContent: 'flex-end' },
 });

@@ -1,7 +1,7 @@
 import { formatExactMoney } from '@loupe/domain/money/format';
 import { checkWithdrawalAmount } from '@loupe/domain/wallet/rules';
 import type { Wallet } from '@loupe/domain/wallet/schemas';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { isTransientError } from '@/api/errors';
 import { Button } from '@/components/ui/button';
@@ -16,6 +16,9 @@ import { DetailRow } from './detail-row';
 import { PayeeDetails } from './payee-details';
 import { useWithdrawRefusal } from './use-withdraw-refusal';
 import type { WithdrawalDraft } from './withdraw-form';
+
+// Confirm can appear exactly where Review was, so a double tap would skip the review.
+const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 type WithdrawReviewProps = {
   draft: WithdrawalDraft;
@@ -32,6 +35,7 @@ export function WithdrawReview(props: WithdrawReviewProps) {
   const offlineRefusal = useOfflineRefusal('withdraw');
   const walletRefusal =
     useWithdrawRefusal(wallet) ?? checkWithdrawalAmount(draft.amountMinor, wallet);
+  const isConfirmEnabled = useHasElapsed(DOUBLE_TAP_TIMEOUT_MS);
   const [balanceAtConfirmMinor, setBalanceAtConfirmMinor] = useState(wallet.availableMinor);
 
   // Until a reply arrives, `wallet` may already include this withdrawal. It must then neither be
@@ -74,10 +78,21 @@ export function WithdrawReview(props: WithdrawReviewProps) {
       <Button
         label="Confirm withdrawal"
         refusal={refusal}
+        disabled={!isConfirmEnabled}
         isLoading={isPending}
         onPress={confirmWithdrawal}
       />
       <Button label="Edit" variant="secondary" disabled={isPending} onPress={onEdit} />
     </>
   );
+}
+
+/** Whether `delayMs` has passed since the caller mounted. */
+function useHasElapsed(delayMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasElapsed(true), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
+  return hasElapsed;
 }
