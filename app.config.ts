@@ -29,8 +29,12 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
-    // Without it, Android may deliver a visit reminder after the visit has begun.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    permissions: [
+      // Without it, Android may deliver a visit reminder after the visit has begun.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      // Without it, Android 12 and later play a call on the loudspeaker despite a Bluetooth headset.
+      'android.permission.BLUETOOTH_CONNECT',
+    ],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
