@@ -14,7 +14,8 @@ export function startLiveUpdates(account: Account): () => void {
 
   socket.addListener('ready', ({ now }) => {
     clock.syncClock(now);
-    if (!onlineManager.isOnline()) recheckNetwork();
+    // The server has just answered, whatever the device reports about its network.
+    onlineManager.setOnline(true);
     // The server does not replay the events of a disconnection, so any query may be stale.
     void refreshQueries(queryClient);
   });

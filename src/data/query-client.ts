@@ -1,5 +1,5 @@
 import type { Page } from '@loupe/domain/api/page';
-import { DAY_MS, MINUTE_MS } from '@loupe/domain/time/durations';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@loupe/domain/time/durations';
 import {
   type InfiniteData,
   MutationCache,
@@ -10,6 +10,7 @@ import {
 import { isTransientError } from '@/api/errors';
 
 const MAX_RETRY_COUNT = 2;
+const ERROR_REFETCH_INTERVAL_MS = 15 * SECOND_MS;
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -33,6 +34,8 @@ export function createQueryClient(showError: (error: Error) => void): QueryClien
         staleTime: 5 * MINUTE_MS,
         gcTime: 14 * DAY_MS,
         retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+        // The event that made a query stale is not sent again, so a failed refetch is repeated.
+        refetchInterval: ({ state }) => isTransientError(state.error) && ERROR_REFETCH_INTERVAL_MS,
       },
       // A mutation fails at once. By default it would pause offline and run later, unattended.
       mutations: { networkMode: 'always' },

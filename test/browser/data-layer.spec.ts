@@ -122,3 +122,15 @@ test('the offline cache holds no readable patient data', async ({ page, practice
 
   expect(storedText + atob(storedText)).not.toContain('itchy palms');
 });
+
+test('the app is online when its server answers, though the device reports no network', async ({
+  page,
+  practice,
+}) => {
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await createRequestedBooking(practice);
+
+  await openApp(page, practice, '/bookings');
+
+  await expect(getButton(page, /^Accept/)).toBeEnabled();
+});
