@@ -3,9 +3,10 @@ import { useEffect, useEffectEvent } from 'react';
 const listenerStack: ((event: KeyboardEvent) => void)[] = [];
 
 /** Calls `onDismiss` for the Escape key. The component that mounted last receives it. */
-export function useDismissKey(onDismiss: () => void): void {
+export function useDismissKey(onDismiss: () => void, isEnabled = true): void {
   const handleEscape = useEffectEvent(onDismiss);
   useEffect(() => {
+    if (!isEnabled) return;
     function handleKeyDown({ key }: KeyboardEvent) {
       if (key === 'Escape' && listenerStack.at(-1) === handleKeyDown) handleEscape();
     }
@@ -16,5 +17,5 @@ export function useDismissKey(onDismiss: () => void): void {
       listenerStack.splice(listenerStack.indexOf(handleKeyDown), 1);
       document.removeEventListener('keydown', handleKeyDown, true);
     };
-  }, []);
+  }, [isEnabled]);
 }

@@ -9,7 +9,6 @@ import { deleteTemporaryFile } from '@/lib/temporary-file';
 
 jest.mock('expo-document-picker');
 jest.mock('../../src/lib/temporary-file');
-jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => false }));
 jest.mock('expo-image-manipulator', () => {
   const saveAsync = async ({ format }) => ({ uri: `file:///cache/converted.${format}` });
   const renderAsync = async () => ({ width: 2000, height: 1500, saveAsync });

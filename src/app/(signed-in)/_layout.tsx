@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useState } from 'react';
@@ -22,9 +22,9 @@ export default function SignedInLayout() {
     <AccountContext value={account}>
       <QueryClientProvider client={account.queryClient}>
         <ProfileGate>
-          <BottomSheetModalProvider>
+          <PortalProvider>
             <Stack screenOptions={{ headerShown: false }} />
-          </BottomSheetModalProvider>
+          </PortalProvider>
           <NotificationTargetHandler />
         </ProfileGate>
         <BannerHost />

@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, Stack } from 'expo-router';
 import { useState } from 'react';
 
+import { GestureViewPrefetch } from '@/components/gestures/gesture-views';
 import { useSessionState } from '@/data/session';
 
 export default function SignedOutLayout() {
@@ -13,6 +14,7 @@ export default function SignedOutLayout() {
   return (
     <QueryClientProvider client={queryClient}>
       <Stack screenOptions={{ headerShown: false }} />
+      <GestureViewPrefetch />
     </QueryClientProvider>
   );
 }

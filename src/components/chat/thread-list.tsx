@@ -4,11 +4,11 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { KeyboardSpacer } from '@/components/ui/keyboard';
 import { spacing } from '@/constants/theme';
 import { useMarkRead, useUnreadCount } from '@/data/chat/unread';
 import { useIsAppActive } from '@/hooks/use-is-app-active';
 
-import { KeyboardSpacer } from './keyboard-spacer';
 import type { ThreadRow } from './thread-rows';
 
 /** Within this many points of the bottom, the list follows new messages. */

@@ -1,6 +1,5 @@
 import type { Notification } from '@loupe/domain/notifications/schemas';
 import { formatDayAndTime } from '@loupe/domain/time/format';
-import { router } from 'expo-router';
 
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
@@ -11,8 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useAccount } from '@/data/account-context';
 import { markNotificationRead } from '@/data/notifications';
 import { useToday } from '@/hooks/use-clock';
-
-import { isTabPath } from './tab-paths';
+import { openPath } from '@/lib/navigation';
 
 const TYPE_ICONS: Record<Notification['type'], IconName> = {
   booking: 'calendar-outline',
@@ -28,9 +26,7 @@ export function NotificationCard({ notification }: { notification: Notification 
 
   function openTarget() {
     if (!read) markNotificationRead(account, id);
-    // The tabs are already beneath this screen, and `navigate` would push a second copy of them.
-    if (isTabPath(targetRoute)) router.dismissTo(targetRoute);
-    else router.navigate(targetRoute);
+    openPath(targetRoute);
   }
 
   return (

@@ -1,12 +1,11 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAccount } from '@/data/account-context';
 import { markNotificationRead, markTargetRead, useUnreadSummary } from '@/data/notifications';
 import { useIsAppActive } from '@/hooks/use-is-app-active';
+import { isTabPath, openPath } from '@/lib/navigation';
 import { subscribeToNotificationTaps } from '@/lib/system-notifications';
-
-import { isTabPath } from './tab-paths';
 
 /** Opens a tapped system notification's screen, and marks the open screen's notifications read. */
 export function NotificationTargetHandler() {
@@ -19,7 +18,7 @@ export function NotificationTargetHandler() {
     () =>
       subscribeToNotificationTaps(({ id, targetRoute }) => {
         if (id) markNotificationRead(account, id);
-        router.navigate(targetRoute);
+        openPath(targetRoute);
       }),
     [account],
   );

@@ -2,13 +2,13 @@ import { formatDate } from '@loupe/domain/time/format';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PhotoPager } from '@/components/gestures/gesture-views';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 
 import { PhotoModal } from './photo-modal';
-import { PhotoPager } from './photo-pager';
 
 /** `date` is that of the visit to which the photo was attached. */
 type DatedPhoto = { url: string; date: string };

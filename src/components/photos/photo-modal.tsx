@@ -1,14 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, spacing } from '@/constants/theme';
+import { useIsMotionReduced } from '@/hooks/use-is-motion-reduced';
 
 type PhotoModalProps = PropsWithChildren<{
   title: string;
@@ -19,7 +18,7 @@ type PhotoModalProps = PropsWithChildren<{
 /** A dark full-screen frame for photos. It is open for as long as it is rendered. */
 export function PhotoModal({ title, actions, onClose, children }: PhotoModalProps) {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return (
     <Modal
       statusBarTranslucent
@@ -28,10 +27,7 @@ export function PhotoModal({ title, actions, onClose, children }: PhotoModalProp
       onRequestClose={onClose}
       aria-label={title}
     >
-      {/* On Android a modal is a separate window, which the app's gesture root does not cover. */}
-      <GestureHandlerRootView
-        style={[styles.stage, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-      >
+      <View style={[styles.stage, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <StatusBar style="light" />
         <Row gap="md" style={styles.header}>
           <IconButton icon="close" label="Close" onPress={() => onClose()} />
@@ -43,7 +39,7 @@ export function PhotoModal({ title, actions, onClose, children }: PhotoModalProp
           {actions}
         </Row>
         {children}
-      </GestureHandlerRootView>
+      </View>
     </Modal>
   );
 }

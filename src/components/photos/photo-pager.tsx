@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Gallery, type GalleryRefType, type Size } from 'react-native-zoom-toolkit';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -43,7 +44,7 @@ export function PhotoPager(props: PhotoPagerProps) {
   }
 
   return (
-    <Column fill>
+    <GestureHandlerRootView>
       <Column
         fill
         style={styles.viewport}
@@ -88,7 +89,7 @@ export function PhotoPager(props: PhotoPagerProps) {
           </>
         )}
       </Row>
-    </Column>
+    </GestureHandlerRootView>
   );
 }
 

@@ -1,5 +1,6 @@
+import { PhotoPager } from '@/components/gestures/gesture-views';
+
 import { PhotoModal } from './photo-modal';
-import { PhotoPager } from './photo-pager';
 
 type PhotoViewerProps = { urls: string[]; initialIndex?: number; onClose: () => void };
 

@@ -2,9 +2,8 @@ import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { colors, sizes } from '@/constants/theme';
 
 const NAVIGATION_THEME = {
@@ -15,14 +14,14 @@ const NAVIGATION_THEME = {
 /** The providers that every screen needs, around a centred phone-width column. */
 export function AppFrame({ children }: PropsWithChildren) {
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <View style={styles.window}>
       <StatusBar style="dark" />
       <View style={styles.column}>
         <KeyboardProvider>
           <ThemeProvider value={NAVIGATION_THEME}>{children}</ThemeProvider>
         </KeyboardProvider>
       </View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

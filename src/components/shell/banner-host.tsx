@@ -1,8 +1,7 @@
 import { SECOND_MS } from '@loupe/domain/time/durations';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -11,8 +10,11 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { TONE_ICONS } from '@/components/ui/notice';
 import { Column } from '@/components/ui/stack';
-import { animation, colors, radii, shadows, spacing } from '@/constants/theme';
+import { colors, radii, shadows, spacing } from '@/constants/theme';
 import { useAccount } from '@/data/account-context';
+import { openPath } from '@/lib/navigation';
+
+import { SlideInView } from './slide-in-view';
 
 const VISIBLE_MS = { accent: 5 * SECOND_MS, good: 3 * SECOND_MS, bad: 8 * SECOND_MS };
 
@@ -36,13 +38,12 @@ export function BannerHost() {
   function openTarget(path: string) {
     hideBanner();
     onOpen?.();
-    router.navigate(path);
+    openPath(path);
   }
 
   return (
-    <Animated.View
+    <SlideInView
       role={tone === 'bad' ? 'alert' : 'status'}
-      entering={FadeInUp.duration(animation.durationMs)}
       style={[styles.banner, { top: insets.top + spacing.sm }]}
     >
       <Column fill>
@@ -55,7 +56,7 @@ export function BannerHost() {
         />
       </Column>
       <IconButton icon="close" label="Dismiss" variant="plain" onPress={hideBanner} />
-    </Animated.View>
+    </SlideInView>
   );
 }
 

@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { KeyboardAvoidingView } from '@/components/ui/keyboard';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Wordmark } from '@/components/ui/wordmark';

@@ -1,7 +1,7 @@
 import { Modal, ScrollView, StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, radii, spacing } from '@/constants/theme';
+import { useIsMotionReduced } from '@/hooks/use-is-motion-reduced';
 
 import { Button, type ButtonProps } from './button';
 import { Card } from './card';
@@ -18,7 +18,7 @@ type DialogProps = {
 /** Asks before an action that cannot be undone. It is open for as long as it is rendered. */
 export function Dialog(props: DialogProps) {
   const { title, message, confirmButton, cancelLabel = 'Cancel', onCancel } = props;
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return (
     <Modal
       transparent

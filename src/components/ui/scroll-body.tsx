@@ -1,10 +1,10 @@
 import { type PropsWithChildren, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/constants/theme';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 
+import { KeyboardAwareScrollView } from './keyboard';
 import { FooterHeightContext } from './stack-screen';
 
 type ScrollBodyProps = PropsWithChildren<{ onRefresh?: () => Promise<unknown> }>;

@@ -1,12 +1,12 @@
 import { createContext, type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/theme';
 import { useModalFocus } from '@/hooks/use-modal-focus';
 
 import { IconButton } from './icon-button';
+import { useKeyboardHeight } from './keyboard';
 import { Column, Row } from './stack';
 import { Text } from './text';
 
@@ -39,7 +39,7 @@ export function SheetContent({
   const scrollRef = useRef<ScrollView>(null);
   const bodyRef = useRef<View>(null);
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const keyboardHeight = useKeyboardHeight();
   const isKeyboardOpen = keyboardHeight > 0;
   const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE - keyboardHeight;
   const paddingBottom = spacing.lg + (isKeyboardOpen ? 0 : insets.bottom);

@@ -1,19 +1,15 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetView,
-} from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef } from 'react';
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from 'expo-router';
+import { createContext, use, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { animation, colors, radii, spacing } from '@/constants/theme';
+import { SheetPanel } from '@/components/gestures/gesture-views';
 import { useDismissKey } from '@/hooks/use-dismiss-key';
 
 import { SheetContent, type SheetContentProps } from './sheet-content';
 
-const ANIMATION_CONFIG = { duration: animation.durationMs };
+/** The portal is outside every screen, so a nested sheet learns of its screen from its parent. */
+const IsParentVisibleContext = createContext(true);
 
 type SheetProps = SheetContentProps & {
   /** Ignores swipes and backdrop taps, which could discard typed text by accident. */
@@ -27,79 +23,30 @@ type SheetProps = SheetContentProps & {
  */
 export function Sheet({ hasForm = false, ...contentProps }: SheetProps) {
   const { onClose } = contentProps;
-  const modalRef = useRef<BottomSheetModal>(null);
-  const insets = useSafeAreaInsets();
-  useDismissKey(onClose);
-  useEffect(() => {
-    Keyboard.dismiss();
-    modalRef.current?.present();
-  }, []);
-
-  const renderBackdrop = useCallback(
-    (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={1}
-        pressBehavior={hasForm ? 0 : 'close'}
-        style={[props.style, styles.backdrop]}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-      />
-    ),
-    [hasForm],
-  );
-
-  // The library also reports the dismissal that follows an unmount, when the ref is already null.
-  const handleDismiss = () => modalRef.current && onClose();
+  // A banner can open another screen. The sheet then hides, but keeps what was typed in it.
+  const isVisible = useIsFocused() && use(IsParentVisibleContext);
+  useDismissKey(onClose, isVisible);
+  useEffect(() => Keyboard.dismiss(), [isVisible]);
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      onDismiss={handleDismiss}
-      enablePanDownToClose={!hasForm}
-      enableContentPanningGesture={false}
-      enableOverDrag={false}
-      overDragResistanceFactor={0}
-      stackBehavior="push"
-      keyboardBlurBehavior="restore"
-      topInset={insets.top}
-      animationConfigs={ANIMATION_CONFIG}
-      backdropComponent={renderBackdrop}
-      backgroundComponent={null}
-      handleComponent={Handle}
-      style={styles.sheet}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-    >
-      <BottomSheetView>
-        <SheetContent {...contentProps} />
-      </BottomSheetView>
-    </BottomSheetModal>
+    <Portal>
+      <View
+        aria-hidden={!isVisible}
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, isVisible ? styles.visible : styles.hidden]}
+      >
+        <IsParentVisibleContext value={isVisible}>
+          <SheetPanel hasForm={hasForm} onClose={onClose}>
+            <SheetContent {...contentProps} />
+          </SheetPanel>
+        </IsParentVisibleContext>
+      </View>
+    </Portal>
   );
-}
-
-function Handle() {
-  return <View style={styles.handle} />;
 }
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: colors.scrim },
-  sheet: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.card,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: spacing.xs,
-    marginTop: spacing.md,
-    marginBottom: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.outline,
-  },
+  visible: { pointerEvents: 'box-none' },
+  // `display: 'none'` would collapse the layout from which the panel computes its position.
+  hidden: { opacity: 0, pointerEvents: 'none', visibility: 'hidden' },
 });

@@ -1,6 +1,5 @@
 import { createContext, type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
@@ -8,6 +7,7 @@ import { navigateBack } from '@/lib/navigation';
 
 import { BottomBar } from './bottom-bar';
 import { IconButton } from './icon-button';
+import { KeyboardStickyView } from './keyboard';
 import { OfflineTag } from './offline-tag';
 import { Column, Row } from './stack';
 import { Text } from './text';

@@ -5,9 +5,9 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { animation } from '@/constants/theme';
+import { useIsMotionReduced } from '@/hooks/use-is-motion-reduced';
 
 import { spaceKeyProps } from './space-key-props';
 
@@ -19,7 +19,7 @@ export type TouchableProps = Omit<PressableProps, 'style'> & {
 
 /** The base of every control: a button role, and visible feedback while pressed. */
 export function Touchable({ style, pressedStyle = styles.dimmed, ...props }: TouchableProps) {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return (
     <Pressable
       role="button"

@@ -1,6 +1,17 @@
-import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import { useKeyboardState, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+
+export function useKeyboardHeight(): number {
+  return useKeyboardState(({ height }) => height);
+}
 
 /** Grows by the distance that a `StackScreen`'s footer rises with the keyboard. */
 export function KeyboardSpacer() {
