@@ -21,13 +21,23 @@ declare module '@tanstack/react-query' {
   }
 }
 
+function createMutationCache(showError: (error: Error) => void): MutationCache {
+  // A mutation loses its observer when its screen closes, which then cannot show the error.
+  const unobservedMutations = new WeakSet<object>();
+  const mutationCache = new MutationCache({
+    onError(error, _variables, _result, mutation) {
+      if (!mutation.meta?.showsErrorInline || unobservedMutations.has(mutation)) showError(error);
+    },
+  });
+  mutationCache.subscribe((event) => {
+    if (event.type === 'observerRemoved') unobservedMutations.add(event.mutation);
+  });
+  return mutationCache;
+}
+
 export function createQueryClient(showError: (error: Error) => void): QueryClient {
   return new QueryClient({
-    mutationCache: new MutationCache({
-      onError(error, _variables, _result, mutation) {
-        if (!mutation.meta?.showsErrorInline) showError(error);
-      },
-    }),
+    mutationCache: createMutationCache(showError),
     defaultOptions: {
       queries: {
         // The socket reports changes, so staleness is only a safety net.
