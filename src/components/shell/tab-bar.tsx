@@ -36,10 +36,6 @@ export function TabBar({ state, navigation, requestCount }: TabBarProps) {
               onPress={() => navigation.navigate(routeName)}
               style={styles.tab}
             >
-              <View style={styles.icon}>
-                <Icon name={isActive ? icon : `${icon}-outline`} size={24} color={color} />
-                <CountBadge count={badgeCount} />
-              </View>
               <Text
                 variant="caption"
                 color={color}
@@ -48,6 +44,10 @@ export function TabBar({ state, navigation, requestCount }: TabBarProps) {
               >
                 {label}
               </Text>
+              <View style={styles.icon}>
+                <Icon name={isActive ? icon : `${icon}-outline`} size={24} color={color} />
+                <CountBadge count={badgeCount} />
+              </View>
             </Touchable>
           );
         })}
@@ -58,6 +58,13 @@ export function TabBar({ state, navigation, requestCount }: TabBarProps) {
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', paddingHorizontal: spacing.xs },
-  tab: { flexGrow: 1, minWidth: '17%', alignItems: 'center', paddingVertical: spacing.md },
+  // The label precedes the badge, so that the visible text reads in the order of the tab's name.
+  tab: {
+    flexDirection: 'column-reverse',
+    flexGrow: 1,
+    minWidth: '17%',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
   icon: { paddingHorizontal: spacing.md },
 });
