@@ -157,6 +157,8 @@ test('a template is saved, renamed and deleted', async ({ page, visit }) => {
   await getButton(page, 'Delete template').click();
 
   await expect(page.getByText('None yet.')).toBeVisible();
+  await getButton(page, 'Close').click();
+  await expect(page.getByText('Your templates')).toBeHidden();
 });
 
 test('a template is applied from the Templates sheet', async ({ page, visit }) => {

@@ -4,10 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Column, Row } from '@/components/ui/stack';
-import type { TextFieldProps } from '@/components/ui/text-field';
+import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
-
-import { LimitedTextField } from './limited-text-field';
 
 const MAX_VISIBLE_ISSUE_COUNT = 3;
 
@@ -23,7 +21,7 @@ export function ClinicalTextField(props: ClinicalTextFieldProps) {
   return (
     <Column gap="sm">
       {/* The keyboard's autocorrect turns one medicine's name into another word. */}
-      <LimitedTextField autoCorrect={false} {...props} />
+      <TextField autoCorrect={false} {...props} />
       {issues.map((issue) => (
         <Notice
           key={issue.index}

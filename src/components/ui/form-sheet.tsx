@@ -35,5 +35,8 @@ export function FormSheet({ onClose, children, ...sheetProps }: SheetContentProp
 /** Call it in the form inside a `FormSheet`. */
 export function useReportUnsavedText(hasUnsavedText: boolean): void {
   const setHasUnsavedText = use(UnsavedTextContext);
-  useEffect(() => setHasUnsavedText(hasUnsavedText), [setHasUnsavedText, hasUnsavedText]);
+  useEffect(() => {
+    setHasUnsavedText(hasUnsavedText);
+    return () => setHasUnsavedText(false);
+  }, [setHasUnsavedText, hasUnsavedText]);
 }

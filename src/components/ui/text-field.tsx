@@ -10,8 +10,17 @@ import { SheetTextInput } from './sheet-text-input';
 export type TextFieldProps = TextInputProps &
   FieldProps & { leading?: ReactNode; trailing?: ReactNode; ref?: Ref<TextInput> };
 
-export function TextField(props: TextFieldProps) {
-  const { label, hint, error, leading, trailing, style, onFocus, onBlur, ...inputProps } = props;
+/** `maxLength` never reaches the native input, which would silently truncate pasted text. */
+function getLengthError(value = '', maxLength = Infinity): string | undefined {
+  const { length } = value.trim();
+  return length > maxLength
+    ? `Use at most ${maxLength} characters. This has ${length}.`
+    : undefined;
+}
+
+export function TextField({ maxLength, error: validationError, ...props }: TextFieldProps) {
+  const { label, hint, leading, trailing, style, onFocus, onBlur, ...inputProps } = props;
+  const error = getLengthError(inputProps.value, maxLength) ?? validationError;
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(InsideSheetContext) ? SheetTextInput : TextInput;
 

@@ -1,10 +1,9 @@
 import { TEXT_LIMITS } from '@loupe/domain/prescriptions/schemas';
 
-import type { TextFieldProps } from '@/components/ui/text-field';
+import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { useDraft, useDraftActions } from '@/data/prescriptions/draft-hooks';
 
 import { ClinicalTextField } from '../clinical-text-field';
-import { LimitedTextField } from '../limited-text-field';
 
 type DraftTextFieldProps = TextFieldProps & {
   bookingId: string;
@@ -15,7 +14,7 @@ export function DraftTextField({ bookingId, name, ...props }: DraftTextFieldProp
   const value = useDraft(bookingId, ({ content }) => content[name]);
   const { changeContent } = useDraftActions(bookingId);
   // Only these two hold dosing. In a diagnosis, "HS" is hidradenitis suppurativa.
-  const Input = name === 'advice' || name === 'notes' ? ClinicalTextField : LimitedTextField;
+  const Input = name === 'advice' || name === 'notes' ? ClinicalTextField : TextField;
   return (
     <Input
       {...props}
