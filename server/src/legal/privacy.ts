@@ -56,7 +56,7 @@ export function buildPrivacyPolicy({ publicUrl }: ServerConfig): LegalDocument {
         heading: 'How long we keep it',
         paragraphs: [
           'A sign-in code works for 5 minutes, and a sign-in ends after 30 days without use. A document, photo or signature is deleted when you remove or replace it, except that a shared prescription keeps its signature. An upload that you never save or send is deleted after 30 days. A deleted file can remain in a backup.',
-          'Your profile and tickets, the audit trail, and clinical and financial records such as bookings, chats, shared prescriptions and wallet entries, are not deleted automatically. A removed bank account stays in your history by its last four digits.',
+          'Your profile and tickets, the audit trail, and clinical and financial records such as bookings, chats, shared prescriptions and wallet entries, are not deleted automatically. A removed bank account stays in your history by its last four digits. If you made a withdrawal to it, we keep its number, encrypted, to trace that transfer.',
         ],
       },
       {
