@@ -39,6 +39,7 @@ test('a consultation runs from the request to a paid withdrawal', async ({ page,
     await getButton(page, 'Done').click();
     await getButton(page, 'Preview').click();
     await getButton(page, 'Share with Priya').click();
+    await page.waitForURL(/\/prescription$/);
     const document = patientBooking.locator('iframe').contentFrame();
     await expect(document.getByText('1 tablet at night for 14 days.')).toBeVisible();
   });
