@@ -9,7 +9,8 @@ import { deleteUnreferencedFiles } from './files/cleanup';
 
 const SWEEP_INTERVAL_MS = 2 * SECOND_MS;
 
-const jobs: ((context: Context) => void)[] = [
+/** A job whose work grows with the platform is a generator that yields after each batch. */
+const jobs: ((context: Context) => Iterable<void> | void)[] = [
   applyDueDeadlines,
   sweepCalls,
   deleteExpiredCodes,
@@ -18,20 +19,34 @@ const jobs: ((context: Context) => void)[] = [
   ({ outboxWorker }) => outboxWorker.deliverDueMessages(),
 ];
 
-/** Does everything that has become due. One job's failure does not stop the others. */
-export function runSweep(context: Context): void {
+/** Each step runs one batch. One job's failure does not stop the others. */
+function* createSweepSteps(context: Context): Generator<void> {
   for (const job of jobs) {
     try {
-      job(context);
+      yield* job(context) ?? [];
     } catch (error) {
       context.logger.error({ err: error }, 'sweep job failed');
     }
   }
 }
 
+/** Does everything that has become due, without a pause. */
+export function runSweep(context: Context): void {
+  Array.from(createSweepSteps(context));
+}
+
 /** Sweeps now and then periodically. Returns the function that stops it. */
 export function startSweep(context: Context): () => void {
   runSweep(context);
-  const timer = setInterval(() => runSweep(context), SWEEP_INTERVAL_MS);
-  return () => clearInterval(timer);
+  let steps = createSweepSteps(context);
+  let timer = setTimeout(runNextStep, SWEEP_INTERVAL_MS);
+
+  // Waiting requests are served between two steps.
+  function runNextStep(): void {
+    const { done } = steps.next();
+    if (done) steps = createSweepSteps(context);
+    timer = setTimeout(runNextStep, done ? SWEEP_INTERVAL_MS : 0);
+  }
+
+  return () => clearTimeout(timer);
 }

@@ -62,7 +62,7 @@ export async function createVisitSteps(
     at: startAt - HOUR_MS,
     run: () => cancelBooking(context, { role: 'platform' }, id, 'I have to travel for work.'),
   };
-  const createSweepStep = (at: number) => ({ at, run: () => applyDueDeadlines(context) });
+  const createSweepStep = (at: number) => ({ at, run: () => [...applyDueDeadlines(context)] });
 
   return {
     requested: [request],

@@ -19,11 +19,15 @@ export function isRangeCovered(range: MinuteRange, covers: MinuteRange[]): boole
 
 /** Cuts `range` into pieces of `lengthMinutes` and drops the remainder. */
 export function splitRange(range: MinuteRange, lengthMinutes: number): MinuteRange[] {
-  const pieceCount = Math.floor((range.endMin - range.startMin) / lengthMinutes);
-  return Array.from({ length: pieceCount }, (_, index) => {
-    const startMin = range.startMin + index * lengthMinutes;
-    return { startMin, endMin: startMin + lengthMinutes };
-  });
+  const pieces: MinuteRange[] = [];
+  for (
+    let endMin = range.startMin + lengthMinutes;
+    endMin <= range.endMin;
+    endMin += lengthMinutes
+  ) {
+    pieces.push({ startMin: endMin - lengthMinutes, endMin });
+  }
+  return pieces;
 }
 
 /** The zero, one or two parts of `range` that lie outside `removed`. */

@@ -1,6 +1,6 @@
 import { addCalendarDays, getWeekday } from '../time/calendar';
 import { MINUTE_MS } from '../time/durations';
-import { resolveLocalTime, toLocalDate } from '../time/zone';
+import { createLocalTimeResolver, toLocalDate } from '../time/zone';
 import { doRangesOverlap, isRangeCovered, splitRange } from './ranges';
 import { HORIZON_DAY_COUNT, type MinuteRange, type Schedule } from './schemas';
 
@@ -34,15 +34,25 @@ function getRangesOnDate({ rules, overrides }: Schedule, date: string) {
 export function generateSlots(settings: SlotSettings, date: string): GeneratedSlot[] {
   const { slotMinutes, timeZone } = settings;
   const { openRanges, blockedRanges } = getRangesOnDate(settings, date);
-  // Added ranges can overlap, and resolving a time on the day of a clock change is slow.
-  const pieces = openRanges.flatMap((range) => splitRange(range, slotMinutes));
-  const distinctPieces = new Map(pieces.map((piece) => [piece.startMin, piece])).values();
-  const candidates = [...distinctPieces].flatMap((piece) => {
-    const interval = resolveRange(date, piece, timeZone);
-    const isBlocked = blockedRanges.some((block) => doRangesOverlap(block, piece));
-    return interval ? [{ ...interval, isBlocked }] : [];
-  });
+  const resolveMinute = createLocalTimeResolver(date, timeZone);
 
+  // Keyed by the start minute, because added ranges can overlap and so repeat a piece.
+  const candidates = new Map<number, GeneratedSlot>();
+  for (const range of openRanges) {
+    for (const piece of splitRange(range, slotMinutes)) {
+      if (candidates.has(piece.startMin)) continue;
+      const startAt = resolveMinute(piece.startMin);
+      // A clock change skips the first or the last minute of this piece.
+      if (startAt === null || resolveMinute(piece.endMin - 1) === null) continue;
+      const endAt = startAt + slotMinutes * MINUTE_MS;
+      const isBlocked = blockedRanges.some((block) => doRangesOverlap(block, piece));
+      candidates.set(piece.startMin, { startAt, endAt, isBlocked });
+    }
+  }
+  return removeOverlaps([...candidates.values()]);
+}
+
+function removeOverlaps(candidates: GeneratedSlot[]): GeneratedSlot[] {
   // Open candidates come first, so that a blocked slot never displaces a bookable one.
   const openCandidates = candidates.filter(({ isBlocked }) => !isBlocked);
   const blockedCandidates = candidates.filter(({ isBlocked }) => isBlocked);
@@ -51,17 +61,6 @@ export function generateSlots(settings: SlotSettings, date: string): GeneratedSl
     if (!slots.some((slot) => doIntervalsOverlap(slot, candidate))) slots.push(candidate);
   }
   return slots.sort((first, second) => first.startAt - second.startAt);
-}
-
-/** Returns null if a clock change skips the first or the last minute of the range. */
-function resolveRange(
-  date: string,
-  { startMin, endMin }: MinuteRange,
-  timeZone: string,
-): Interval | null {
-  const startAt = resolveLocalTime(date, startMin, timeZone);
-  if (startAt === null || resolveLocalTime(date, endMin - 1, timeZone) === null) return null;
-  return { startAt, endAt: startAt + (endMin - startMin) * MINUTE_MS };
 }
 
 /** Whether `range` lies inside the working hours of `date` and outside its blocks. */

@@ -52,7 +52,7 @@ export function listAuditEvents({ db }: Context, query: AuditQuery): Page<AuditE
        AND (:id IS NULL OR actorId = :id OR EXISTS (
          SELECT 1 FROM json_each(recordIdsJson) WHERE value IN (${SELECT_RELATED_IDS})
        ))
-     ORDER BY sequence DESC LIMIT :limit`,
+     ORDER BY sequence DESC LIMIT +:limit`,
     { startSequence, endSequence, id: query.id ?? null, limit },
   );
   const { items, nextCursor } = buildPage(rows, query, (row) => [row.sequence, ''], toAuditEvent);

@@ -32,42 +32,56 @@ const MAX_SLOT_LENGTH_MS = 30 * MINUTE_MS;
 
 type OccupyingBooking = SlotKey & { id: string; patientId: string; status: BookingStatus };
 
+/** Everything that decides which of a practitioner's slots are open at `now`. */
+type Calendar = {
+  practitioner: PractitionerRow;
+  schedule: Pick<Availability, 'rules' | 'overrides'>;
+  /** Those that have not ended. */
+  bookings: OccupyingBooking[];
+  now: number;
+};
+
 export function getAvailability(
   context: Context,
   id: string,
   dayCount = HORIZON_DAY_COUNT,
 ): Availability {
-  const practitioner = getPractitionerRow(context, id);
+  const calendar = readCalendar(context, getPractitionerRow(context, id));
+  const { practitioner, schedule, bookings, now } = calendar;
   const { timeZone, scheduleRevision } = practitioner;
-  const schedule = getSchedule(context, practitioner);
-  const dates = listBookableDates(context.getNow(), timeZone).slice(0, dayCount);
+  const dates = listBookableDates(now, timeZone).slice(0, dayCount);
 
-  const slots = dates
-    .flatMap((date) => listUnoccupiedSlots(context, practitioner, schedule, date))
-    .map((slot) =>
-      toSlot({ ...slot, practitionerId: id }, slot.isBlocked ? 'blocked' : 'open', timeZone),
-    );
+  const intervals: (SlotKey & Pick<Slot, 'state'>)[] = [];
+  for (const date of dates) {
+    for (const { startAt, endAt, isBlocked } of listUnoccupiedSlots(calendar, date)) {
+      intervals.push({ practitionerId: id, startAt, endAt, state: isBlocked ? 'blocked' : 'open' });
+    }
+  }
   const warnings: ScheduleWarning[] = [];
-  for (const booking of listOccupyingBookings(context, id, context.getNow())) {
-    const slot = toSlot(booking, booking.status === 'requested' ? 'held' : 'booked', timeZone);
-    slots.push(slot);
-    if (!isFinalStatus(booking.status) && !isSlotCovered(schedule, slot)) {
+  for (const booking of bookings) {
+    const { startAt, endAt, status } = booking;
+    const state = status === 'requested' ? 'held' : 'booked';
+    intervals.push({ practitionerId: id, startAt, endAt, state });
+    const slot = toSlot(booking, state, timeZone);
+    if (!isFinalStatus(status) && !isSlotCovered(schedule, slot)) {
       warnings.push(createWarning(context, booking, slot));
     }
   }
-  slots.sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
+  const slots = intervals
+    .sort((first, second) => first.startAt - second.startAt)
+    .map((interval) => toSlot(interval, interval.state, timeZone));
   return { ...schedule, revision: scheduleRevision, dates, slots, warnings };
 }
 
 export function listOpenSlots(context: Context, id: string, query: PageQuery): Page<Slot> {
   const practitioner = getPractitionerRow(context, id);
-  const schedule = getSchedule(context, practitioner);
+  const calendar = readCalendar(context, practitioner);
   const { cursorValue, limit } = getPageParams(query, 'ascending');
 
   const openSlots: GeneratedSlot[] = [];
-  for (const date of listBookableDates(context.getNow(), practitioner.timeZone)) {
+  for (const date of listBookableDates(calendar.now, practitioner.timeZone)) {
     if (openSlots.length >= limit) break;
-    const slots = listUnoccupiedSlots(context, practitioner, schedule, date);
+    const slots = listUnoccupiedSlots(calendar, date);
     openSlots.push(...slots.filter((slot) => !slot.isBlocked && slot.startAt > cursorValue));
   }
   return buildPage(
@@ -81,41 +95,35 @@ export function listOpenSlots(context: Context, id: string, query: PageQuery): P
 export function isSlotOpen(context: Context, practitioner: PractitionerRow, key: SlotKey): boolean {
   const date = toLocalDate(key.startAt, practitioner.timeZone);
   if (!listBookableDates(context.getNow(), practitioner.timeZone).includes(date)) return false;
-  return listUnoccupiedSlots(context, practitioner, getSchedule(context, practitioner), date).some(
+  return listUnoccupiedSlots(readCalendar(context, practitioner), date).some(
     (slot) => !slot.isBlocked && slot.startAt === key.startAt && slot.endAt === key.endAt,
   );
 }
 
-/** The future slots of `date` that overlap no booking. Only an approved practitioner has any. */
-function listUnoccupiedSlots(
-  context: Context,
-  { id, status, slotMinutes, timeZone }: PractitionerRow,
-  schedule: Schedule,
-  date: string,
-): GeneratedSlot[] {
-  if (status !== 'approved') return [];
+function readCalendar(context: Context, practitioner: PractitionerRow): Calendar {
   const now = context.getNow();
-  const slots = generateSlots({ ...schedule, slotMinutes, timeZone }, date);
+  const bookings = context.db.getRows<OccupyingBooking>(
+    `SELECT id, practitionerId, patientId, status, startAt, endAt FROM bookings
+     WHERE practitionerId = :id AND isOccupying AND startAt > :earliestStartAt AND endAt > :now`,
+    { id: practitioner.id, now, earliestStartAt: now - MAX_SLOT_LENGTH_MS },
+  );
+  return { practitioner, schedule: getSchedule(context, practitioner), bookings, now };
+}
+
+/** The future slots of `date` that overlap no booking. Only an approved practitioner has any. */
+function listUnoccupiedSlots(calendar: Calendar, date: string): GeneratedSlot[] {
+  const { practitioner, schedule, bookings, now } = calendar;
+  const { status, slotMinutes, timeZone } = practitioner;
+  if (status !== 'approved') return [];
+  const slots = generateSlots({ slotMinutes, timeZone, ...schedule }, date);
   const [firstSlot, lastSlot] = [slots[0], slots.at(-1)];
   if (!firstSlot || !lastSlot) return [];
 
-  const bookings = listOccupyingBookings(context, id, firstSlot.startAt, lastSlot.endAt);
+  const workingDay = { startAt: firstSlot.startAt, endAt: lastSlot.endAt };
+  const dayBookings = bookings.filter((booking) => doIntervalsOverlap(booking, workingDay));
   return slots.filter(
-    (slot) => slot.startAt > now && !bookings.some((booking) => doIntervalsOverlap(booking, slot)),
-  );
-}
-
-function listOccupyingBookings(
-  { db }: Context,
-  practitionerId: string,
-  from: number,
-  to = Number.MAX_SAFE_INTEGER,
-): OccupyingBooking[] {
-  return db.getRows<OccupyingBooking>(
-    `SELECT id, practitionerId, patientId, status, startAt, endAt FROM bookings
-     WHERE practitionerId = :practitionerId AND isOccupying
-       AND startAt > :earliestStartAt AND startAt < :to AND endAt > :from`,
-    { practitionerId, from, to, earliestStartAt: from - MAX_SLOT_LENGTH_MS },
+    (slot) =>
+      slot.startAt > now && !dayBookings.some((booking) => doIntervalsOverlap(booking, slot)),
   );
 }
 

@@ -7,37 +7,45 @@ import { getBooking } from './queries';
 import { sendDeferredRequestSms } from './request-sms';
 import { applyTransition } from './transitions';
 
-// Bounds the event loop stall of one sweep. The next sweep continues a larger backlog.
-const MAX_BATCH_SIZE = 200;
+// Bounds the event loop stall of one transaction.
+const BATCH_SIZE = 10;
 
-export function applyDueDeadlines(context: Context): void {
-  context.db.runTransaction(() => {
-    endOverdueBookings(context);
-    sendLeftOpenReminders(context);
-    sendDeferredRequestSms(context);
-  });
+export function* applyDueDeadlines(context: Context): Generator<void> {
+  for (const runBatch of [endOverdueBookings, sendLeftOpenReminders]) {
+    while (context.db.runTransaction(() => runBatch(context)) === BATCH_SIZE) yield;
+  }
+  context.db.runTransaction(() => sendDeferredRequestSms(context));
 }
 
-function endOverdueBookings(context: Context): void {
+/** Returns the number of bookings that it ended. */
+function endOverdueBookings(context: Context): number {
   const dueRows = context.db.getRows<{ id: string }>(
-    'SELECT id FROM bookings WHERE deadlineAt <= :now ORDER BY deadlineAt LIMIT :limit',
-    { now: context.getNow(), limit: MAX_BATCH_SIZE },
+    'SELECT id FROM bookings WHERE deadlineAt <= :now ORDER BY deadlineAt LIMIT +:limit',
+    { now: context.getNow(), limit: BATCH_SIZE },
   );
+  let endedCount = 0;
   for (const { id } of dueRows) {
     const deadline = getDeadline(getBooking(context, { role: 'system' }, id));
-    if (deadline) applyTransition(context, id, { status: deadline.status, by: 'system' });
+    if (!deadline) continue;
+    applyTransition(context, id, { status: deadline.status, by: 'system' });
+    endedCount += 1;
   }
+  return endedCount;
 }
 
-/** No deadline ends a visit in which the two met, so the practitioner is reminded once a day. */
-function sendLeftOpenReminders(context: Context): void {
+/**
+ * No deadline ends a visit in which the two met, so the practitioner is reminded once a day.
+ * Returns the number of reminders.
+ */
+function sendLeftOpenReminders(context: Context): number {
   const now = context.getNow();
   const dueRows = context.db.getRows<{ id: string }>(
     `UPDATE bookings SET leftOpenReminderAt = :nextReminderAt
-     WHERE leftOpenReminderAt <= :now AND endedAt IS NULL RETURNING id`,
-    { now, nextReminderAt: now + DAY_MS },
+     WHERE leftOpenReminderAt <= :now AND endedAt IS NULL RETURNING id LIMIT +:limit`,
+    { now, nextReminderAt: now + DAY_MS, limit: BATCH_SIZE },
   );
   for (const { id } of dueRows) {
     notifyVisitLeftOpen(context, getBooking(context, { role: 'system' }, id));
   }
+  return dueRows.length;
 }

@@ -40,7 +40,7 @@ function listEarlierVisits(context: Context, booking: Booking): EarlierVisit[] {
        AND startAt < :startAt
        AND (bookings.status = 'completed' OR medicineCount IS NOT NULL
          OR EXISTS (SELECT 1 FROM private_notes WHERE bookingId = bookings.id AND text <> ''))
-     ORDER BY startAt DESC LIMIT :limit`,
+     ORDER BY startAt DESC LIMIT +:limit`,
     {
       patientId,
       practitionerId,

@@ -21,7 +21,7 @@ const IS_REQUESTED = "bookings.status = 'requested'";
 const IS_OPEN = 'endedAt IS NULL';
 const IS_PRESCRIPTION_DUE = "bookings.status = 'completed' AND medicineCount IS NULL";
 
-const HAS_STATUS = 'bookings.status = :status';
+const HAS_STATUS = 'bookings.status = +:status';
 // Without the unary plus, SQLite uses the status as an index key and then sorts every match.
 const HAS_ANY_STATUS = '+bookings.status IN (SELECT value FROM json_each(:statusesJson))';
 
@@ -65,7 +65,7 @@ export function listBookings(
      WHERE practitionerId = :practitionerId AND ${conditions.join(' AND ')}
        AND (endedAt IS NULL OR endedAt > :accessCutoff)
        AND (${table}.${column}, ${table}.id) ${comparison} (:cursorValue, :cursorId)
-     ORDER BY ${table}.${column} ${direction}, ${table}.id ${direction} LIMIT :limit`,
+     ORDER BY ${table}.${column} ${direction}, ${table}.id ${direction} LIMIT +:limit`,
     {
       ...getPageParams(query, order),
       practitionerId,

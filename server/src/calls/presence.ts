@@ -8,6 +8,9 @@ import { verifyRoomToken } from './access';
 import { loadRoom, savePresence, saveProgress } from './records';
 import type { CallRoom } from './room';
 
+// Bounds the event loop stall of one transaction.
+const SWEEP_BATCH_SIZE = 50;
+
 export function findRoom({ callRooms }: Context, connection: Connection): CallRoom | undefined {
   const { role } = connection.user;
   return [...callRooms.values()].find((room) => room.getConnection(role) === connection);
@@ -36,17 +39,26 @@ export function leaveCall(context: Context, connection: Connection): void {
 }
 
 /** Stores every call's time together, so a crash loses one sweep interval of it at most. */
-export function sweepCalls(context: Context): void {
+export function* sweepCalls(context: Context): Generator<void> {
+  const bookingIds = [...context.callRooms.keys()];
+  while (bookingIds.length > 0) {
+    context.db.runTransaction(() => {
+      for (const bookingId of bookingIds.splice(0, SWEEP_BATCH_SIZE)) sweepRoom(context, bookingId);
+    });
+    yield;
+  }
+}
+
+function sweepRoom(context: Context, bookingId: string): void {
+  const room = context.callRooms.get(bookingId);
+  // The last person can leave between two batches.
+  if (!room) return;
   const now = context.getNow();
-  context.db.runTransaction(() => {
-    for (const room of context.callRooms.values()) {
-      room.countTimeTogether(now);
-      const booking = getBooking(context, { role: 'system' }, room.bookingId);
-      const refusal = checkStayInCall(booking, room.areBothPresent(), now);
-      if (refusal) closeRoom(context, room, refusal);
-      else saveProgress(context, room);
-    }
-  });
+  room.countTimeTogether(now);
+  const booking = getBooking(context, { role: 'system' }, bookingId);
+  const refusal = checkStayInCall(booking, room.areBothPresent(), now);
+  if (refusal) closeRoom(context, room, refusal);
+  else saveProgress(context, room);
 }
 
 function closeRoom(context: Context, room: CallRoom, refusal: Refusal): void {

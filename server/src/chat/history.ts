@@ -25,7 +25,7 @@ export function listMessages(
   const { practitionerId } = getBooking(context, reader, bookingId);
   const rows = context.db.getRows<MessageRow>(
     `SELECT * FROM messages WHERE bookingId = :bookingId AND sequence < :cursorValue
-     ORDER BY sequence DESC LIMIT :limit`,
+     ORDER BY sequence DESC LIMIT +:limit`,
     { ...getPageParams(query, 'descending'), bookingId },
   );
   const timeZone = getTimeZone(context, practitionerId);

@@ -1,14 +1,18 @@
 import Sqlite from 'better-sqlite3';
 
 import { applyMigrations } from './migrate';
+import { type PreparedStatement, prepareStatement, type SqlParams } from './statement';
 
-/** Values for the `:name` parameters of a statement. */
-type SqlParams = Record<string, string | number | Buffer | null>;
-
-/** A thin layer over better-sqlite3: each statement is prepared once and takes bound parameters. */
+/**
+ * A thin layer over better-sqlite3: each statement is prepared once and takes bound parameters.
+ *
+ * SQLite compiles a statement again on every run if its plan can depend on a parameter: one in a
+ * LIMIT, or one compared with the column of a partial index's condition. A unary plus, as in
+ * `LIMIT +:limit`, hides the value from the planner and prevents that.
+ */
 export class Database {
   readonly #connection: Sqlite.Database;
-  readonly #statements = new Map<string, Sqlite.Statement<[SqlParams]>>();
+  readonly #statements = new Map<string, PreparedStatement>();
   readonly #transaction: Sqlite.Transaction<(operation: () => unknown) => unknown>;
   readonly #commitCallbacks: (() => void)[] = [];
 
@@ -20,21 +24,23 @@ export class Database {
     this.#connection.pragma('foreign_keys = ON');
     // Without this, INSERT OR REPLACE deletes a row without firing the triggers that protect it.
     this.#connection.pragma('recursive_triggers = ON');
+    // Otherwise a savepoint's journal moves to a temporary file once it exceeds 64 KB.
+    this.#connection.pragma('temp_store = MEMORY');
     applyMigrations(this.#connection);
     this.#transaction = this.#connection.transaction((operation) => operation());
   }
 
   getRow<Row>(sql: string, params: SqlParams = {}): Row | undefined {
-    return this.#prepareStatement(sql).get(params) as Row | undefined;
+    return this.#getStatement(sql).getRow(params) as Row | undefined;
   }
 
   getRows<Row>(sql: string, params: SqlParams = {}): Row[] {
-    return this.#prepareStatement(sql).all(params) as Row[];
+    return this.#getStatement(sql).getRows(params) as Row[];
   }
 
   /** Returns the number of changed rows. */
   runStatement(sql: string, params: SqlParams = {}): number {
-    return this.#prepareStatement(sql).run(params).changes;
+    return this.#getStatement(sql).run(params);
   }
 
   /** Runs the synchronous `operation` atomically. A nested call becomes a savepoint. */
@@ -77,10 +83,10 @@ export class Database {
     this.#connection.close();
   }
 
-  #prepareStatement(sql: string): Sqlite.Statement<[SqlParams]> {
+  #getStatement(sql: string): PreparedStatement {
     let statement = this.#statements.get(sql);
     if (!statement) {
-      statement = this.#connection.prepare<[SqlParams]>(sql);
+      statement = prepareStatement(this.#connection, sql);
       this.#statements.set(sql, statement);
     }
     return statement;

@@ -18,7 +18,7 @@ export function releaseFile(context: Context, id: string): void {
 
 export function deleteUnreferencedFiles(context: Context): void {
   const rows = context.db.getRows<{ id: string }>(
-    'SELECT id FROM files WHERE referenceCount = 0 AND createdAt <= :cutoff LIMIT :limit',
+    'SELECT id FROM files WHERE referenceCount = 0 AND createdAt <= :cutoff LIMIT +:limit',
     { cutoff: context.getNow() - UNREFERENCED_LIFETIME_MS, limit: SWEEP_BATCH_SIZE },
   );
   for (const { id } of rows) startDeletion(context, id);

@@ -40,7 +40,7 @@ export function listNotifications(
 ): Page<Notification> {
   const rows = context.db.getRows<NotificationRow & { sequence: number }>(
     `SELECT * FROM notifications WHERE practitionerId = :practitionerId AND sequence < :cursorValue
-     ORDER BY sequence DESC LIMIT :limit`,
+     ORDER BY sequence DESC LIMIT +:limit`,
     { ...getPageParams(query, 'descending'), practitionerId },
   );
   const toNotification = createRowMapper(context, practitionerId);

@@ -7,7 +7,7 @@ import { createNotFoundError } from '../http/refusals';
 export function getUnreadSummary({ db }: Context, practitionerId: string): UnreadSummary {
   const rows = db.getRows<{ targetRoute: string }>(
     `SELECT targetRoute FROM notifications WHERE practitionerId = :practitionerId AND readAt IS NULL
-     ORDER BY sequence DESC LIMIT :limit`,
+     ORDER BY sequence DESC LIMIT +:limit`,
     { practitionerId, limit: MAX_UNREAD_COUNT },
   );
   return { count: rows.length, targetRoutes: [...new Set(rows.map((row) => row.targetRoute))] };

@@ -18,7 +18,7 @@ export function listUndeliveredMessages(
        payloadJson ->> '$.data.bookingId' AS bookingId,
        attemptCount, lastError, nextAttemptAt, createdAt
      FROM outbox WHERE (createdAt, id) > (:cursorValue, :cursorId)
-     ORDER BY createdAt, id LIMIT :limit`,
+     ORDER BY createdAt, id LIMIT +:limit`,
     getPageParams(query, 'ascending'),
   );
   return buildPage(rows, query, (row) => [row.createdAt, row.id], toUndeliveredMessage);

@@ -58,7 +58,7 @@ export class OutboxWorker {
         `SELECT id, destination, payloadJson, attemptCount FROM outbox
          WHERE destination = :destination AND nextAttemptAt <= :now
            AND id NOT IN (SELECT value FROM json_each(:activeIdsJson))
-         ORDER BY nextAttemptAt LIMIT :limit`,
+         ORDER BY nextAttemptAt LIMIT +:limit`,
         {
           destination,
           now: this.#services.getNow(),

@@ -12,7 +12,7 @@ const MAX_LINE_COUNT = 400;
 export function listPastLines({ db }: Context, practitionerId: string): MedicineLine[] {
   const rows = db.getRows<{ contentJson: string }>(
     `SELECT contentJson FROM prescriptions WHERE practitionerId = :practitionerId AND state = 'current'
-     ORDER BY sharedAt DESC LIMIT :limit`,
+     ORDER BY sharedAt DESC LIMIT +:limit`,
     { practitionerId, limit: SCANNED_PRESCRIPTION_COUNT },
   );
   const usages = new Map<string, { line: MedicineLine; useCount: number }>();

@@ -41,8 +41,11 @@ export function getPractitioner(context: Context, id: string): Practitioner {
   return toPractitioner(context, getPractitionerRow(context, id));
 }
 
-export function getTimeZone(context: Context, practitionerId: string): string {
-  return getPractitionerRow(context, practitionerId).timeZone;
+export function getTimeZone({ db }: Context, id: string): string {
+  const sql = 'SELECT timeZone FROM practitioners WHERE id = :id';
+  const row = db.getRow<Pick<PractitionerRow, 'timeZone'>>(sql, { id });
+  if (!row) throw createNotFoundError('practitioner');
+  return row.timeZone;
 }
 
 export function findOrCreatePractitioner(
@@ -75,7 +78,7 @@ export function listPractitioners<Item>(
     `SELECT * FROM practitioners
      WHERE (createdAt, id) > (:cursorValue, :cursorId)
        ${query.status ? 'AND status IN (SELECT value FROM json_each(:statusesJson))' : ''}
-     ORDER BY createdAt, id LIMIT :limit`,
+     ORDER BY createdAt, id LIMIT +:limit`,
     { ...getPageParams(query, 'ascending'), statusesJson: JSON.stringify(query.status ?? []) },
   );
   return buildPage(

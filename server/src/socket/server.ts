@@ -13,6 +13,21 @@ const HEARTBEAT_INTERVAL_MS = 15 * SECOND_MS;
 
 export type UpgradeHandler = (request: IncomingMessage, stream: Duplex, head: Buffer) => void;
 
+/**
+ * A phone that loses its signal sends no close frame, so only a missed pong reveals it. Each socket
+ * has its own timer, because pinging thousands at once would stall the event loop.
+ */
+function startHeartbeat(socket: WebSocket): void {
+  let isAwaitingPong = false;
+  const timer = setInterval(() => {
+    if (isAwaitingPong) return socket.terminate();
+    isAwaitingPong = true;
+    socket.ping();
+  }, HEARTBEAT_INTERVAL_MS);
+  socket.on('pong', () => (isAwaitingPong = false));
+  socket.on('close', () => clearInterval(timer));
+}
+
 export function startSocketServer(context: Context) {
   const server = new WebSocketServer({
     noServer: true,
@@ -20,25 +35,14 @@ export function startSocketServer(context: Context) {
     maxPayload: MAX_FRAME_BYTES,
   });
 
-  // A phone that loses its signal sends no close frame, so only a missed pong reveals it.
-  const socketsAwaitingPong = new WeakSet<WebSocket>();
-  const heartbeatTimer = setInterval(() => {
-    for (const socket of server.clients) {
-      if (socketsAwaitingPong.has(socket)) socket.terminate();
-      socketsAwaitingPong.add(socket);
-      socket.ping();
-    }
-  }, HEARTBEAT_INTERVAL_MS);
-
   const handleUpgrade: UpgradeHandler = (request, stream, head) => {
     server.handleUpgrade(request, stream, head, (socket) => {
-      socket.on('pong', () => socketsAwaitingPong.delete(socket));
+      startHeartbeat(socket);
       listenForFrames(context, socket);
     });
   };
 
   async function close(): Promise<void> {
-    clearInterval(heartbeatTimer);
     server.close();
     for (const socket of server.clients) socket.terminate();
     await once(server, 'close');

@@ -36,7 +36,7 @@ export function getTicket(context: Context, caller: TicketCaller, id: string): T
 export function listTickets(context: Context, practitionerId: string, query: PageQuery) {
   const rows = context.db.getRows<TicketRow>(
     `${SELECT_TICKETS} WHERE practitionerId = :practitionerId AND sequence < :cursorValue
-     ORDER BY sequence DESC LIMIT :limit`,
+     ORDER BY sequence DESC LIMIT +:limit`,
     { ...getPageParams(query, 'descending'), practitionerId },
   );
   return buildTicketPage(context, rows, query);
@@ -48,7 +48,7 @@ export function listOfficeTickets(context: Context, query: OfficeTicketQuery) {
     .flatMap((status) =>
       context.db.getRows<TicketRow>(
         `${SELECT_TICKETS} WHERE tickets.status = :status AND sequence > :cursorValue
-         ORDER BY sequence LIMIT :limit`,
+         ORDER BY sequence LIMIT +:limit`,
         { ...getPageParams(query, 'ascending'), status },
       ),
     )

@@ -11,7 +11,11 @@ const IV_LENGTH = 12;
 const TAG_LENGTH = 16;
 const SEPARATOR_PATTERN = '[\\s./-]*';
 
-export function encryptAccountNumber({ config }: Context, accountId: string, number: string) {
+export function encryptAccountNumber(
+  { config }: Pick<Context, 'config'>,
+  accountId: string,
+  number: string,
+) {
   const iv = randomBytes(IV_LENGTH);
   const cipher = createCipheriv(ALGORITHM, deriveKey(config.secretKey, KEY_PURPOSE), iv);
   cipher.setAAD(Buffer.from(accountId));

@@ -104,7 +104,7 @@ function listBankAccountRows({ db }: Context, practitionerId: string, query: Pag
      ) AS lastPayoutStatus
      FROM bank_accounts
      WHERE practitionerId = :practitionerId AND removedAt IS NULL AND sequence > :cursorValue
-     ORDER BY sequence LIMIT :limit`,
+     ORDER BY sequence LIMIT +:limit`,
     { ...getPageParams(query, 'ascending'), practitionerId },
   );
 }

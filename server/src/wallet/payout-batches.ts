@@ -30,7 +30,7 @@ export function createPayoutBatch(context: Context): PayoutBatchDetail {
     const dueWithdrawals = db.getRows<{ id: string }>(
       `SELECT withdrawals.id FROM withdrawals JOIN practitioners ON practitioners.id = practitionerId
        WHERE withdrawals.status = 'requested' AND practitioners.status <> 'suspended'
-       ORDER BY sequence LIMIT :limit`,
+       ORDER BY sequence LIMIT +:limit`,
       { limit: MAX_BATCH_SIZE },
     );
     if (dueWithdrawals.length === 0) {
@@ -77,7 +77,7 @@ export function listOpenPayoutBatches(context: Context, query: PageQuery): Page<
        SELECT batchId FROM withdrawals JOIN payout_batch_items ON withdrawalId = withdrawals.id
        WHERE status = 'processing'
      )
-     GROUP BY batch.id ORDER BY batch.sequence LIMIT :limit`,
+     GROUP BY batch.id ORDER BY batch.sequence LIMIT +:limit`,
     getPageParams(query, 'ascending'),
   );
   return buildPage(

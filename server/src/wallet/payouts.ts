@@ -54,7 +54,7 @@ export function listPayouts(
   const rows = (query.status ?? withdrawalStatusSchema.options).flatMap((status) =>
     context.db.getRows<PayoutRow>(
       `${SELECT_PAYOUTS} WHERE withdrawals.status = :status AND withdrawals.sequence > :cursorValue
-       ORDER BY withdrawals.sequence LIMIT :limit`,
+       ORDER BY withdrawals.sequence LIMIT +:limit`,
       { ...getPageParams(query, 'ascending'), status },
     ),
   );

@@ -57,7 +57,7 @@ export function listTransactions(
        AND entry.postedOn BETWEEN :from AND MIN(:to, COALESCE(
          (SELECT postedOn FROM ledger_entries WHERE sequence = :cursorValue), :to
        ))
-     ORDER BY entry.postedOn DESC, entry.sequence DESC LIMIT :limit`,
+     ORDER BY entry.postedOn DESC, entry.sequence DESC LIMIT +:limit`,
     { ...getPageParams(query, 'descending'), ...period, practitionerId },
   );
   const toItem = createTransactionMapper(context, practitionerId);
@@ -74,7 +74,7 @@ export function listPendingEarnings(
      WHERE entry.practitionerId = :practitionerId AND entry.dueAt >= MAX(:now + 1, :cursorValue)
        AND (entry.dueAt > :cursorValue OR entry.id > :cursorId)
        AND entry.type = 'earning' AND refunds.bookingId IS NULL
-     ORDER BY entry.dueAt, entry.id LIMIT :limit`,
+     ORDER BY entry.dueAt, entry.id LIMIT +:limit`,
     { ...getPageParams(query, 'ascending'), practitionerId, now: context.getNow() },
   );
   const toItem = createTransactionMapper(context, practitionerId);

@@ -41,7 +41,7 @@ export function listWithdrawals(
   const rows = db.getRows<WithdrawalRow>(
     `SELECT ${WITHDRAWAL_COLUMNS} FROM ${WITHDRAWAL_TABLES}
      WHERE withdrawals.practitionerId = :practitionerId AND withdrawals.sequence < :cursorValue
-     ORDER BY withdrawals.sequence DESC LIMIT :limit`,
+     ORDER BY withdrawals.sequence DESC LIMIT +:limit`,
     { ...getPageParams(query, 'descending'), practitionerId },
   );
   return buildPage(rows, query, (row) => [row.sequence, row.id], toWithdrawal);
