@@ -22,7 +22,10 @@ async function getStatus(server, booking) {
 async function startAfterCrash(t, server) {
   const databasePath = path.join(server.config.filesDirectory, 'snapshot.db');
   server.getContext().db.runStatement('VACUUM INTO :databasePath', { databasePath });
-  const recoveredServer = await startTestServer({ databasePath });
+  const recoveredServer = await startTestServer({
+    databasePath,
+    secretKey: server.config.secretKey,
+  });
   t.after(() => recoveredServer.close());
   recoveredServer.setTime(server.getNow() + MINUTE_MS);
   return recoveredServer;

@@ -60,6 +60,11 @@ export function listBookings(
   if (query.prescription) conditions.push(IS_PRESCRIPTION_DUE);
   if (query.date) conditions.push('startAt >= :dayStart AND startAt < :dayEnd');
 
+  const page = getPageParams(query, order);
+  const dayEnd = query.date ? getDayStart(addCalendarDays(query.date, 1), timeZone) : null;
+  // SQLite starts its index range at the cursor, so it would otherwise read every later booking.
+  if (dayEnd && order === 'descending') page.cursorValue = Math.min(page.cursorValue, dayEnd);
+
   const rows = context.db.getRows<BookingRow>(
     `${buildBookingSelect(isSearch ? SEARCH_SOURCES[table] : 'bookings')}
      WHERE practitionerId = :practitionerId AND ${conditions.join(' AND ')}
@@ -67,7 +72,7 @@ export function listBookings(
        AND (${table}.${column}, ${table}.id) ${comparison} (:cursorValue, :cursorId)
      ORDER BY ${table}.${column} ${direction}, ${table}.id ${direction} LIMIT +:limit`,
     {
-      ...getPageParams(query, order),
+      ...page,
       practitionerId,
       status: statuses[0] ?? null,
       statusesJson: JSON.stringify(statuses),
@@ -75,7 +80,7 @@ export function listBookings(
       firstTerm: terms[0] ?? null,
       termsJson: JSON.stringify(terms),
       dayStart: query.date ? getDayStart(query.date, timeZone) : null,
-      dayEnd: query.date ? getDayStart(addCalendarDays(query.date, 1), timeZone) : null,
+      dayEnd,
     },
   );
   return buildPage(rows, query, (row) => [row[column], row.id], toBooking);
