@@ -181,3 +181,18 @@ test('a save never overwrites what another device saved', async ({ page, practic
     .poll(() => practitioner.get('/me/profile'))
     .toMatchObject({ feeMinor: 95_000, bio: 'Psoriasis.' });
 });
+
+test('a save that fails after Back raises a banner', async ({ page, practice }) => {
+  await openApp(page, practice, '/profile');
+  await getField(page, 'Bio').fill('Psoriasis.');
+  await page.route('**/me/profile', async (route) => {
+    if (route.request().method() !== 'PUT') return route.continue();
+    await getButton(page, 'Back').click();
+    await expect(getField(page, 'Bio')).toHaveCount(0);
+    await route.abort();
+  });
+
+  await getButton(page, 'Save changes').click();
+
+  await expect(page.getByRole('alert')).toContainText("We can't reach Loupe");
+});
