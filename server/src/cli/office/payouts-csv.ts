@@ -22,7 +22,7 @@ export function buildPayoutsCsv(payouts: OfficeWithdrawal[], isPlain: boolean): 
     'Withdrawal id': payout.id,
     Reference: payout.reference,
     'Account holder': escapeFormula(payout.holderName),
-    'Account number': formatIdentifier(payout.accountNumber ?? ''),
+    'Account number': formatIdentifier(payout.accountNumber),
     'Bank code': formatIdentifier(payout.bankCode),
     Amount: formatDecimal(payout.amountMinor, payout.currency),
     Currency: payout.currency,
