@@ -37,8 +37,13 @@ export function openTestPattern(initialFacing: CameraFacing): Capture {
   const drawTimer = setInterval(() => drawFrame(context, facing), SECOND_MS / FRAME_RATE);
 
   const audioContext = new AudioContext();
+  const audioDestination = audioContext.createMediaStreamDestination();
+  // A destination with no source produces no samples, so the call would send no audio packets.
+  const silence = new ConstantSourceNode(audioContext, { offset: 0 });
+  silence.connect(audioDestination);
+  silence.start();
   const stream = new MediaStream([
-    ...audioContext.createMediaStreamDestination().stream.getTracks(),
+    ...audioDestination.stream.getTracks(),
     ...canvas.captureStream().getTracks(),
   ]);
 

@@ -1,4 +1,5 @@
 import { createServerApp } from '@loupe/server/app';
+import type { ServerConfig } from '@loupe/server/context';
 import type { Sms } from '@loupe/server/outbox/messages';
 import { rmSync } from 'node:fs';
 import { pino } from 'pino';
@@ -6,12 +7,14 @@ import { pino } from 'pino';
 import { seedDemoData } from './demo/seed';
 import { createReceivers, createTemporaryConfig } from './stand-ins';
 
-export type DemoAppOptions = { webDirectory?: string; onSms?: (sms: Sms) => void };
+export type DemoAppOptions = Pick<ServerConfig, 'webDirectory' | 'turn'> & {
+  onSms?: (sms: Sms) => void;
+};
 export type DemoApp = Awaited<ReturnType<typeof createDemoApp>>;
 
 /** The real server app with stand-in services, an adjustable clock and fresh demo data. */
-export async function createDemoApp(publicUrl: string, { webDirectory, onSms }: DemoAppOptions) {
-  const config = { ...createTemporaryConfig(publicUrl), webDirectory };
+export async function createDemoApp(publicUrl: string, { onSms, ...overrides }: DemoAppOptions) {
+  const config = { ...createTemporaryConfig(publicUrl), ...overrides };
   const { smsGateway, platformWebhook } = createReceivers();
   let clockOffsetMs = 0;
   let isSeeded = false;

@@ -8,12 +8,16 @@ import type { AddressInfo } from 'node:net';
 import { createCounterpartRouter } from './counterpart-router';
 import { createDemoApp, type DemoApp, type DemoAppOptions } from './demo-app';
 import { createDevEndpoints } from './dev-endpoints';
+import { startStunServer } from './stun-server';
 
 export async function startDevServer(options: DemoAppOptions & { port: number; host: string }) {
   const server = createServer();
   await once(server.listen(options.port, options.host), 'listening');
   const url = `http://localhost:${(server.address() as AddressInfo).port}`;
-  let app = mountApp(await createDemoApp(url, options));
+  const stunServer = await startStunServer();
+  // A STUN server ignores the credentials that `secret` signs.
+  const appOptions = { ...options, turn: { urls: [stunServer.url], secret: '' } };
+  let app = mountApp(await createDemoApp(url, appOptions));
 
   function mountApp(newApp: DemoApp): DemoApp {
     const handler = express();
@@ -31,7 +35,7 @@ export async function startDevServer(options: DemoAppOptions & { port: number; h
   }
 
   async function resetData(): Promise<void> {
-    const newApp = await createDemoApp(url, options);
+    const newApp = await createDemoApp(url, appOptions);
     const oldApp = app;
     app = mountApp(newApp);
     await oldApp.close();
@@ -39,6 +43,7 @@ export async function startDevServer(options: DemoAppOptions & { port: number; h
 
   async function close(): Promise<void> {
     server.close().closeAllConnections();
+    stunServer.close();
     await app.close();
   }
 
