@@ -151,3 +151,14 @@ test('a suspended practitioner can still write in an accepted booking', async (t
 
   assert.equal((await practitioner.postMessage({ text: 'See you at 10' })).event, 'message.new');
 });
+
+test('a suspended practitioner cannot read a chat that has closed', async (t) => {
+  const { server, booking, practitioner } = await setUpChat(t);
+  await practitioner.post(`/bookings/${booking.id}/cancel`, { reason: 'Ill' });
+  await suspendPractitioner(server, practitioner);
+  server.advanceTime(8 * DAY_MS);
+
+  const reply = await practitioner.sendRequest('GET', `/bookings/${booking.id}/messages`);
+
+  assertRefusal(reply, 409, 'not_approved');
+});

@@ -3,7 +3,7 @@ import type { Message } from '@loupe/domain/chat/schemas';
 import { toInstant } from '@loupe/domain/time/zone';
 
 import type { User } from '../auth/authenticate';
-import { getBooking } from '../bookings/queries';
+import { getAccessibleBooking } from '../bookings/queries';
 import type { Context } from '../context';
 import { buildPage, getPageParams } from '../db/paging';
 import { getTimeZone } from '../profile/practitioners';
@@ -22,7 +22,7 @@ export function listMessages(
   bookingId: string,
   query: PageQuery,
 ): Page<Message> {
-  const { practitionerId } = getBooking(context, reader, bookingId);
+  const { practitionerId } = getAccessibleBooking(context, reader, bookingId);
   const rows = context.db.getRows<MessageRow>(
     `SELECT * FROM messages WHERE bookingId = :bookingId AND sequence < :cursorValue
      ORDER BY sequence DESC LIMIT +:limit`,

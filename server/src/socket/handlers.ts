@@ -3,12 +3,12 @@ import { toInstant } from '@loupe/domain/time/zone';
 
 import { joinCall, leaveCall } from '../calls/presence';
 import { relaySignal } from '../calls/signalling';
-import { chatEventHandlers } from '../chat/event-handlers';
+import { sendMessage } from '../chat/sending';
 import type { Context } from '../context';
 import { getTimeZone } from '../profile/practitioners';
 import { type Connection, sendEvent } from './connections';
 
-export type EventHandler<Name extends ClientEventName> = (
+type EventHandler<Name extends ClientEventName> = (
   context: Context,
   connection: Connection,
   data: ClientEvents[Name],
@@ -20,7 +20,7 @@ export const eventHandlers: { [Name in ClientEventName]: EventHandler<Name> } = 
   'call.join': (context, connection, { token }) => joinCall(context, connection, token),
   'call.signal': relaySignal,
   'call.leave': leaveCall,
-  ...chatEventHandlers,
+  'message.send': (context, { user }, outgoing) => sendMessage(context, user, outgoing),
 };
 
 export function handleConnect(context: Context, connection: Connection): void {
