@@ -19,6 +19,49 @@ test('signals are relayed in both directions', async (t) => {
   assert.deepEqual(await practitionerCall.readEvent('call.signal'), { ...MUTED, negotiationId });
 });
 
+const OTHER_SIGNAL_SHAPES = {
+  'a bare description': { type: 'answer', sdp: 'v=0' },
+  'a bare candidate': { candidate: 'candidate:1', sdpMid: '0', sdpMLineIndex: 0 },
+  'the end of the candidates': { candidate: null },
+  "a client's own envelope": { signal: { kind: 'answer', payload: { sdp: 'v=0' } } },
+};
+
+for (const [name, signal] of Object.entries(OTHER_SIGNAL_SHAPES)) {
+  test(`${name} is relayed unchanged`, async (t) => {
+    const { practitionerCall, patientCall } = await setUpCall(t);
+    const { negotiationId } = patientCall.presence;
+
+    patientCall.sendEvent('call.signal', signal);
+
+    assert.deepEqual(await practitionerCall.readEvent('call.signal'), { ...signal, negotiationId });
+  });
+}
+
+test("a signal never carries the sender's room token", async (t) => {
+  const { practitionerCall, patientCall } = await setUpCall(t);
+
+  patientCall.sendEvent('call.signal', { ...MUTED, token: patientCall.token });
+
+  assert.equal((await practitionerCall.readEvent('call.signal')).token, undefined);
+});
+
+test('a signal nested 20,000 levels deep is refused', async (t) => {
+  const { patientCall } = await setUpCall(t);
+  const nestedJson = '['.repeat(20_000) + ']'.repeat(20_000);
+
+  patientCall.sendText(`{"event": "call.signal", "data": {"extra": ${nestedJson}}}`);
+
+  assert.equal((await patientCall.readEvent('error')).code, 'invalid_input');
+});
+
+test('call.leave needs no data', async (t) => {
+  const { practitionerCall, patientCall } = await setUpCall(t);
+
+  patientCall.sendText('{"event": "call.leave"}');
+
+  assert.equal((await practitionerCall.readEvent('call.peer')).isPresent, false);
+});
+
 test('a signal of an earlier negotiation is dropped', async (t) => {
   const { practitionerCall, patientCall } = await setUpCall(t);
   const staleNegotiationId = patientCall.presence.negotiationId;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from '../api/fields';
 import type { Refusal } from '../api/refusal';
-import { type CallSignal, callSignalSchema } from './schemas';
+import { type CallSignal, callSignalSchema } from './signal';
 
 /** A socket is in one room at most, so `call.signal` and `call.leave` name no booking. */
 export const callClientEventSchemas = {

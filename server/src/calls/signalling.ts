@@ -1,4 +1,4 @@
-import type { CallSignal } from '@loupe/domain/calls/schemas';
+import type { CallSignal } from '@loupe/domain/calls/signal';
 
 import type { Context } from '../context';
 import { createNotFoundError } from '../http/refusals';
@@ -15,5 +15,6 @@ export function relaySignal(context: Context, sender: Connection, signal: CallSi
   // A signal can cross a departure or a rejoin on the wire, which is not the sender's error.
   const isStale = signal.negotiationId !== undefined && signal.negotiationId !== negotiationId;
   if (!recipient || !negotiationId || isStale) return;
-  sendEvent(recipient.socket, 'call.signal', { ...signal, negotiationId });
+  // A client may repeat its room token in every frame, and the recipient must not see it.
+  sendEvent(recipient.socket, 'call.signal', { ...signal, token: undefined, negotiationId });
 }

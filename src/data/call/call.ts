@@ -1,5 +1,5 @@
 import { CALL_REPLACED } from '@loupe/domain/calls/rules';
-import type { MediaState } from '@loupe/domain/calls/schemas';
+import { DEFAULT_MEDIA_STATE, type MediaState } from '@loupe/domain/calls/signal';
 import { createStore } from 'zustand';
 
 import type { SocketClient } from '@/api/socket-client';
@@ -11,8 +11,8 @@ import type { CallOptions, CallState, CallStatus } from './types';
 const INITIAL_STATE: CallState = {
   status: { phase: 'idle' },
   facing: 'user',
-  localMedia: { isMuted: false, isCameraOn: true },
-  remoteMedia: { isMuted: false, isCameraOn: true },
+  localMedia: DEFAULT_MEDIA_STATE,
+  remoteMedia: DEFAULT_MEDIA_STATE,
   localStream: null,
   remoteStream: null,
   elapsedTimeOrigin: 0,

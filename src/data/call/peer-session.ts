@@ -1,4 +1,4 @@
-import type { CallSignal } from '@loupe/domain/calls/schemas';
+import { type CallSignal, findCandidate, findDescription } from '@loupe/domain/calls/signal';
 
 type PeerSessionListeners = {
   onSignal: (signal: CallSignal) => void;
@@ -33,7 +33,9 @@ export class PeerSession {
     this.enqueueOperation(() => this.sendDescription('offer'));
   }
 
-  applySignal({ description, candidate }: CallSignal): void {
+  applySignal(signal: CallSignal): void {
+    const description = findDescription(signal);
+    const candidate = findCandidate(signal);
     this.enqueueOperation(async () => {
       if (description) await this.connection.setRemoteDescription(description);
       if (description?.type === 'offer') await this.sendDescription('answer');

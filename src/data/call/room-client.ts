@@ -1,6 +1,7 @@
 import type { PeerPresence } from '@loupe/domain/calls/events';
 import { callRoutes } from '@loupe/domain/calls/routes';
-import type { CallSignal, IceServer } from '@loupe/domain/calls/schemas';
+import type { IceServer } from '@loupe/domain/calls/schemas';
+import { type CallSignal, DEFAULT_MEDIA_STATE } from '@loupe/domain/calls/signal';
 import { SECOND_MS } from '@loupe/domain/time/durations';
 import { onlineManager } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
@@ -121,7 +122,7 @@ export class RoomClient {
   private closePeerSession(): void {
     this.peerSession?.close();
     this.peerSession = undefined;
-    this.store.setState({ remoteStream: null });
+    this.store.setState({ remoteStream: null, remoteMedia: DEFAULT_MEDIA_STATE });
   }
 
   private handleSignal(signal: CallSignal): void {

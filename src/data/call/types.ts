@@ -1,4 +1,4 @@
-import type { MediaState } from '@loupe/domain/calls/schemas';
+import type { MediaState } from '@loupe/domain/calls/signal';
 
 import type { CallRoute } from '@/api/client';
 import type { SocketClient } from '@/api/socket-client';
