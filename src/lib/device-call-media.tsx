@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { AppState, PermissionsAndroid, Platform, StyleSheet } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import {
   mediaDevices,
   type MediaStream as NativeMediaStream,
+  type MediaStreamTrack as NativeMediaStreamTrack,
   permissions,
   RTCPeerConnection as NativePeerConnection,
   RTCView,
@@ -22,6 +23,10 @@ async function openCapture(facing: CameraFacing): Promise<Capture> {
   for (const name of ['camera', 'microphone']) {
     if (!(await permissions.request({ name }))) throw new CaptureError('permission_denied');
   }
+  // Without it, Android 12 and later ignore a Bluetooth headset. A denial does not stop the call.
+  if (Platform.OS === 'android') {
+    await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+  }
   const stream = await mediaDevices.getUserMedia({
     audio: true,
     video: getVideoConstraints(facing),
@@ -34,14 +39,25 @@ async function openCapture(facing: CameraFacing): Promise<Capture> {
 
   // Video mode routes audio to the loudspeaker or a headset, and keeps the screen on.
   InCallManager.start({ media: 'video' });
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (Platform.OS === 'android' && state === 'active') restartCamera(videoTrack);
+  });
   return {
     stream: stream as unknown as MediaStream,
     switchCamera: (newFacing) => videoTrack.applyConstraints(getVideoConstraints(newFacing)),
     release() {
+      appStateSubscription.remove();
       releaseStream(stream);
       InCallManager.stop();
     },
   };
+}
+
+/** Android disconnects a background app's camera, and react-native-webrtc does not reopen it. */
+function restartCamera(videoTrack: NativeMediaStreamTrack): void {
+  if (!videoTrack.enabled) return;
+  videoTrack.enabled = false;
+  videoTrack.enabled = true;
 }
 
 /** `stop` only disables a track. `release` frees the device. */

@@ -1,5 +1,5 @@
 // Runs the two libraries' own JavaScript. Only their native modules are replaced.
-import { NativeModules, PermissionsAndroid } from 'react-native';
+import { AppState, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 
 const webRtcModule = {
   addListener: jest.fn(),
@@ -16,9 +16,9 @@ const inCallModule = { start: jest.fn(), stop: jest.fn() };
 Object.assign(NativeModules, { WebRTCModule: webRtcModule, InCallManager: inCallModule });
 const { deviceCallMedia } = jest.requireActual('@/lib/device-call-media');
 
-function setUpDevice({ isCameraAllowed = true, trackKinds = ['audio', 'video'] } = {}) {
+function setUpDevice({ deniedPermission = 'none', trackKinds = ['audio', 'video'] } = {}) {
   jest.clearAllMocks();
-  const isAllowed = (permission: string) => isCameraAllowed || !/camera/i.test(permission);
+  const isAllowed = (permission: string) => !permission.toLowerCase().includes(deniedPermission);
   webRtcModule.requestPermission.mockImplementation(async (name) => isAllowed(name));
   jest
     .spyOn(PermissionsAndroid, 'request')
@@ -30,7 +30,7 @@ function setUpDevice({ isCameraAllowed = true, trackKinds = ['audio', 'video'] }
 }
 
 test('one denied permission fails the capture', async () => {
-  setUpDevice({ isCameraAllowed: false });
+  setUpDevice({ deniedPermission: 'camera' });
 
   await expect(deviceCallMedia.openCapture('user')).rejects.toThrow('permission_denied');
 });
@@ -63,3 +63,38 @@ test('the audio session is in video mode until the capture is released', async (
   expect(inCallModule.stop).toHaveBeenCalledTimes(1);
   expect(webRtcModule.mediaStreamTrackRelease.mock.calls).toEqual([['audio'], ['video']]);
 });
+
+if (Platform.OS === 'android') {
+  const enterForeground = () => AppState.addEventListener.mock.lastCall[1]('active');
+
+  test('a call starts although the Bluetooth permission is denied', async () => {
+    setUpDevice({ deniedPermission: 'bluetooth' });
+
+    await deviceCallMedia.openCapture('user');
+
+    expect(PermissionsAndroid.request).toHaveBeenCalledWith('android.permission.BLUETOOTH_CONNECT');
+    expect(inCallModule.start).toHaveBeenCalledTimes(1);
+  });
+
+  test('returning to the foreground restarts the camera', async () => {
+    setUpDevice();
+    await deviceCallMedia.openCapture('user');
+
+    enterForeground();
+
+    expect(webRtcModule.mediaStreamTrackSetEnabled.mock.calls).toEqual([
+      [-1, 'video', false],
+      [-1, 'video', true],
+    ]);
+  });
+
+  test('returning to the foreground leaves a stopped camera off', async () => {
+    setUpDevice();
+    const [videoTrack] = (await deviceCallMedia.openCapture('user')).stream.getVideoTracks();
+    videoTrack.enabled = false;
+
+    enterForeground();
+
+    expect(videoTrack.enabled).toBe(false);
+  });
+}
