@@ -119,6 +119,39 @@ test('each drop gets its own 30 seconds', async () => {
   expect(getPhase(call)).toBe('dropped');
 });
 
+test('media that fails while the socket stays open is rebuilt', async () => {
+  await startCall();
+
+  media.peerConnections[0].setConnectionState('failed');
+  await advanceSeconds(2);
+
+  const states = media.peerConnections.map(({ connectionState }) => connectionState);
+  expect(states).toEqual(['closed', 'connected']);
+});
+
+test('Rejoin keeps the mute and the chosen camera', async () => {
+  const call = await startCall();
+  call.setLocalMedia({ isMuted: true });
+  await call.switchCamera();
+  emitter.setReachable(false);
+  await advanceSeconds(35);
+
+  await call.join();
+
+  const { facing, stream } = media.captures[1];
+  expect([facing, stream.getAudioTracks()[0].enabled]).toEqual(['environment', false]);
+});
+
+test('a patient who left with the camera off is visible after rejoining', async () => {
+  const call = await startCall();
+  emitter.emitEvent('call.signal', { media: { isMuted: true, isCameraOn: false } });
+
+  emitter.setPatientPresent(false);
+  emitter.setPatientPresent(true);
+
+  expect(call.store.getState().remoteMedia).toEqual({ isMuted: false, isCameraOn: true });
+});
+
 test('going offline is a drop, before the socket has noticed', async () => {
   const call = await startCall();
 

@@ -1,17 +1,13 @@
-import { SECOND_MS } from '@loupe/domain/time/durations';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { backend, pressControl, renderApp, renderSignedInApp, startPractice } from './render-app';
+import { signInOnScreen } from './sign-in-steps';
 
 test('a practitioner signs in with the texted code and reaches Home', async () => {
-  const { server, practitioner } = await startPractice();
-  server.advanceTime(30 * SECOND_MS);
+  const practice = await startPractice();
   renderApp();
 
-  await userEvent.paste(await screen.findByLabelText('Mobile number'), practitioner.phone);
-  await pressControl('button', 'Send code');
-  const codeInput = await screen.findByLabelText('Six-digit code');
-  await userEvent.paste(codeInput, backend.getLatestCode(server, practitioner.phone));
+  await signInOnScreen(practice);
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
 });

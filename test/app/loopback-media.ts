@@ -19,7 +19,10 @@ function createPeerConnection() {
     setLocalDescription: async () => (connection.localDescription = { sdp: 'v=0' }),
     async setRemoteDescription() {
       connection.ontrack({ streams: [localStream] });
-      connection.connectionState = 'connected';
+      connection.setConnectionState('connected');
+    },
+    setConnectionState(state: string) {
+      connection.connectionState = state;
       connection.onconnectionstatechange();
     },
     close: () => (connection.connectionState = 'closed'),
@@ -27,11 +30,13 @@ function createPeerConnection() {
   return connection;
 }
 
-/** Stands in for the phone's `CallMedia`. `captures` records each use of the camera. */
+/** Stands in for the phone's `CallMedia`. It records each capture and peer connection. */
 export function createLoopbackMedia() {
   const captures = [];
+  const peerConnections = [];
   return {
     captures,
+    peerConnections,
     async openCapture(facing) {
       const capture = {
         facing,
@@ -43,7 +48,10 @@ export function createLoopbackMedia() {
       captures.push(capture);
       return capture;
     },
-    createPeerConnection,
+    createPeerConnection() {
+      peerConnections.push(createPeerConnection());
+      return peerConnections.at(-1);
+    },
     StreamView: () => createElement(View),
   };
 }

@@ -1,14 +1,10 @@
-// Installs the mocks that `router` needs, so it must be imported first.
-import 'expo-router/testing-library';
-
 import * as lineWarnings from '@loupe/domain/prescriptions/line-warnings';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 
-import { backend, pressControl, renderSignedInApp, startPractice } from './render-app';
+import { backend, pressControl, renderSignedInApp, router, startPractice } from './render-app';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

@@ -9,6 +9,9 @@ import { Root } from '@/root';
 
 import { createLoopbackMedia } from './loopback-media';
 
+// `router` works only if expo-router's testing library has loaded first, as it has here.
+export { router } from 'expo-router';
+
 export const { backend } = globalThis;
 
 let server;

@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 /** Stands in for the call-token route. */
 export async function issueFixedToken() {
   return { token: 'fixed-token', iceServers: [] };
 }
 
 /**
- * An in-process `OpenSocket` with the server's events. It receipts each message, and in the call of
- * `bookingId` it acts as a patient who is present and answers every offer.
+ * An in-process `OpenSocket` with the server's events. It acknowledges each message, and in the
+ * call of `bookingId` it acts as a patient who is present and answers every offer.
  */
 export function createSocketEmitter({ bookingId, getNow = Date.now }) {
   const sentFrames = [];
@@ -18,6 +20,11 @@ export function createSocketEmitter({ bookingId, getNow = Date.now }) {
 
   function listSentEvents(name: string) {
     return sentFrames.filter(({ event }) => event === name).map(({ data }) => data);
+  }
+
+  function setPatientPresent(isPresent: boolean) {
+    const negotiationId = isPresent ? randomUUID() : null;
+    emitEvent('call.peer', { bookingId, isPresent, negotiationId, timeTogetherMs: 0 });
   }
 
   const getInstant = () => new Date(getNow()).toISOString();
@@ -34,10 +41,7 @@ export function createSocketEmitter({ bookingId, getNow = Date.now }) {
         createdAt: getInstant(),
       });
     },
-    'call.join'() {
-      const negotiationId = `negotiation-${listSentEvents('call.join').length}`;
-      emitEvent('call.peer', { bookingId, isPresent: true, negotiationId, timeTogetherMs: 0 });
-    },
+    'call.join': () => setPatientPresent(true),
     'call.signal'({ description, negotiationId }) {
       if (description?.type !== 'offer') return;
       emitEvent('call.signal', { description: { ...description, type: 'answer' }, negotiationId });
@@ -62,5 +66,5 @@ export function createSocketEmitter({ bookingId, getNow = Date.now }) {
     if (!isReachable) listeners?.onClose(1006);
   }
 
-  return { openSocket, emitEvent, listSentEvents, setReachable };
+  return { openSocket, emitEvent, listSentEvents, setPatientPresent, setReachable };
 }

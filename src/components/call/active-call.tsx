@@ -1,14 +1,13 @@
 import type { BookingDetail } from '@loupe/domain/bookings/schemas';
 import { Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Column, Row } from '@/components/ui/stack';
 import { colors, spacing } from '@/constants/theme';
-import { useAccount } from '@/data/account-context';
 import type { Call } from '@/data/call/call';
 
 import { CallControls } from './call-controls';
@@ -21,37 +20,20 @@ import { VisitSheet } from './visit-sheet';
 type ActiveCallProps = { booking: BookingDetail; call: Call; onHangUp: () => void };
 
 export function ActiveCall({ booking, call, onHangUp }: ActiveCallProps) {
-  const { banners } = useAccount();
   const state = useStore(call.store);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { firstName } = booking.patient;
-  const isConnected = state.status.phase === 'connected';
-
-  // Chat or a notification can open another screen over the call, which continues beneath it.
-  useEffect(() => {
-    if (isFocused || call.store.getState().status.phase === 'idle') return;
-    banners.showBanner({
-      tone: 'accent',
-      title: isConnected ? `You're in the call with ${firstName}` : 'Your call is still on',
-      body: 'Go back to return to it.',
-    });
-  }, [isFocused, isConnected, firstName, call, banners]);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <Stack.Screen options={{ gestureEnabled: false }} />
       {isFocused && <StatusBar style="light" />}
-      {isFocused && <HangUpGuard onHangUp={onHangUp} />}
+      <HangUpGuard bookingId={booking.id} call={call} />
       <RemoteVideo state={state} />
       <Column fill gap="md" style={styles.overlay}>
         <Row align="flex-start" gap="md">
-          <CallHeader
-            patient={booking.patient}
-            state={state}
-            onOpenVisit={() => setIsSheetOpen(true)}
-          />
+          <CallHeader booking={booking} state={state} onOpenVisit={() => setIsSheetOpen(true)} />
           <LocalPreview state={state} />
         </Row>
         <Column fill>

@@ -1,19 +1,26 @@
+import type { Booking } from '@loupe/domain/bookings/schemas';
 import { formatElapsedTime } from '@loupe/domain/calls/format';
+import { getChatPath } from '@loupe/domain/chat/routes';
 import { formatPatient } from '@loupe/domain/patients/format';
-import type { Patient } from '@loupe/domain/patients/schemas';
+import { formatCount } from '@loupe/domain/text/plural';
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/stack';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { CallState } from '@/data/call/types';
+import { useUnreadCount } from '@/data/chat/unread';
 import { useClock } from '@/hooks/use-clock';
 
-type CallHeaderProps = { patient: Patient; state: CallState; onOpenVisit: () => void };
+type CallHeaderProps = { booking: Booking; state: CallState; onOpenVisit: () => void };
 
-export function CallHeader({ patient, state, onOpenVisit }: CallHeaderProps) {
+export function CallHeader({ booking, state, onOpenVisit }: CallHeaderProps) {
+  const { id, patient } = booking;
+  const unreadCount = useUnreadCount(id);
   const isConnected = state.status.phase === 'connected';
   return (
     <Column fill gap="sm" style={styles.header}>
@@ -29,13 +36,22 @@ export function CallHeader({ patient, state, onOpenVisit }: CallHeaderProps) {
         </Text>
         {isConnected && <ElapsedTime origin={state.elapsedTimeOrigin} />}
       </Column>
-      <Button
-        label="Photos and notes"
-        icon="images-outline"
-        variant="inverse"
-        size="compact"
-        onPress={onOpenVisit}
-      />
+      <Row wrap>
+        <Button
+          label="Notes"
+          accessibilityLabel="Notes and photos"
+          icon="reader-outline"
+          variant="secondary"
+          size="compact"
+          onPress={onOpenVisit}
+        />
+        <IconButton
+          icon="chatbubble-outline"
+          label={unreadCount > 0 ? `Chat, ${formatCount(unreadCount, 'new message')}` : 'Chat'}
+          badgeCount={unreadCount}
+          onPress={() => router.navigate(getChatPath(id))}
+        />
+      </Row>
       <Column aria-live="polite" style={styles.tag}>
         {isConnected && state.remoteMedia.isMuted && (
           <Tag icon="mic-off" tone="caution" label={`${patient.firstName} is muted`} />

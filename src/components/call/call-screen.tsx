@@ -10,9 +10,11 @@ import { navigateBack } from '@/lib/navigation';
 
 import { ActiveCall } from './active-call';
 import { InterruptedCall } from './interrupted-call';
+import { useCallBanners } from './use-call-banners';
 
 export function CallScreen({ booking }: { booking: BookingDetail }) {
   const call = useCall(booking.id);
+  useCallBanners(call, booking);
   const status = useStore(call.store, (state) => state.status);
   const profile = useProfile();
   const canPrescribe = useClock(({ now }) => !checkPrescribe(booking, profile.status, now));

@@ -1,4 +1,5 @@
 import type { Booking } from '@loupe/domain/bookings/schemas';
+import { getChatPath } from '@loupe/domain/chat/routes';
 import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/button';
@@ -10,7 +11,7 @@ export function MessageButton({ booking }: { booking: Booking }) {
       label="Send a message"
       variant="secondary"
       icon="chatbubble-outline"
-      onPress={() => router.push(`/bookings/${booking.id}/chat`)}
+      onPress={() => router.navigate(getChatPath(booking.id))}
     />
   );
 }

@@ -3,15 +3,14 @@ import type { Booking, BookingDetail } from '@loupe/domain/bookings/schemas';
 import { checkSendMessage } from '@loupe/domain/chat/rules';
 import { formatPatient } from '@loupe/domain/patients/format';
 import { formatDayAndTime, formatDuration } from '@loupe/domain/time/format';
-import { router } from 'expo-router';
 
-import { IconButton } from '@/components/ui/icon-button';
 import { StackScreen } from '@/components/ui/stack-screen';
 import type { ClockReading } from '@/data/server-clock';
 import { useClock } from '@/hooks/use-clock';
 
 import { ClosedNotice } from './closed-notice';
 import { Composer } from './composer';
+import { HeaderAction } from './header-action';
 import { Thread } from './thread';
 
 export function ChatScreen({ booking }: { booking: BookingDetail }) {
@@ -22,14 +21,12 @@ export function ChatScreen({ booking }: { booking: BookingDetail }) {
   ) : (
     <Composer booking={booking} />
   );
-  // A notification opens the chat directly, so Back does not always lead to the booking.
-  const openBooking = () => router.dismissTo(`/bookings/${booking.id}`);
 
   return (
     <StackScreen
       title={formatPatient(booking.patient)}
       subtitle={subtitle}
-      actions={<IconButton icon="reader-outline" label="Open booking" onPress={openBooking} />}
+      actions={<HeaderAction bookingId={booking.id} />}
       footer={footer}
     >
       <Thread booking={booking} canSend={!refusal} />

@@ -24,7 +24,7 @@ export function PrescriptionLine({ prescription, sharedAt }: PrescriptionLinePro
         leading={
           <Avatar icon="document-text-outline" tone={state === 'current' ? 'accent' : 'neutral'} />
         }
-        onPress={() => router.push(`/prescriptions/${id}`)}
+        onPress={() => router.navigate(`/prescriptions/${id}`)}
       />
     </ListCard>
   );
