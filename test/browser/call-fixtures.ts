@@ -25,6 +25,7 @@ async function bundlePatientPage(booking: object) {
     resolveExtensions: ['.web.tsx', '.web.ts', '.tsx', '.ts', '.js'],
     jsx: 'automatic',
     bundle: true,
+    minify: true,
     write: false,
   });
   return outputFiles[0].text;
@@ -47,8 +48,11 @@ function instrumentWebRtc(iceTransportPolicy: string) {
   const { getUserMedia } = MediaDevices.prototype;
   MediaDevices.prototype.getUserMedia = async function ({ audio, video }) {
     window.requestedFacingMode = video.facingMode;
-    // Small frames, because encoding 720p twice for each test would starve a two-core machine.
-    const stream = await getUserMedia.call(this, { audio, video: { width: 240, height: 320 } });
+    // Small frames and unprocessed audio, because two real captures saturate a two-core machine.
+    const stream = await getUserMedia.call(this, {
+      audio: audio && { echoCancellation: false, noiseSuppression: false, autoGainControl: false },
+      video: { width: 120, height: 160, frameRate: 10 },
+    });
     window.capturedTracks.push(...stream.getTracks());
     return stream;
   };

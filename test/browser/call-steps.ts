@@ -7,9 +7,16 @@ export function openCall(page: Page, practice: Practice, booking: { id: string }
   return openApp(page, practice, `/bookings/${booking.id}/call`);
 }
 
-export async function connectCall(page: Page, patientPage: Page, practice: Practice, booking: any) {
-  await getButton(patientPage, 'Join call').click();
+export async function waitInCall(page: Page, practice: Practice, booking: { id: string }) {
   await openCall(page, practice, booking);
+  await expect(page.getByText('Waiting for Meera')).toBeVisible();
+}
+
+export async function connectCall(page: Page, patientPage: Page, practice: Practice, booking: any) {
+  await Promise.all([
+    getButton(patientPage, 'Join call').click(),
+    openCall(page, practice, booking),
+  ]);
   await expect(page.getByRole('timer')).toBeVisible();
 }
 
@@ -31,43 +38,44 @@ async function getReceivedMedia(page: Page) {
 
 // The synthetic microphone beeps twice a second, and one beep adds far more energy than this.
 const MAX_SILENCE_ENERGY = 0.0001;
+// More than a jitter buffer can hold from before the measurement.
+const MIN_FRAME_COUNT = 5;
+const POLL_OPTIONS = { intervals: [100] };
 
 /** Waits until `page` has decoded more video frames, and played more sound, than it has so far. */
 export async function expectMediaReceived(page: Page) {
+  const start = await getReceivedMedia(page);
   await expect(async () => {
-    const { frameCount, audioEnergy } = await measureOneSecond(page);
-    expect(frameCount).toBeGreaterThan(0);
-    expect(audioEnergy).toBeGreaterThan(MAX_SILENCE_ENERGY);
-  }).toPass();
-}
-
-export async function expectSilence(page: Page) {
-  await expect
-    .poll(async () => (await measureOneSecond(page)).audioEnergy)
-    .toBeLessThan(MAX_SILENCE_ENERGY);
+    const { frameCount, audioEnergy } = await getReceivedMedia(page);
+    expect(frameCount - start.frameCount).toBeGreaterThanOrEqual(MIN_FRAME_COUNT);
+    expect(audioEnergy - start.audioEnergy).toBeGreaterThan(MAX_SILENCE_ENERGY);
+  }).toPass(POLL_OPTIONS);
 }
 
 export function expectMediaBothWays(page: Page, patientPage: Page) {
   return Promise.all([page, patientPage].map(expectMediaReceived));
 }
 
-/** What arrives while the page plays one second of audio, however long the machine takes. */
-async function measureOneSecond(page: Page) {
-  const start = await getReceivedMedia(page);
-  await expect
-    .poll(async () => (await getReceivedMedia(page)).audioSeconds, { intervals: [200] })
-    .toBeGreaterThan(start.audioSeconds + 1);
-  const end = await getReceivedMedia(page);
-  return {
-    frameCount: end.frameCount - start.frameCount,
-    audioEnergy: end.audioEnergy - start.audioEnergy,
-  };
+export function expectSilence(page: Page) {
+  return expect.poll(() => measureAudioEnergy(page), POLL_OPTIONS).toBeLessThan(MAX_SILENCE_ENERGY);
 }
 
-export async function expectCaptureReleased(page: Page) {
-  const getTrackStates = () =>
-    page.evaluate(() => [...new Set(window.capturedTracks.map((track) => track.readyState))]);
-  await expect.poll(getTrackStates).toEqual(['ended']);
+/** The energy of the next second of audio that the page plays, however long the machine takes. */
+async function measureAudioEnergy(page: Page) {
+  const start = await getReceivedMedia(page);
+  await expect
+    .poll(async () => (await getReceivedMedia(page)).audioSeconds, POLL_OPTIONS)
+    .toBeGreaterThan(start.audioSeconds + 1);
+  return (await getReceivedMedia(page)).audioEnergy - start.audioEnergy;
+}
+
+/** The `readyState` of every track that the page has captured. */
+export function listTrackStates(page: Page) {
+  return page.evaluate(() => window.capturedTracks.map((track) => track.readyState));
+}
+
+export function expectCaptureReleased(page: Page) {
+  return expect.poll(async () => new Set(await listTrackStates(page))).toEqual(new Set(['ended']));
 }
 
 /** Closing a peer connection raises no event in its own page, like a network that goes silent. */

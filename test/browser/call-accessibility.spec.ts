@@ -1,0 +1,47 @@
+import { sendPatientMessages } from '../support/chat';
+import { collectConsoleProblems, expectAccessible } from './accessibility-steps';
+import { test } from './call-fixtures';
+import { openCall } from './call-steps';
+import { getComposer, sendPhoto } from './chat-steps';
+import { expect, getButton } from './fixtures';
+
+test('the call, the chat and their dialogs are accessible', async ({
+  page,
+  patientPage,
+  practice,
+  booking,
+}) => {
+  const consoleProblems = collectConsoleProblems(page);
+  async function checkScreenWith(locator) {
+    await expect(locator).toBeVisible();
+    await expectAccessible(page);
+  }
+
+  await openCall(page, practice, booking);
+  await checkScreenWith(page.getByText('Waiting for Meera'));
+  await getButton(patientPage, 'Join call').click();
+  await getButton(patientPage, 'Mute').click();
+  await checkScreenWith(page.getByText('Meera is muted'));
+  await getButton(page, 'Notes and photos').click();
+  await checkScreenWith(page.getByRole('dialog'));
+  await page.keyboard.press('Escape');
+
+  await getButton(page, 'Chat').click();
+  await checkScreenWith(page.getByText('No messages'));
+  sendPatientMessages(practice.server, booking, 'Hello doctor');
+  await sendPhoto(page);
+  await checkScreenWith(getButton(page, 'Open photo'));
+  await getButton(page, 'Open photo').click();
+  await checkScreenWith(page.getByRole('dialog'));
+  await page.keyboard.press('Escape');
+  await getComposer(page).fill('Never sent');
+  await practice.practitioner.post(`/bookings/${booking.id}/cancel`, { reason: 'Ill' });
+  await checkScreenWith(page.getByText('Read-only'));
+  await getButton(page, 'Delete').click();
+  await checkScreenWith(page.getByText('Delete this message?'));
+  await getButton(page, 'Keep it').click();
+  await getButton(page, 'Back').click();
+  await checkScreenWith(page.getByText("You're not in the call"));
+
+  expect(consoleProblems).toEqual([]);
+});
