@@ -29,7 +29,10 @@ export function PastList({ isSearching, filterName, onFilterChange }: PastListPr
   const { status } = useProfile();
   const dueCount = useBookingCounts()?.prescriptionDueCount ?? 0;
   const [searchText, setSearchText] = useState('');
-  const q = useDebouncedValue(isSearching ? searchText.trim() : '', SEARCH_DELAY_MS);
+  const q = useDebouncedValue(
+    isSearching ? searchText.trim().slice(0, MAX_SEARCH_LENGTH) : '',
+    SEARCH_DELAY_MS,
+  );
 
   return (
     <Column fill gap="sm">
