@@ -129,9 +129,9 @@ test('the greeting shortens a name as people write it', () => {
   assert.deepEqual(
     names.map((name) => formatGreeting(name, 18 * 60)),
     [
-      'Good evening, Dr Rao',
-      'Good evening, Dr Kumar',
-      'Good evening, Dr Lee',
+      'Good evening, Dr\u00a0Rao',
+      'Good evening, Dr\u00a0Kumar',
+      'Good evening, Dr\u00a0Lee',
       'Good evening, Drew',
       'Good evening',
     ],

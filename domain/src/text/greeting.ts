@@ -19,5 +19,6 @@ function shortenName(name: string): string | undefined {
   // Degrees follow a comma, and an initial is no form of address.
   const [plainName = ''] = name.replace(TITLE_PATTERN, '').split(',');
   const words = plainName.split(/[\s.]+/).filter((word) => word.length > 1);
-  return title && words.length > 0 ? `${title} ${words.at(-1)}` : words[0];
+  // The no-break space keeps the title on the same line as the name.
+  return title && words.length > 0 ? `${title}\u00a0${words.at(-1)}` : words[0];
 }
