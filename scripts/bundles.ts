@@ -38,7 +38,7 @@ async function writePackageManifest(outputDirectory: string): Promise<void> {
     private: true,
     engines: rootPackage.engines,
     scripts: {
-      start: 'node --enable-source-maps server.js',
+      start: 'node server.js',
       office: 'node office.js',
       backup: 'node backup.js create',
       restore: 'node backup.js restore',
