@@ -2,11 +2,13 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 
 import { type ColorName, colors, fonts, typography } from '@/constants/theme';
 
+import { createStyleVariants } from './style-variants';
+
 export type TextProps = NativeTextProps & {
   variant?: keyof typeof typography;
   color?: ColorName;
   weight?: keyof typeof fonts;
-  align?: 'center' | 'right';
+  align?: keyof typeof alignStyles;
 };
 
 export function Text({
@@ -21,9 +23,9 @@ export function Text({
     <NativeText
       style={[
         variantStyles[variant],
-        { color: colors[color] },
-        weight && { fontFamily: fonts[weight] },
-        align && { textAlign: align },
+        colorStyles[color],
+        weight && weightStyles[weight],
+        align && alignStyles[align],
         style,
       ]}
       {...props}
@@ -32,3 +34,9 @@ export function Text({
 }
 
 const variantStyles = StyleSheet.create(typography);
+const colorStyles = createStyleVariants(colors, (color) => ({ color }));
+const weightStyles = createStyleVariants(fonts, (fontFamily) => ({ fontFamily }));
+const alignStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
