@@ -6,7 +6,7 @@ import {
   buildVocabularyIndex,
   searchProducts,
 } from '@loupe/domain/prescriptions/vocabulary/search';
-import { useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Divider } from '@/components/ui/divider';
@@ -25,14 +25,12 @@ type MedicineSearchProps = { onChoose: (line: MedicineLine) => void };
 
 export function MedicineSearch({ onChoose }: MedicineSearchProps) {
   const [query, setQuery] = useState('');
-  const pastLines = usePrescriptionLibrary().data?.pastLines;
-  const pastLineIndex = useMemo(() => buildSearchIndex(pastLines ?? []), [pastLines]);
-  const [vocabularyIndex] = useState(buildVocabularyIndex);
   // The sheet stays at full height, so the field does not move as the results change.
   const minHeight = useWindowDimensions().height;
 
   const name = query.trim();
-  const products = name ? searchProducts(vocabularyIndex, name).slice(0, MAX_PRODUCT_COUNT) : [];
+  // A keystroke is painted before its results are.
+  const searchedName = useDeferredValue(name);
 
   return (
     <Column gap="md" style={{ minHeight }}>
@@ -46,16 +44,7 @@ export function MedicineSearch({ onChoose }: MedicineSearchProps) {
         value={query}
         onChangeText={setQuery}
       />
-      <ResultGroup
-        title="You have prescribed"
-        lines={searchProducts(pastLineIndex, name).slice(0, MAX_PAST_LINE_COUNT)}
-        onChoose={onChoose}
-      />
-      <ResultGroup
-        title="Medicines"
-        lines={products.map((product) => ({ ...BLANK_LINE, ...product }))}
-        onChoose={onChoose}
-      />
+      <SearchResults name={searchedName} onChoose={onChoose} />
       {name ? (
         <TextButton
           label={`Add “${name}” as typed`}
@@ -66,6 +55,30 @@ export function MedicineSearch({ onChoose }: MedicineSearchProps) {
     </Column>
   );
 }
+
+type SearchResultsProps = MedicineSearchProps & { name: string };
+
+const SearchResults = memo(function SearchResults({ name, onChoose }: SearchResultsProps) {
+  const pastLines = usePrescriptionLibrary().data?.pastLines;
+  const pastLineIndex = useMemo(() => buildSearchIndex(pastLines ?? []), [pastLines]);
+  const [vocabularyIndex] = useState(buildVocabularyIndex);
+  const products = name ? searchProducts(vocabularyIndex, name).slice(0, MAX_PRODUCT_COUNT) : [];
+
+  return (
+    <>
+      <ResultGroup
+        title="You have prescribed"
+        lines={searchProducts(pastLineIndex, name).slice(0, MAX_PAST_LINE_COUNT)}
+        onChoose={onChoose}
+      />
+      <ResultGroup
+        title="Medicines"
+        lines={products.map((product) => ({ ...BLANK_LINE, ...product }))}
+        onChoose={onChoose}
+      />
+    </>
+  );
+});
 
 type ResultGroupProps = MedicineSearchProps & { title: string; lines: MedicineLine[] };
 
