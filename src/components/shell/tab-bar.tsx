@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, requestCount }: TabBarProps) {
               role="tab"
               aria-label={badgeCount > 0 ? `${label}, ${badgeCount} to answer` : label}
               aria-selected={isActive}
-              onPress={() => navigation.navigate(routeName)}
+              onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
               style={styles.tab}
             >
               <Text

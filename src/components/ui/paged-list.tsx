@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { spacing } from '@/constants/theme';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 
 import { QueryFallback } from './query-view';
+import { RecyclingList } from './recycling-list';
 
 // By default FlashList keeps the first visible row in place, which hides a row inserted above it.
 const POSITION_OPTIONS = { disabled: true };
@@ -27,7 +28,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     query.hasNextPage && (query.isFetchingNextPage || query.isFetchNextPageError);
 
   return (
-    <FlashList
+    <RecyclingList
       keyExtractor={(item) => item.id}
       ItemSeparatorComponent={Separator}
       ListEmptyComponent={query.data === undefined ? <QueryFallback query={query} /> : emptyState}
