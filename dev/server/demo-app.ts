@@ -9,11 +9,13 @@ import { createReceivers, createTemporaryConfig } from './stand-ins';
 
 export type DemoAppOptions = Pick<ServerConfig, 'webDirectory' | 'turn'> & {
   onSms?: (sms: Sms) => void;
+  seedData?: typeof seedDemoData;
 };
 export type DemoApp = Awaited<ReturnType<typeof createDemoApp>>;
 
 /** The real server app with stand-in services, an adjustable clock and fresh demo data. */
-export async function createDemoApp(publicUrl: string, { onSms, ...overrides }: DemoAppOptions) {
+export async function createDemoApp(publicUrl: string, options: DemoAppOptions) {
+  const { onSms, seedData = seedDemoData, ...overrides } = options;
   const config = { ...createTemporaryConfig(publicUrl), ...overrides };
   const { smsGateway, platformWebhook } = createReceivers();
   let clockOffsetMs = 0;
@@ -33,7 +35,7 @@ export async function createDemoApp(publicUrl: string, { onSms, ...overrides }: 
     clockOffsetMs = time - Date.now();
   }
 
-  await seedDemoData(app.context, setTime);
+  await seedData(app.context, setTime);
   // The messages of six months ago count as delivered.
   app.context.db.runStatement('DELETE FROM outbox');
   isSeeded = true;

@@ -1,6 +1,7 @@
 import { createRequestedBooking } from '../support/bookings';
 import { sendNotification } from '../support/notifications';
-import { expect, getButton, openApp, test } from './fixtures';
+import { MAX_ENTRY_SCRIPT_KB, measureEntryScriptKb } from '../support/web-bundle';
+import { expect, getButton, openApp, test, WEB_DIRECTORY } from './fixtures';
 import { expectOfflineTag } from './offline-steps';
 import { waitForSocket } from './socket-steps';
 
@@ -35,6 +36,10 @@ test("a banner's tab opens without a second copy of the tabs", async ({ page, pr
 
   await expect(page.getByRole('tab', { name: 'Wallet', selected: true })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Wallet', includeHidden: true })).toHaveCount(1);
+});
+
+test('the JavaScript of the first screen is within its size limit', () => {
+  expect(measureEntryScriptKb(WEB_DIRECTORY)).toBeLessThanOrEqual(MAX_ENTRY_SCRIPT_KB);
 });
 
 test('the first sheet opens after the connection has dropped', async ({ page, practice }) => {
