@@ -1,4 +1,5 @@
 import { MAX_SEARCH_LENGTH } from '@loupe/domain/bookings/routes';
+import type { Booking } from '@loupe/domain/bookings/schemas';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -111,11 +112,16 @@ function PastResults({ filterName, q }: { filterName: PastFilterName; q: string 
     <PagedList
       query={query}
       data={query.data}
-      renderItem={({ item }) => <BookingCard booking={item} />}
+      renderItem={renderBooking}
       emptyState={emptyState}
       keyboardDismissMode="on-drag"
     />
   );
+}
+
+// FlashList renders every mounted row again when `renderItem` changes.
+function renderBooking({ item }: { item: Booking }) {
+  return <BookingCard booking={item} />;
 }
 
 const styles = StyleSheet.create({
