@@ -3,7 +3,6 @@ import { SECOND_MS } from '@loupe/domain/time/durations';
 import { test } from './call-fixtures';
 import {
   connectCall,
-  cutMedia,
   expectCaptureReleased,
   expectMediaBothWays,
   expectMediaReceived,

@@ -79,7 +79,7 @@ export function expectCaptureReleased(page: Page) {
 }
 
 /** Closing a peer connection raises no event in its own page, like a network that goes silent. */
-export function cutMedia(page: Page) {
+function cutMedia(page: Page) {
   return page.evaluate(() => window.peerConnections.at(-1).close());
 }
 

@@ -26,7 +26,7 @@ export function ChatScreen({ booking }: { booking: BookingDetail }) {
     <StackScreen
       title={formatPatient(booking.patient)}
       subtitle={subtitle}
-      actions={<HeaderAction bookingId={booking.id} />}
+      actions={<HeaderAction booking={booking} />}
       footer={footer}
     >
       <Thread booking={booking} canSend={!refusal} />
