@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@loupe/domain/time/durations';
 import { formatDuration, formatRelativeDay, formatTimeRange } from '@loupe/domain/time/format';
-import { toInstant } from '@loupe/domain/time/zone';
+import { createLocalTimeResolver, resolveLocalTime, toInstant } from '@loupe/domain/time/zone';
+import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -14,6 +15,31 @@ const INSTANT_CASES = [
 for (const [utcTime, timeZone, expected] of INSTANT_CASES) {
   test(`${utcTime} in ${timeZone} is ${expected}`, () => {
     assert.equal(toInstant(Date.parse(utcTime), timeZone), expected);
+  });
+}
+
+test('an instant parses back to its exact millisecond', () => {
+  const property = fc.property(
+    fc.date({ min: new Date('2000-01-01'), max: new Date('2200-01-01'), noInvalidDate: true }),
+    fc.constantFrom('UTC', 'Asia/Kathmandu', 'America/St_Johns', 'Pacific/Kiritimati'),
+    (date, timeZone) => Date.parse(toInstant(date.getTime(), timeZone)) === date.getTime(),
+  );
+  fc.assert(property, { seed: 7, numRuns: 500 });
+});
+
+const DATES_NEAR_CLOCK_CHANGES = {
+  'America/New_York': ['2027-03-13', '2027-03-14', '2027-03-15', '2027-11-07'],
+  'America/Havana': ['2027-03-13', '2027-03-14', '2027-11-06', '2027-11-07'],
+  'America/Santiago': ['2027-04-03', '2027-04-04'],
+};
+
+for (const [timeZone, dates] of Object.entries(DATES_NEAR_CLOCK_CHANGES)) {
+  test(`a date's resolver agrees with resolveLocalTime near clock changes in ${timeZone}`, () => {
+    const minutes = Array.from({ length: 48 }, (_, index) => index * 30);
+    for (const date of dates) {
+      const expected = minutes.map((minute) => resolveLocalTime(date, minute, timeZone));
+      assert.deepEqual(minutes.map(createLocalTimeResolver(date, timeZone)), expected);
+    }
   });
 }
 

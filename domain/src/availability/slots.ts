@@ -1,6 +1,6 @@
-import { addCalendarDays, getWeekday } from '../time/calendar';
+import { getWeekday } from '../time/calendar';
 import { MINUTE_MS } from '../time/durations';
-import { createLocalTimeResolver, toLocalDate } from '../time/zone';
+import { createLocalTimeResolver, listLocalDates } from '../time/zone';
 import { doRangesOverlap, isRangeCovered, splitRange } from './ranges';
 import { HORIZON_DAY_COUNT, type MinuteRange, type Schedule } from './schemas';
 
@@ -13,8 +13,7 @@ export function doIntervalsOverlap(first: Interval, second: Interval): boolean {
 }
 
 export function listBookableDates(now: number, timeZone: string): string[] {
-  const today = toLocalDate(now, timeZone);
-  return Array.from({ length: HORIZON_DAY_COUNT }, (_, index) => addCalendarDays(today, index));
+  return listLocalDates(now, timeZone, HORIZON_DAY_COUNT);
 }
 
 function getRangesOnDate({ rules, overrides }: Schedule, date: string) {

@@ -74,6 +74,12 @@ export function toLocalDate(epochMs: number, timeZone: string): string {
   return getInstantDate(toInstant(epochMs, timeZone));
 }
 
+/** The local date of `epochMs` and the dates that follow it. */
+export function listLocalDates(epochMs: number, timeZone: string, dayCount: number): string[] {
+  const firstDay = Date.parse(toLocalDate(epochMs, timeZone)) / DAY_MS;
+  return Array.from({ length: dayCount }, (_, index) => formatEpochDay(firstDay + index));
+}
+
 /**
  * Resolves a wall-clock time to epoch milliseconds. Returns null for a time that a clock change
  * skips, and the first occurrence of a time that it repeats.

@@ -39,7 +39,12 @@ export async function runAuditedRequest(
 }
 
 function listRecords(reply: ReplyRecord): ReplyRecord[] {
-  return [reply, ...(reply.items ?? Object.values<unknown>(reply).flat().filter(hasPatientField))];
+  if (reply.items) return [reply, ...reply.items];
+  // Filtering before flattening matters for a reply with a thousand slots.
+  const nestedRecords = Object.values<unknown>(reply).flatMap((value) =>
+    (Array.isArray(value) ? value : [value]).filter(hasPatientField),
+  );
+  return [reply, ...nestedRecords];
 }
 
 function hasPatientField(value: unknown): value is ReplyRecord {
