@@ -24,8 +24,7 @@ export async function createBackup(dataDirectory: string, backupDirectory: strin
     for (const name of listUploads(databasePath)) {
       if (existsSync(path.join(dataDirectory, name))) await copyUpload(name);
     }
-    // Unlike SQLite's backup API, VACUUM INTO does not restart when another process writes.
-    readDatabase(databasePath, (db) => db.prepare('VACUUM INTO ?').run(snapshotPath));
+    writeSnapshot(databasePath, snapshotPath);
     await syncPath(snapshotPath);
     const uploadNames = listUploads(snapshotPath);
     for (const name of uploadNames) await copyUpload(name);
@@ -33,18 +32,26 @@ export async function createBackup(dataDirectory: string, backupDirectory: strin
   });
 }
 
-function readDatabase<Result>(databasePath: string, read: (db: Sqlite.Database) => Result): Result {
-  const db = new Sqlite(databasePath, { readonly: true });
+function runAndClose<Result>(db: Sqlite.Database, operation: (db: Sqlite.Database) => Result) {
   try {
-    return read(db);
+    return operation(db);
   } finally {
     db.close();
   }
 }
 
+function writeSnapshot(databasePath: string, snapshotPath: string): void {
+  runAndClose(new Sqlite(databasePath, { fileMustExist: true }), (db) => {
+    // Unlike SQLite's backup API, VACUUM INTO does not restart when another process writes.
+    db.prepare('VACUUM INTO ?').run(snapshotPath);
+    // The WAL grew during that long read. A checkpoint of it in the server would stall requests.
+    db.pragma('wal_checkpoint(PASSIVE)');
+  });
+}
+
 /** The paths, relative to DATA_DIR, of the uploads that a database refers to. */
 function listUploads(databasePath: string): string[] {
-  const rows = readDatabase(databasePath, (db) =>
+  const rows = runAndClose(new Sqlite(databasePath, { readonly: true }), (db) =>
     db.prepare<[], { id: string; contentType: string }>('SELECT id, contentType FROM files').all(),
   );
   return rows.flatMap(({ id, contentType }) => {
