@@ -37,11 +37,13 @@ export function sharePrescription(
     assertAllowed(checkPrescribe(getBooking(context, practitioner, bookingId), status, now));
     assertAllowed(checkShareable(prescription, toLocalDate(now, timeZone)));
 
-    context.db.runStatement(
-      `UPDATE prescriptions SET state = 'replaced', replacedById = :id, updatedAt = :now
-       WHERE id = :replacesId`,
-      { id, replacesId, now },
-    );
+    if (replacesId) {
+      context.db.runStatement(
+        `UPDATE prescriptions SET state = 'replaced', replacedById = :id, updatedAt = :now
+         WHERE id = :replacesId`,
+        { id, replacesId, now },
+      );
+    }
     freezeDraft(context, practitioner, prescription, timeZone);
     enqueuePlatformEvent(context, 'prescription.shared', {
       bookingId,
@@ -51,7 +53,7 @@ export function sharePrescription(
     recordPrescriptionChange(context, bookingId, {
       type: replacesId ? 'prescription_corrected' : 'prescription_shared',
       reason: replacesId ? correctionReason : null,
-      current: summarizeCurrent(context, bookingId),
+      current: toSummary(prescription),
     });
     return getPrescription(context, practitioner, id);
   });
@@ -114,5 +116,9 @@ function freezeDraft(context: Context, owner: User, draft: Prescription, timeZon
 function summarizeCurrent(context: Context, bookingId: string) {
   const shared = listBookingPrescriptions(context, { id: bookingId }, { includesDraft: false });
   const current = findPrescription(shared, 'current');
-  return current ? { diagnosis: current.diagnosis, medicineCount: current.medicines.length } : null;
+  return current ? toSummary(current) : null;
+}
+
+function toSummary({ diagnosis, medicines }: Prescription) {
+  return { diagnosis, medicineCount: medicines.length };
 }
