@@ -1,6 +1,11 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { DehydratedState, InfiniteData, QueryClient } from '@tanstack/react-query';
-import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
+import {
+  type PersistedClient,
+  type PersistQueryClientOptions,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 import type { EncryptedStorage } from '@/lib/encrypted-storage';
@@ -11,17 +16,19 @@ export const OFFLINE_CACHE_KEY = 'queries';
 // the rest to drafts and unsent messages.
 const MAX_CACHE_BYTES = 1_000_000;
 const MAX_STORED_PAGE_COUNT = 3;
+const SAVE_DELAY_MS = 1000;
 
 type StoredQuery = DehydratedState['queries'][number];
 
 /** Restores the stored queries, then stores every change. Returns the function that stops it. */
 export async function startOfflineCache(queryClient: QueryClient, storage: EncryptedStorage) {
-  const [stopPersisting, restoration] = persistQueryClient({
+  const options: PersistQueryClientOptions = {
     queryClient,
     persister: createAsyncStoragePersister({
       storage,
       key: OFFLINE_CACHE_KEY,
       serialize: serializeWithinCap,
+      throttleTime: 0,
     }),
     maxAge: Infinity,
     // The cache only copies the server, so a new version discards it rather than migrating it.
@@ -30,9 +37,22 @@ export async function startOfflineCache(queryClient: QueryClient, storage: Encry
       // The default would drop a query whose last refetch failed, just when it is needed.
       shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
     },
+  };
+  await persistQueryClientRestore(options);
+
+  // `persistQueryClient` would serialize the whole cache as a fetch starts, while a screen opens.
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type !== 'updated' && type !== 'removed') return;
+    saveTimer ??= setTimeout(() => {
+      saveTimer = undefined;
+      void persistQueryClientSave(options);
+    }, SAVE_DELAY_MS);
   });
-  await restoration;
-  return stopPersisting;
+  return () => {
+    unsubscribe();
+    clearTimeout(saveTimer);
+  };
 }
 
 /** Keeps the most recently updated queries that fit in `MAX_CACHE_BYTES`. */
