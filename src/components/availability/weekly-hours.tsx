@@ -2,7 +2,7 @@ import { formatMinuteRange } from '@loupe/domain/availability/format';
 import { splitRange } from '@loupe/domain/availability/ranges';
 import type { Availability, RuleInput } from '@loupe/domain/availability/schemas';
 import { formatCount } from '@loupe/domain/text/plural';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ListCard } from '@/components/ui/card';
@@ -20,7 +20,10 @@ import { CopyDayForm } from './copy-day-form';
 import { RuleForm } from './rule-form';
 import { type Day, DAYS } from './weekdays';
 
-export function WeeklyHours({ availability }: { availability: Availability }) {
+type WeeklyHoursProps = { availability: Availability };
+
+/** Memoized, because the tab renders again whenever it gains or loses focus. */
+export const WeeklyHours = memo(function WeeklyHours({ availability }: WeeklyHoursProps) {
   return (
     <>
       {availability.rules.length === 0 && (
@@ -38,7 +41,7 @@ export function WeeklyHours({ availability }: { availability: Availability }) {
       </ListCard>
     </>
   );
-}
+});
 
 type OpenSheet = { type: 'copy' } | { type: 'rule'; rule?: RuleInput };
 

@@ -1,28 +1,36 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { type PropsWithChildren, useEffect, useEffectEvent, useRef } from 'react';
 import { Freeze } from 'react-freeze';
 
 // The default on a phone. On web it is twice this, which delays a list's first frame.
 const DRAW_DISTANCE = 250;
 
-/**
- * A FlashList that stops rendering while its screen is hidden. A hidden element has no size in a
- * browser, so the list would find that all of its rows fit, and mount them.
- */
 export function RecyclingList<Item>(props: FlashListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const isFocused = useIsFocused();
 
   // A scroll that ended while the screen was hidden has reported an offset of zero.
-  useEffect(() => {
+  function reportScrollOffset() {
     const scrollElement = listRef.current?.getScrollableNode() as HTMLElement | undefined;
-    if (isFocused) scrollElement?.dispatchEvent(new Event('scroll'));
-  }, [isFocused]);
+    scrollElement?.dispatchEvent(new Event('scroll'));
+  }
 
   return (
-    <Freeze freeze={!isFocused}>
+    <FreezeOnBlur onFocus={reportScrollOffset}>
       <FlashList ref={listRef} drawDistance={DRAW_DISTANCE} {...props} />
-    </Freeze>
+    </FreezeOnBlur>
   );
+}
+
+/**
+ * Stops rendering `children` while their screen is hidden. A hidden element has no size in a
+ * browser, so a list would find that all of its rows fit, and mount them.
+ */
+function FreezeOnBlur({ onFocus, children }: PropsWithChildren<{ onFocus: () => void }>) {
+  const isFocused = useIsFocused();
+  const handleFocus = useEffectEvent(onFocus);
+  useEffect(() => {
+    if (isFocused) handleFocus();
+  }, [isFocused]);
+  return <Freeze freeze={!isFocused}>{children}</Freeze>;
 }
