@@ -62,6 +62,8 @@ async function runDevelopment(): Promise<void> {
   console.log('Compiling the app. The first start takes a minute or two.');
   const bundler = spawnExpo(['start', 'dev', '--dev-client', '--port', String(appPort)], {
     EXPO_PUBLIC_DEV_SERVER_PORT: String(serverPort),
+    // Otherwise a chunk is compiled only when the page asks for it, and the first sheet waits.
+    EXPO_NO_METRO_LAZY: '1',
   });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => bundler.kill());
   waitForBundle(`http://localhost:${appPort}`).then(
