@@ -1,7 +1,7 @@
 import { formatExactMoney } from '@loupe/domain/money/format';
 import { checkWithdrawalAmount } from '@loupe/domain/wallet/rules';
 import type { Wallet } from '@loupe/domain/wallet/schemas';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { isTransientError } from '@/api/errors';
 import { Button } from '@/components/ui/button';
@@ -10,15 +10,13 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useOfflineRefusal } from '@/data/network';
+import { useIsDoubleTapPossible } from '@/hooks/use-is-double-tap-possible';
 import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
 import { DetailRow } from './detail-row';
 import { PayeeDetails } from './payee-details';
 import { useWithdrawRefusal } from './use-withdraw-refusal';
 import type { WithdrawalDraft } from './withdraw-form';
-
-// Confirm can appear exactly where Review was, so a double tap would skip the review.
-const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 type WithdrawReviewProps = {
   draft: WithdrawalDraft;
@@ -35,7 +33,7 @@ export function WithdrawReview(props: WithdrawReviewProps) {
   const offlineRefusal = useOfflineRefusal('withdraw');
   const walletRefusal =
     useWithdrawRefusal(wallet) ?? checkWithdrawalAmount(draft.amountMinor, wallet);
-  const isConfirmEnabled = useHasElapsed(DOUBLE_TAP_TIMEOUT_MS);
+  const isDoubleTapPossible = useIsDoubleTapPossible();
   const [balanceAtConfirmMinor, setBalanceAtConfirmMinor] = useState(wallet.availableMinor);
 
   // Until a reply arrives, `wallet` may already include this withdrawal. It must then neither be
@@ -78,21 +76,11 @@ export function WithdrawReview(props: WithdrawReviewProps) {
       <Button
         label="Confirm withdrawal"
         refusal={refusal}
-        disabled={!isConfirmEnabled}
+        disabled={isDoubleTapPossible}
         isLoading={isPending}
         onPress={confirmWithdrawal}
       />
       <Button label="Edit" variant="secondary" disabled={isPending} onPress={onEdit} />
     </>
   );
-}
-
-/** Whether `delayMs` has passed since the caller mounted. */
-function useHasElapsed(delayMs: number): boolean {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasElapsed(true), delayMs);
-    return () => clearTimeout(timer);
-  }, [delayMs]);
-  return hasElapsed;
 }

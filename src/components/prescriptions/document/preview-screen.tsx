@@ -1,7 +1,7 @@
 import type { BookingDetail } from '@loupe/domain/bookings/schemas';
 import { listPrescriptionWarnings } from '@loupe/domain/prescriptions/line-warnings';
 import { router, useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
@@ -14,24 +14,13 @@ import { useAccount } from '@/data/account-context';
 import { useOfflineRefusal } from '@/data/network';
 import { useDraft, useReconciledDraft } from '@/data/prescriptions/draft-hooks';
 import { useShareDraft } from '@/data/prescriptions/mutations';
+import { useIsDoubleTapPossible } from '@/hooks/use-is-double-tap-possible';
 
 import { useShareRefusal } from '../use-share-refusal';
 import { DocumentView } from './document-view';
 import { useDraftDocument } from './use-draft-document';
 
 const MAX_BUTTON_NAME_LENGTH = 20;
-// Share is where the editor's Preview button was, so a double tap on Preview would share unread.
-const DOUBLE_TAP_INTERVAL_MS = 500;
-
-/** False until `delayMs` after mounting. */
-function useHasElapsed(delayMs: number): boolean {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasElapsed(true), delayMs);
-    return () => clearTimeout(timer);
-  }, [delayMs]);
-  return hasElapsed;
-}
 
 /** The confirmation before sharing: there is no further dialog. */
 export function PreviewScreen({ booking }: { booking: BookingDetail }) {
@@ -46,7 +35,7 @@ export function PreviewScreen({ booking }: { booking: BookingDetail }) {
   const share = useShareDraft(id);
   const shareRefusal = useShareRefusal(booking);
   const refusal = useOfflineRefusal('share') ?? shareRefusal;
-  const acceptsTaps = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
+  const isDoubleTapPossible = useIsDoubleTapPossible();
 
   const closePreview = useCallback(() => router.dismissTo(`/bookings/${id}/prescription`), [id]);
   // Once the draft is shared, from here or from another device, the screen below shows the result.
@@ -88,7 +77,7 @@ export function PreviewScreen({ booking }: { booking: BookingDetail }) {
               : `Share with ${patient.firstName}`
           }
           icon="paper-plane"
-          disabled={refusal !== null || !acceptsTaps}
+          disabled={refusal !== null || isDoubleTapPossible}
           isLoading={share.isPending}
           onPress={shareDraft}
         />
