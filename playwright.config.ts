@@ -10,7 +10,16 @@ const WEBRTC_ARGUMENTS = [
   '--use-fake-device-for-media-stream',
   '--deny-permission-prompts',
   '--allow-loopback-in-peer-connection',
-  '--disable-features=WebRtcHideLocalIpsWithMdns',
+];
+
+// Chromium reads only the last --disable-features flag, so this list replaces Playwright's own.
+const DISABLED_FEATURES = [
+  'WebRtcHideLocalIpsWithMdns',
+  // These contact other hosts.
+  'MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch,AimEnabled',
+  // These start extra renderer processes for every test.
+  'InitialWebUI,WebUIReloadButton,WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
 ];
 
 export default defineConfig({
@@ -28,7 +37,10 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: WEBRTC_ARGUMENTS },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [...WEBRTC_ARGUMENTS, `--disable-features=${DISABLED_FEATURES.join(',')}`],
+    },
   },
   projects: [
     { name: 'app', testIgnore: RELAY_TESTS },
