@@ -10,7 +10,7 @@ import { ConnectionRegistry } from './socket/connections';
 import { startSocketServer, type UpgradeHandler } from './socket/server';
 import { startSweep } from './sweep';
 
-export type ServerApp = {
+type ServerApp = {
   context: Context;
   /** The listeners for an HTTP server's `request` and `upgrade` events. */
   handleRequest: Express;

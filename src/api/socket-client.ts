@@ -18,7 +18,7 @@ const PING_INTERVAL_MS = 15 * SECOND_MS;
 const REPLY_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** The server's events, and `disconnected`, which the client raises itself. */
-export type SocketEvents = ServerEvents & { disconnected: undefined };
+type SocketEvents = ServerEvents & { disconnected: undefined };
 type Listener = (data: unknown) => void;
 
 /** Keeps one authenticated connection open, and reconnects with exponential backoff. */

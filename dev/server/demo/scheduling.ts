@@ -15,7 +15,7 @@ import { getPractitionerRow } from '@loupe/server/profile/practitioners';
 
 import { DEMO_PATIENTS, type DemoPatient } from '../../demo-patients';
 
-export type VisitRequest = { patient: DemoPatient; startAt: number; photoUrls?: string[] };
+type VisitRequest = { patient: DemoPatient; startAt: number; photoUrls?: string[] };
 
 /** Requests a visit at any hour, by opening exactly that interval for the moment of the request. */
 export function requestVisit(context: Context, practitionerId: string, visit: VisitRequest) {

@@ -9,7 +9,7 @@ import type { FileContent } from './content';
 
 export const FILE_URL_PREFIX = '/files/';
 
-export type FileSize = 'full' | 'thumbnail';
+type FileSize = 'full' | 'thumbnail';
 
 export function getFileUrl(fileId: string): string {
   return FILE_URL_PREFIX + fileId;
