@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '@/components/ui/bottom-bar';
@@ -16,10 +17,26 @@ const TABS = [
   { routeName: 'account', label: 'Account', icon: 'person-circle' },
 ] as const;
 
-type TabBarProps = BottomTabBarProps & { requestCount: number };
+// The slowest tabs to open. Mounting them early also caches the wallet for offline use.
+const PRELOADED_ROUTE_NAMES = ['bookings', 'wallet'];
+const PRELOAD_DELAY_MS = 500;
 
-export function TabBar({ state, navigation, requestCount }: TabBarProps) {
+type TabBarProps = BottomTabBarProps & { requestCount: number; hasFirstScreenLoaded: boolean };
+
+export function TabBar({ state, navigation, requestCount, hasFirstScreenLoaded }: TabBarProps) {
   const activeRouteName = state.routes[state.index]?.name;
+
+  useEffect(() => {
+    if (!hasFirstScreenLoaded) return;
+    const timer = setTimeout(() => {
+      for (const { name, params } of navigation.getState().routes) {
+        // Preloading replaces a route's params, so the current ones are passed again.
+        if (PRELOADED_ROUTE_NAMES.includes(name)) navigation.preload(name, params);
+      }
+    }, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [navigation, hasFirstScreenLoaded]);
+
   return (
     <BottomBar>
       <View role="tablist" style={styles.tabs}>

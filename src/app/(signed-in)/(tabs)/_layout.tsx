@@ -16,7 +16,13 @@ export default function TabsLayout() {
     <>
       <Tabs
         screenOptions={{ headerShown: false }}
-        tabBar={(props) => <TabBar {...props} requestCount={requestCount} />}
+        tabBar={(props) => (
+          <TabBar
+            {...props}
+            requestCount={requestCount}
+            hasFirstScreenLoaded={requests !== undefined}
+          />
+        )}
       />
       {/* On a weak connection, the first screen's data goes first. */}
       {requests && <GestureViewPrefetch />}
