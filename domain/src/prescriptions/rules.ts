@@ -44,7 +44,7 @@ export function checkPrescribe(
   if (status !== 'in_progress' && status !== 'completed') {
     const message = isFinalStatus(status)
       ? "This visit did not take place, so you can't prescribe for it."
-      : 'You can prescribe once the call has begun or the visit is complete.';
+      : 'You can prescribe during the call or after the visit.';
     return { code: `booking_${status}`, message };
   }
   const isChatOpen = now < (getFollowUpEnd(booking) ?? Infinity);
