@@ -2,10 +2,8 @@ import { formatMoney } from '@loupe/domain/money/format';
 import { reviewRoutes } from '@loupe/domain/profile/routes';
 import { hasSavedDetails } from '@loupe/domain/profile/rules';
 import { DOCUMENT_KIND_NAMES, type Practitioner } from '@loupe/domain/profile/schemas';
-import axios from 'axios';
 
-import { OFFICE_API_KEY } from '../credentials';
-import { callAsOffice } from './api';
+import { callAsOffice, openFileAsOffice } from './api';
 import { ActionButton, ActionForm, Panel, StatusTag } from './controls';
 
 type PractitionerProps = { practitioner: Practitioner };
@@ -68,20 +66,15 @@ function ProfileFiles({ practitioner: { documents, photoUrl, signatureUrl } }: P
         <ActionButton
           key={id}
           label={`${DOCUMENT_KIND_NAMES[kind]}: ${fileName}`}
-          action={() => openFile(fileUrl)}
+          action={() => openFileAsOffice(fileUrl)}
         />
       ))}
-      {photoUrl && <ActionButton label="Photo" action={() => openFile(photoUrl)} />}
-      {signatureUrl && <ActionButton label="Signature" action={() => openFile(signatureUrl)} />}
+      {photoUrl && <ActionButton label="Photo" action={() => openFileAsOffice(photoUrl)} />}
+      {signatureUrl && (
+        <ActionButton label="Signature" action={() => openFileAsOffice(signatureUrl)} />
+      )}
     </div>
   );
-}
-
-/** A link cannot carry the bearer key, so the file opens in a new tab as a blob. */
-async function openFile(url: string): Promise<void> {
-  const headers = { Authorization: `Bearer ${OFFICE_API_KEY}` };
-  const { data } = await axios.get<Blob>(url, { headers, responseType: 'blob' });
-  window.open(URL.createObjectURL(data));
 }
 
 function Decisions({ practitioner: { id, status, revision } }: PractitionerProps) {

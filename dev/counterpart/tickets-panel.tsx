@@ -3,8 +3,7 @@ import { officeTicketRoutes } from '@loupe/domain/support/routes';
 import type { Ticket } from '@loupe/domain/support/schemas';
 import { useQuery } from '@tanstack/react-query';
 
-import { OFFICE_API_KEY } from '../credentials';
-import { callAsOffice } from './api';
+import { callAsOffice, openFileAsOffice } from './api';
 import { ActionButton, ActionForm, Panel, StatusTag } from './controls';
 
 const LIST_QUERY = { status: 'open,answered', limit: MAX_PAGE_SIZE };
@@ -25,11 +24,6 @@ export function TicketsPanel() {
       </ul>
     </Panel>
   );
-}
-
-async function openFile(url: string): Promise<void> {
-  const response = await fetch(url, { headers: { Authorization: `Bearer ${OFFICE_API_KEY}` } });
-  window.open(URL.createObjectURL(await response.blob()));
 }
 
 function TicketItem({ ticket }: { ticket: Ticket }) {
@@ -62,7 +56,7 @@ function TicketItem({ ticket }: { ticket: Ticket }) {
       </ActionForm>
       <div className="row">
         {attachmentUrl && (
-          <ActionButton label="View screenshot" action={() => openFile(attachmentUrl)} />
+          <ActionButton label="View screenshot" action={() => openFileAsOffice(attachmentUrl)} />
         )}
         <ActionButton label="Close ticket" action={closeTicket} />
       </div>
