@@ -57,6 +57,9 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
 } as const;
 
+/** How far text follows the system's text size. Type that is already large grows less. */
+export const maxFontScales = { default: 2, largeType: 1.5, fixedArea: 1.3 } as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 
 export const radii = { field: 16, card: 24, sheet: 28, pill: 999 } as const;

@@ -1,9 +1,8 @@
 import { formatCount } from '@loupe/domain/text/plural';
 import { SECOND_MS } from '@loupe/domain/time/durations';
-import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/notice';
-import { spacing } from '@/constants/theme';
+import { PinnedSection } from '@/components/ui/pinned-section';
 import { useAcceptingIds } from '@/data/bookings/actions';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
@@ -13,16 +12,12 @@ export function AcceptingNotice() {
   const isSlow = useDebouncedValue(acceptingCount > 0, SECOND_MS);
   if (acceptingCount === 0 || !isSlow) return null;
   return (
-    <View style={styles.container}>
+    <PinnedSection>
       <Notice
         tone="caution"
         title={`Still accepting ${formatCount(acceptingCount, 'request')}…`}
         body="Your connection is slow. Keep Loupe open."
       />
-    </View>
+    </PinnedSection>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingVertical: spacing.sm, paddingHorizontal: spacing.gutter },
-});

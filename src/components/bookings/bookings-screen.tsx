@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { PinnedSection } from '@/components/ui/pinned-section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TabScreen } from '@/components/ui/tab-screen';
-import { spacing } from '@/constants/theme';
 import { useRequests } from '@/data/bookings/queries';
 
 import type { PastFilterName } from './past-filters';
@@ -38,7 +37,7 @@ export function BookingsScreen({ segment, filterName }: BookingsScreenProps) {
         />
       }
     >
-      <View style={styles.segments}>
+      <PinnedSection>
         <SegmentedControl
           segments={[
             {
@@ -51,7 +50,7 @@ export function BookingsScreen({ segment, filterName }: BookingsScreenProps) {
           value={segment}
           onChange={showSegment}
         />
-      </View>
+      </PinnedSection>
       {segment === 'requests' && <RequestList />}
       {segment === 'upcoming' && <UpcomingList />}
       {segment === 'past' && (
@@ -64,7 +63,3 @@ export function BookingsScreen({ segment, filterName }: BookingsScreenProps) {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingBottom: spacing.sm, paddingHorizontal: spacing.gutter },
-});

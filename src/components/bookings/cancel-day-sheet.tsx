@@ -5,6 +5,7 @@ import { formatTime } from '@loupe/domain/time/format';
 import { StyleSheet } from 'react-native';
 
 import { QueryView } from '@/components/ui/query-view';
+import { ReasonSheet } from '@/components/ui/reason-sheet';
 import { Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -13,8 +14,6 @@ import { useCancelRestOfDay } from '@/data/bookings/actions';
 import { useOpenBookings } from '@/data/bookings/queries';
 import { useOfflineRefusal } from '@/data/network';
 import { useClock, useToday } from '@/hooks/use-clock';
-
-import { ReasonSheet } from './reason-sheet';
 
 const COMMON_REASONS = ['I have an emergency', 'I am unwell'];
 const NOT_LOADED = { code: 'not_loaded', message: "Today's bookings have not loaded yet." };

@@ -2,11 +2,10 @@ import { formatSlot } from '@loupe/domain/bookings/format';
 import { checkCancel } from '@loupe/domain/bookings/rules';
 import type { Booking } from '@loupe/domain/bookings/schemas';
 
+import { ReasonSheet } from '@/components/ui/reason-sheet';
 import { useCancelBooking } from '@/data/bookings/actions';
 import { useOfflineRefusal } from '@/data/network';
 import { useClock, useToday } from '@/hooks/use-clock';
-
-import { ReasonSheet } from './reason-sheet';
 
 const COMMON_REASONS = [
   'I have an emergency',

@@ -2,11 +2,10 @@ import { formatSlot } from '@loupe/domain/bookings/format';
 import { checkDecline } from '@loupe/domain/bookings/rules';
 import type { Booking } from '@loupe/domain/bookings/schemas';
 
+import { ReasonSheet } from '@/components/ui/reason-sheet';
 import { useDeclineBooking } from '@/data/bookings/actions';
 import { useOfflineRefusal } from '@/data/network';
 import { useClock, useToday } from '@/hooks/use-clock';
-
-import { ReasonSheet } from './reason-sheet';
 
 const COMMON_REASONS = [
   'Not available at this time',

@@ -1,15 +1,15 @@
 import { MAX_SEARCH_LENGTH } from '@loupe/domain/bookings/routes';
 import type { Booking } from '@loupe/domain/bookings/schemas';
 import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
+import { ChipScroller } from '@/components/ui/chip-scroller';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
-import { Column, Row } from '@/components/ui/stack';
-import { TextField } from '@/components/ui/text-field';
+import { PinnedSection } from '@/components/ui/pinned-section';
+import { SearchField } from '@/components/ui/search-field';
 import { spacing } from '@/constants/theme';
 import { useBookingCounts, usePastBookings } from '@/data/bookings/queries';
 import { useProfile } from '@/data/profile';
@@ -27,71 +27,60 @@ type PastListProps = {
 };
 
 export function PastList({ isSearching, filterName, onFilterChange }: PastListProps) {
-  const { status } = useProfile();
   const dueCount = useBookingCounts()?.prescriptionDueCount ?? 0;
   const [searchText, setSearchText] = useState('');
-  const q = useDebouncedValue(
+  const searchQuery = useDebouncedValue(
     isSearching ? searchText.trim().slice(0, MAX_SEARCH_LENGTH) : '',
     SEARCH_DELAY_MS,
   );
 
   return (
-    <Column fill gap="sm">
+    <>
       {isSearching && (
-        <View style={styles.section}>
-          <TextField
+        <PinnedSection>
+          <SearchField
             label="Search by name, concern or diagnosis"
-            leading={<Icon name="search" color="secondaryText" />}
             value={searchText}
             onChangeText={setSearchText}
             maxLength={MAX_SEARCH_LENGTH}
             autoFocus
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="search"
           />
-        </View>
+        </PinnedSection>
       )}
-      <View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          <Row role="radiogroup" aria-label="Outcome" style={styles.section}>
-            {PAST_FILTER_NAMES.map((name) => (
+      <PinnedSection>
+        <ChipScroller role="radiogroup" aria-label="Outcome">
+          {PAST_FILTER_NAMES.map((name) => {
+            const { label } = PAST_FILTERS[name];
+            return (
               <Chip
                 key={name}
-                label={
-                  PAST_FILTERS[name].label +
-                  (name === 'due' && dueCount > 0 ? ` · ${dueCount}` : '')
-                }
+                label={name === 'due' && dueCount > 0 ? `${label} · ${dueCount}` : label}
                 isSelected={name === filterName}
                 onPress={() => onFilterChange(name)}
               />
-            ))}
-          </Row>
-        </ScrollView>
-      </View>
-      {status !== 'approved' && (
-        <View style={styles.section}>
-          <Notice
-            icon="lock-closed"
-            title="Showing the last 7 days only"
-            body="Older visits are kept, and return when your profile is live."
-          />
-        </View>
-      )}
+            );
+          })}
+        </ChipScroller>
+      </PinnedSection>
       {/* The key starts each new result at the top. */}
-      <PastResults key={`${filterName}:${q}`} filterName={filterName} q={q} />
-    </Column>
+      <PastResults
+        key={`${filterName}:${searchQuery}`}
+        filterName={filterName}
+        searchQuery={searchQuery}
+      />
+    </>
   );
 }
 
-function PastResults({ filterName, q }: { filterName: PastFilterName; q: string }) {
+type PastResultsProps = { filterName: PastFilterName; searchQuery: string };
+
+function PastResults({ filterName, searchQuery }: PastResultsProps) {
+  const { status } = useProfile();
   const { filter, emptyTitle } = PAST_FILTERS[filterName];
-  const query = usePastBookings(useMemo(() => ({ ...filter, q }), [filter, q]));
-  const emptyState = q ? (
+  const query = usePastBookings(
+    useMemo(() => ({ ...filter, q: searchQuery }), [filter, searchQuery]),
+  );
+  const emptyState = searchQuery ? (
     <EmptyState
       icon="search"
       title="No matching visits"
@@ -114,8 +103,21 @@ function PastResults({ filterName, q }: { filterName: PastFilterName; q: string 
       data={query.data}
       renderItem={renderBooking}
       emptyState={emptyState}
+      ListHeaderComponent={status === 'approved' ? null : LimitedHistoryNotice}
       keyboardDismissMode="on-drag"
     />
+  );
+}
+
+function LimitedHistoryNotice() {
+  return (
+    <View style={styles.notice}>
+      <Notice
+        icon="lock-closed"
+        title="Showing the last 7 days only"
+        body="Older visits are kept, and return when your profile is live."
+      />
+    </View>
   );
 }
 
@@ -125,5 +127,5 @@ function renderBooking({ item }: { item: Booking }) {
 }
 
 const styles = StyleSheet.create({
-  section: { paddingHorizontal: spacing.gutter },
+  notice: { paddingBottom: spacing.md },
 });

@@ -1,13 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import { IconButton } from '@/components/ui/icon-button';
+import { ModalFrame } from '@/components/ui/modal-frame';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, spacing } from '@/constants/theme';
-import { useIsMotionReduced } from '@/hooks/use-is-motion-reduced';
 
 type PhotoModalProps = PropsWithChildren<{
   title: string;
@@ -18,29 +19,24 @@ type PhotoModalProps = PropsWithChildren<{
 /** A dark full-screen frame for photos. It is open for as long as it is rendered. */
 export function PhotoModal({ title, actions, onClose, children }: PhotoModalProps) {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useIsMotionReduced();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-      aria-label={title}
-    >
+    <ModalFrame label={title} onClose={onClose}>
       <View style={[styles.stage, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <StatusBar style="light" />
-        <Row gap="md" style={styles.header}>
-          <IconButton icon="close" label="Close" onPress={() => onClose()} />
-          <Column fill>
-            <Text role="heading" aria-level={2} variant="heading" color="inverseText">
-              {title}
-            </Text>
-          </Column>
-          {actions}
-        </Row>
-        {children}
+        <FontScaleLimit>
+          <Row gap="md" style={styles.header}>
+            <IconButton icon="close" label="Close" onPress={() => onClose()} />
+            <Column fill>
+              <Text role="heading" aria-level={2} variant="heading" color="inverseText">
+                {title}
+              </Text>
+            </Column>
+            {actions}
+          </Row>
+          {children}
+        </FontScaleLimit>
       </View>
-    </Modal>
+    </ModalFrame>
   );
 }
 

@@ -7,11 +7,11 @@ import { Text } from './text';
 
 type AvatarProps = ({ name: string } | { icon: IconName }) & { tone?: Tone };
 
-/** A decorative disc with a person's initial or an icon. */
+/** A decorative circle with a person's initial or an icon. */
 export function Avatar({ tone = 'accent', ...content }: AvatarProps) {
   const { text, fill } = tones[tone];
   return (
-    <View style={[styles.disc, { backgroundColor: colors[fill] }]} aria-hidden>
+    <View style={[styles.circle, { backgroundColor: colors[fill] }]} aria-hidden>
       {'icon' in content ? (
         <Icon name={content.icon} color={text} />
       ) : (
@@ -24,7 +24,7 @@ export function Avatar({ tone = 'accent', ...content }: AvatarProps) {
 }
 
 const styles = StyleSheet.create({
-  disc: {
+  circle: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',

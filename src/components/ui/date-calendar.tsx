@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
-import { colors } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/use-clock';
 
+import { Card } from './card';
 import {
   CalendarContext,
   CalendarDay,
@@ -12,6 +14,7 @@ import {
   FIRST_WEEKDAY,
 } from './date-calendar-parts';
 
+const MIN_GRID_WIDTH = 7 * sizes.touchTarget;
 const THEME = { calendarBackground: colors.transparent, weekVerticalMargin: 1 };
 
 /** Both dates are included. They are equal while only one date is selected. */
@@ -38,6 +41,11 @@ export function DateRangeCalendar({ value, onChange, ...options }: CalendarProps
   return <MonthGrid selection={value} onSelectDate={selectDate} {...options} />;
 }
 
+/** The card for a calendar. On a narrow phone it takes the page's gutters too. */
+export function CalendarCard({ children }: PropsWithChildren) {
+  return <Card style={[styles.centered, styles.card]}>{children}</Card>;
+}
+
 type MonthGridProps = CalendarOptions & {
   selection: DateRange | null;
   onSelectDate: (date: string) => void;
@@ -48,22 +56,28 @@ function MonthGrid({ selection, onSelectDate, minDate, maxDate, markers }: Month
   const firstSelectableDate = minDate && minDate > today ? minDate : today;
   return (
     <CalendarContext value={{ ...selection, today, minDate, maxDate, markers }}>
-      <Calendar
-        current={selection?.from ?? firstSelectableDate}
-        minDate={minDate}
-        maxDate={maxDate}
-        firstDay={FIRST_WEEKDAY}
-        hideExtraDays
-        onDayPress={({ dateString }) => onSelectDate(dateString)}
-        customHeader={CalendarHeader}
-        dayComponent={CalendarDay}
-        theme={THEME}
-        style={styles.calendar}
-      />
+      <View style={[styles.centered, styles.grid]}>
+        <Calendar
+          current={selection?.from ?? firstSelectableDate}
+          minDate={minDate}
+          maxDate={maxDate}
+          firstDay={FIRST_WEEKDAY}
+          hideExtraDays
+          onDayPress={({ dateString }) => onSelectDate(dateString)}
+          customHeader={CalendarHeader}
+          dayComponent={CalendarDay}
+          theme={THEME}
+          style={styles.calendar}
+        />
+      </View>
     </CalendarContext>
   );
 }
 
 const styles = StyleSheet.create({
+  // What is wider than its parent then covers the parent's padding equally on both sides.
+  centered: { alignSelf: 'center', width: '100%' },
+  grid: { minWidth: MIN_GRID_WIDTH },
   calendar: { paddingLeft: 0, paddingRight: 0 },
+  card: { minWidth: MIN_GRID_WIDTH + spacing.md },
 });

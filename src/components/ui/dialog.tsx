@@ -1,10 +1,11 @@
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/constants/theme';
-import { useIsMotionReduced } from '@/hooks/use-is-motion-reduced';
 
 import { Button, type ButtonProps } from './button';
 import { Card } from './card';
+import { ModalFrame } from './modal-frame';
 import { Text } from './text';
 
 type DialogProps = {
@@ -18,18 +19,12 @@ type DialogProps = {
 /** Asks before an action that cannot be undone. It is open for as long as it is rendered. */
 export function Dialog(props: DialogProps) {
   const { title, message, confirmButton, cancelLabel = 'Cancel', onCancel } = props;
-  const isMotionReduced = useIsMotionReduced();
+  const insets = useSafeAreaInsets();
+  const safeArea = { marginTop: insets.top, marginBottom: insets.bottom };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onCancel}
-      aria-label={title}
-    >
+    <ModalFrame label={title} onClose={onCancel}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
-        <Card style={styles.dialog}>
+        <Card style={[styles.dialog, safeArea]}>
           <Text role="heading" aria-level={2} variant="heading">
             {title}
           </Text>
@@ -38,12 +33,12 @@ export function Dialog(props: DialogProps) {
           <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
         </Card>
       </ScrollView>
-    </Modal>
+    </ModalFrame>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.scrim },
-  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   dialog: { width: '100%', maxWidth: 360, padding: spacing.xl, borderRadius: radii.sheet },
 });

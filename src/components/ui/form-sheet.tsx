@@ -1,23 +1,23 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, type Dispatch, type SetStateAction, use, useEffect, useState } from 'react';
 
 import { Dialog } from './dialog';
 import { Sheet } from './sheet';
 import type { SheetContentProps } from './sheet-content';
 
-const UnsavedTextContext = createContext<(hasUnsavedText: boolean) => void>(() => undefined);
+const UnsavedCountContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
 
-/** A sheet that asks before it closes while its form reports unsaved text. */
+/** A sheet that asks before it closes while any form in it reports unsaved text. */
 export function FormSheet({ onClose, children, ...sheetProps }: SheetContentProps) {
-  const [hasUnsavedText, setHasUnsavedText] = useState(false);
+  const [unsavedCount, setUnsavedCount] = useState(0);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Sheet
         {...sheetProps}
         hasForm
-        onClose={hasUnsavedText ? () => setIsConfirming(true) : onClose}
+        onClose={unsavedCount > 0 ? () => setIsConfirming(true) : onClose}
       >
-        <UnsavedTextContext value={setHasUnsavedText}>{children}</UnsavedTextContext>
+        <UnsavedCountContext value={setUnsavedCount}>{children}</UnsavedCountContext>
       </Sheet>
       {isConfirming && (
         <Dialog
@@ -32,11 +32,12 @@ export function FormSheet({ onClose, children, ...sheetProps }: SheetContentProp
   );
 }
 
-/** Call it in the form inside a `FormSheet`. */
+/** Call it in each form inside a `FormSheet`. */
 export function useReportUnsavedText(hasUnsavedText: boolean): void {
-  const setHasUnsavedText = use(UnsavedTextContext);
+  const setUnsavedCount = use(UnsavedCountContext);
   useEffect(() => {
-    setHasUnsavedText(hasUnsavedText);
-    return () => setHasUnsavedText(false);
-  }, [setHasUnsavedText, hasUnsavedText]);
+    if (!hasUnsavedText) return;
+    setUnsavedCount((count) => count + 1);
+    return () => setUnsavedCount((count) => count - 1);
+  }, [setUnsavedCount, hasUnsavedText]);
 }

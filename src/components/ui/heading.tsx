@@ -23,5 +23,5 @@ export function Heading({ title, variant = 'heading', trailing }: HeadingProps) 
 }
 
 const styles = StyleSheet.create({
-  title: { flexShrink: 1, maxWidth: '100%' },
+  title: { flexShrink: 1 },
 });

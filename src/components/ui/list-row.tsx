@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 import { Icon } from './icon';
 import { Column } from './stack';
@@ -11,6 +12,7 @@ import { Touchable } from './touchable';
 type ListRowProps = {
   title: string;
   subtitle?: string;
+  /** Decorative, and left out when large text needs its space. */
   leading?: ReactNode;
   /** Defaults to a chevron on a row that has `onPress`. */
   trailing?: ReactNode;
@@ -18,9 +20,10 @@ type ListRowProps = {
 };
 
 export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRowProps) {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      {leading}
+      {!isTextLarge && leading}
       <Column fill>
         <Text variant="subheading">{title}</Text>
         {subtitle ? (

@@ -1,6 +1,6 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -8,6 +8,7 @@ import { useRefreshControl } from '@/hooks/use-refresh-control';
 
 import { QueryFallback } from './query-view';
 import { RecyclingList } from './recycling-list';
+import type { SkeletonLayout } from './skeleton';
 
 // By default FlashList keeps the first visible row in place, which hides a row inserted above it.
 const POSITION_OPTIONS = { disabled: true };
@@ -16,6 +17,7 @@ type PagedListProps<Item> = FlashListProps<Item> & {
   query: UseInfiniteQueryResult;
   /** Shown when the query has loaded and `data` is empty. */
   emptyState: ReactElement;
+  skeleton?: SkeletonLayout;
 };
 
 /**
@@ -23,18 +25,21 @@ type PagedListProps<Item> = FlashListProps<Item> & {
  * that has its own state needs a `key`.
  */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { query, emptyState, ...listProps } = props;
-  const isNextPagePending =
-    query.hasNextPage && (query.isFetchingNextPage || query.isFetchNextPageError);
+  const { query, emptyState, skeleton, ...listProps } = props;
+  const rowCount = props.data?.length ?? 0;
+  const [rowCountAtEnd, setRowCountAtEnd] = useState<number | null>(null);
+  const needsNextPage = query.hasNextPage && rowCountAtEnd === rowCount;
 
   return (
     <RecyclingList
       keyExtractor={(item) => item.id}
       ItemSeparatorComponent={Separator}
-      ListEmptyComponent={query.data === undefined ? <QueryFallback query={query} /> : emptyState}
-      ListFooterComponent={isNextPagePending ? <QueryFallback query={query} /> : null}
+      ListEmptyComponent={
+        query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : emptyState
+      }
+      ListFooterComponent={needsNextPage ? <NextPageLoader query={query} /> : null}
       ListFooterComponentStyle={styles.footer}
-      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => query.hasNextPage && setRowCountAtEnd(rowCount)}
       onEndReachedThreshold={1.5}
       refreshControl={useRefreshControl(query.refetch)}
       maintainVisibleContentPosition={POSITION_OPTIONS}
@@ -43,6 +48,16 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       {...listProps}
     />
   );
+}
+
+/** Fetches the next page once the query is idle, because a refetch would drop or cancel that fetch. */
+function NextPageLoader({ query }: { query: UseInfiniteQueryResult }) {
+  const { error, isPaused, fetchStatus, fetchNextPage } = query;
+  const canFetch = fetchStatus === 'idle' && !error;
+  useEffect(() => {
+    if (canFetch) void fetchNextPage({ cancelRefetch: false });
+  }, [canFetch, fetchNextPage]);
+  return <QueryFallback query={{ error, isPaused, refetch: fetchNextPage }} skeleton={['card']} />;
 }
 
 function Separator() {

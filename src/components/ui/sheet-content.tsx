@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '@/constants/theme';
 import { useModalFocus } from '@/hooks/use-modal-focus';
 
+import { FontScaleLimit } from './font-scale-limit';
 import { IconButton } from './icon-button';
 import { useKeyboardHeight } from './keyboard';
 import { Column, Row } from './stack';
@@ -61,10 +62,10 @@ export function SheetContent({
         onAccessibilityEscape={onClose}
         style={{ gap: spacing.md, maxHeight, paddingBottom }}
       >
-        <View style={styles.section}>
+        <FixedSection>
           <Row>
             <Column fill>
-              <Text role="heading" aria-level={2} variant="heading" numberOfLines={3}>
+              <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
                 {title}
               </Text>
               {subtitle ? (
@@ -76,7 +77,7 @@ export function SheetContent({
             <IconButton icon="close" label="Close" variant="plain" onPress={() => onClose()} />
           </Row>
           {pinned}
-        </View>
+        </FixedSection>
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
@@ -87,9 +88,17 @@ export function SheetContent({
             {isKeyboardOpen && footer}
           </View>
         </ScrollView>
-        {footer && !isKeyboardOpen ? <View style={styles.section}>{footer}</View> : null}
+        {footer && !isKeyboardOpen ? <FixedSection>{footer}</FixedSection> : null}
       </View>
     </InsideSheetContext>
+  );
+}
+
+function FixedSection({ children }: PropsWithChildren) {
+  return (
+    <View style={styles.section}>
+      <FontScaleLimit>{children}</FontScaleLimit>
+    </View>
   );
 }
 

@@ -6,6 +6,7 @@ import { colors, spacing } from '@/constants/theme';
 import { navigateBack } from '@/lib/navigation';
 
 import { BottomBar } from './bottom-bar';
+import { FontScaleLimit } from './font-scale-limit';
 import { IconButton } from './icon-button';
 import { KeyboardStickyView } from './keyboard';
 import { OfflineTag } from './offline-tag';
@@ -32,23 +33,30 @@ export function StackScreen({ title, subtitle, actions, footer, children }: Stac
 
   return (
     <View style={[styles.screen, safeArea]}>
-      <Row gap="md" style={styles.header}>
-        <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
-        <Column fill>
-          <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
-            {title}
-          </Text>
-          <Row wrap gap="xs">
-            {subtitle ? (
-              <Text variant="small" color="secondaryText" numberOfLines={2} style={styles.subtitle}>
-                {subtitle}
-              </Text>
-            ) : null}
-            <OfflineTag />
-          </Row>
-        </Column>
-        {actions}
-      </Row>
+      <FontScaleLimit>
+        <Row gap="md" style={styles.header}>
+          <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
+          <Column fill>
+            <Text role="heading" variant="heading" numberOfLines={2}>
+              {title}
+            </Text>
+            <Row wrap gap="xs">
+              {subtitle ? (
+                <Text
+                  variant="small"
+                  color="secondaryText"
+                  numberOfLines={2}
+                  style={styles.subtitle}
+                >
+                  {subtitle}
+                </Text>
+              ) : null}
+              <OfflineTag />
+            </Row>
+          </Column>
+          {actions}
+        </Row>
+      </FontScaleLimit>
       <Column fill>
         <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
       </Column>
@@ -60,7 +68,7 @@ export function StackScreen({ title, subtitle, actions, footer, children }: Stac
               style={styles.footer}
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             >
-              {footer}
+              <FontScaleLimit>{footer}</FontScaleLimit>
             </Column>
           </BottomBar>
         </KeyboardStickyView>
@@ -72,6 +80,6 @@ export function StackScreen({ title, subtitle, actions, footer, children }: Stac
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   header: { paddingTop: spacing.lg, paddingBottom: spacing.sm, paddingHorizontal: spacing.gutter },
-  subtitle: { flexShrink: 1, maxWidth: '100%' },
+  subtitle: { flexShrink: 1 },
   footer: { paddingTop: spacing.md, paddingBottom: spacing.lg, paddingHorizontal: spacing.gutter },
 });

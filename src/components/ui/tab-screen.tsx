@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
+import { FontScaleLimit } from './font-scale-limit';
 import { OfflineTag } from './offline-tag';
 import { Column, Row } from './stack';
 import { Text } from './text';
@@ -21,18 +22,20 @@ export function TabScreen({ title, subtitle, actions, children }: TabScreenProps
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.corner} />
-      <Row style={styles.header}>
-        <Column fill>
-          <Row wrap>
-            <Text role="heading" variant="title" maxFontSizeMultiplier={1.5} style={styles.title}>
-              {title}
-            </Text>
-            <OfflineTag />
-          </Row>
-          {subtitle}
-        </Column>
-        {actions}
-      </Row>
+      <FontScaleLimit>
+        <Row style={styles.header}>
+          <Column fill>
+            <Row wrap>
+              <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <OfflineTag />
+            </Row>
+            {subtitle}
+          </Column>
+          {actions}
+        </Row>
+      </FontScaleLimit>
       {children}
     </View>
   );
@@ -56,5 +59,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
-  title: { flexShrink: 1, maxWidth: '100%' },
+  title: { flexShrink: 1 },
 });

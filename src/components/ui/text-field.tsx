@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
 
 import { Field, type FieldProps } from './field';
+import { useMaxFontScale } from './font-scale-limit';
 import { InsideSheetContext } from './sheet-content';
 import { SheetTextInput } from './sheet-text-input';
 
@@ -22,6 +23,7 @@ export function TextField({ maxLength, error: validationError, ...props }: TextF
   const { label, hint, leading, trailing, style, onFocus, onBlur, ...inputProps } = props;
   const error = getLengthError(inputProps.value, maxLength) ?? validationError;
   const [isFocused, setIsFocused] = useState(false);
+  const maxFontScale = useMaxFontScale();
   const Input = use(InsideSheetContext) ? SheetTextInput : TextInput;
 
   return (
@@ -33,6 +35,7 @@ export function TextField({ maxLength, error: validationError, ...props }: TextF
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accent}
+          maxFontSizeMultiplier={maxFontScale}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
           onFocus={(event) => {
             setIsFocused(true);

@@ -1,7 +1,8 @@
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, colors, fonts, typography } from '@/constants/theme';
+import { type ColorName, colors, fonts, maxFontScales, typography } from '@/constants/theme';
 
+import { useMaxFontScale } from './font-scale-limit';
 import { createStyleVariants } from './style-variants';
 
 export type TextProps = NativeTextProps & {
@@ -19,8 +20,13 @@ export function Text({
   style,
   ...props
 }: TextProps) {
+  const maxFontScale = useMaxFontScale();
+  const isLargeType = typography[variant].fontSize >= typography.title.fontSize;
   return (
     <NativeText
+      maxFontSizeMultiplier={
+        isLargeType ? Math.min(maxFontScale, maxFontScales.largeType) : maxFontScale
+      }
       style={[
         variantStyles[variant],
         colorStyles[color],
@@ -33,7 +39,10 @@ export function Text({
   );
 }
 
-const variantStyles = StyleSheet.create(typography);
+// A phone lays out text this way by itself. A browser would shrink it, or let a long word overflow.
+const PHONE_LAYOUT = { maxWidth: '100%', minWidth: 0, flexShrink: 0 } as const;
+
+const variantStyles = createStyleVariants(typography, (font) => ({ ...font, ...PHONE_LAYOUT }));
 const colorStyles = createStyleVariants(colors, (color) => ({ color }));
 const weightStyles = createStyleVariants(fonts, (fontFamily) => ({ fontFamily }));
 const alignStyles = StyleSheet.create({

@@ -7,7 +7,6 @@ import { Field } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
-import { Skeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
 import { TextButton } from '@/components/ui/text-button';
 import { Touchable } from '@/components/ui/touchable';
@@ -24,24 +23,20 @@ export function BankAccountPicker({ selectedId, onSelect }: BankAccountPickerPro
   const [isAdding, setIsAdding] = useState(false);
   return (
     <Field label="To">
-      {query.isLoading ? (
-        <Skeleton cardCount={1} />
-      ) : (
-        <QueryView query={query}>
-          {(accounts) => (
-            <Column role="radiogroup" aria-label="Bank account">
-              {accounts.map((account) => (
-                <AccountOption
-                  key={account.id}
-                  account={account}
-                  isSelected={account.id === selectedId}
-                  onPress={() => onSelect(account.id)}
-                />
-              ))}
-            </Column>
-          )}
-        </QueryView>
-      )}
+      <QueryView query={query} skeleton={['row']}>
+        {(accounts) => (
+          <Column role="radiogroup" aria-label="Bank account">
+            {accounts.map((account) => (
+              <AccountOption
+                key={account.id}
+                account={account}
+                isSelected={account.id === selectedId}
+                onPress={() => onSelect(account.id)}
+              />
+            ))}
+          </Column>
+        )}
+      </QueryView>
       <TextButton label="Add a bank account" icon="add" onPress={() => setIsAdding(true)} />
       {isAdding && (
         <AddBankAccountSheet

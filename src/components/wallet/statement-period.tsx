@@ -10,7 +10,7 @@ import type { Period } from '@loupe/domain/wallet/schemas';
 import { useState } from 'react';
 
 import { Card } from '@/components/ui/card';
-import { DateRangeCalendar } from '@/components/ui/date-calendar';
+import { CalendarCard, DateRangeCalendar } from '@/components/ui/date-calendar';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { useProfile } from '@/data/profile';
@@ -49,12 +49,12 @@ export function StatementPeriod({ period, onChange }: StatementPeriodProps) {
     <>
       <SegmentedControl segments={MODES} value={mode} onChange={selectMode} />
       {mode === 'dates' ? (
-        <Card>
+        <CalendarCard>
           <DateRangeCalendar value={period} maxDate={today} onChange={onChange} />
           <Text variant="small" color="secondaryText" align="center">
             Tap the first date, then the last.
           </Text>
-        </Card>
+        </CalendarCard>
       ) : (
         <Card>
           <PeriodStepper

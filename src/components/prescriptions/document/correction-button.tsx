@@ -5,8 +5,8 @@ import type { Prescription } from '@loupe/domain/prescriptions/schemas';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { ReasonSheet } from '@/components/bookings/reason-sheet';
 import { Button } from '@/components/ui/button';
+import { ReasonSheet } from '@/components/ui/reason-sheet';
 import { useDraftActions, useReconciledDraft } from '@/data/prescriptions/draft-hooks';
 import { useProfile } from '@/data/profile';
 import { useClock } from '@/hooks/use-clock';
@@ -20,12 +20,12 @@ export function CorrectionButton({ booking, prescription }: CorrectionButtonProp
   const refusal = useClock(({ now }) => checkPrescribe(booking, status, now));
   const hasDraft = useReconciledDraft(booking);
   const { changeContent } = useDraftActions(booking.id);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openEditor = () => router.dismissTo(`/bookings/${booking.id}/prescription`);
 
   function startCorrection(correctionReason: string) {
     changeContent({ ...toContent(prescription), replacesId: prescription.id, correctionReason });
-    setIsAsking(false);
+    setIsSheetOpen(false);
     openEditor();
   }
 
@@ -35,9 +35,9 @@ export function CorrectionButton({ booking, prescription }: CorrectionButtonProp
         label={hasDraft ? 'Continue the correction' : 'Issue a correction'}
         variant="secondary"
         refusal={refusal}
-        onPress={hasDraft ? openEditor : () => setIsAsking(true)}
+        onPress={hasDraft ? openEditor : () => setIsSheetOpen(true)}
       />
-      {isAsking && (
+      {isSheetOpen && (
         <ReasonSheet
           title="Why is it being corrected?"
           subtitle="This one stays valid until you share the correction."
@@ -47,7 +47,7 @@ export function CorrectionButton({ booking, prescription }: CorrectionButtonProp
           refusal={refusal}
           submitVariant="primary"
           onSubmit={startCorrection}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import { NextPatientButton } from '@/components/bookings/next-patient-button';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { PinnedSection } from '@/components/ui/pinned-section';
 import { RefusalNote } from '@/components/ui/refusal-note';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Column, Row } from '@/components/ui/stack';
@@ -15,7 +16,6 @@ import { TextButton } from '@/components/ui/text-button';
 import { useSharePdf } from '@/data/prescriptions/pdf';
 import { navigateBack } from '@/lib/navigation';
 
-import { PinnedSection } from '../pinned-section';
 import { StateTag } from '../state-tag';
 import { CorrectionButton } from './correction-button';
 import { DocumentView } from './document-view';

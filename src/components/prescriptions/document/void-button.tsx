@@ -1,7 +1,7 @@
 import type { Prescription } from '@loupe/domain/prescriptions/schemas';
 import { useState } from 'react';
 
-import { ReasonSheet } from '@/components/bookings/reason-sheet';
+import { ReasonSheet } from '@/components/ui/reason-sheet';
 import { Row } from '@/components/ui/stack';
 import { TextButton } from '@/components/ui/text-button';
 import { useOfflineRefusal } from '@/data/network';
@@ -12,12 +12,12 @@ const COMMON_REASONS = ['Wrong patient', 'Issued by mistake', 'Treatment stopped
 export function VoidButton({ prescription }: { prescription: Prescription }) {
   const mutation = useVoidPrescription(prescription.id);
   const offlineRefusal = useOfflineRefusal('void it');
-  const [isAsking, setIsAsking] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <Row justify="center">
-      <TextButton label="Void this prescription" icon="ban" onPress={() => setIsAsking(true)} />
-      {isAsking && (
+      <TextButton label="Void this prescription" icon="ban" onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
         <ReasonSheet
           title="Void this prescription?"
           subtitle="This can't be undone. A pharmacist who scans it sees that it is void."
@@ -27,7 +27,7 @@ export function VoidButton({ prescription }: { prescription: Prescription }) {
           refusal={offlineRefusal}
           mutation={mutation}
           onSubmit={(reason) => mutation.mutate({ reason })}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </Row>

@@ -2,13 +2,13 @@ import type { BookingDetail } from '@loupe/domain/bookings/schemas';
 import { formatPatient } from '@loupe/domain/patients/format';
 
 import { Heading } from '@/components/ui/heading';
+import { PinnedSection } from '@/components/ui/pinned-section';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { sizes } from '@/constants/theme';
 import { useDraft } from '@/data/prescriptions/draft-hooks';
 
 import { AllergyNotice } from '../allergy-notice';
-import { PinnedSection } from '../pinned-section';
 import { TreatmentChips } from '../templates/treatment-chips';
 import { useApplyTreatment } from '../templates/use-apply-treatment';
 import { DiscardDraftButton } from './discard-draft-button';

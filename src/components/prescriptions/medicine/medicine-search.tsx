@@ -12,10 +12,10 @@ import { useWindowDimensions } from 'react-native';
 import { Divider } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
+import { SearchField } from '@/components/ui/search-field';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
-import { TextField } from '@/components/ui/text-field';
 import { usePrescriptionLibrary } from '@/data/prescriptions/library';
 
 const MAX_PAST_LINE_COUNT = 10;
@@ -34,12 +34,12 @@ export function MedicineSearch({ onChoose }: MedicineSearchProps) {
 
   return (
     <Column gap="md" style={{ minHeight }}>
-      <TextField
+      <SearchField
         autoFocus
-        autoCorrect={false}
+        // What is typed can become the name of a medicine.
+        autoCapitalize="sentences"
         label="Search medicines"
         placeholder="Type any name"
-        leading={<Icon name="search" color="secondaryText" />}
         maxLength={TEXT_LIMITS.name}
         value={query}
         onChangeText={setQuery}

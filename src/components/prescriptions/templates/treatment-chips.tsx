@@ -1,10 +1,9 @@
 import type { Prescription, Template } from '@loupe/domain/prescriptions/schemas';
 import { formatDayAndMonth } from '@loupe/domain/time/format';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
+import { ChipScroller } from '@/components/ui/chip-scroller';
 import { Column } from '@/components/ui/stack';
-import { spacing } from '@/constants/theme';
 import { usePrescriptionLibrary } from '@/data/prescriptions/library';
 import { usePreviousPrescription } from '@/data/prescriptions/queries';
 
@@ -24,13 +23,7 @@ export function TreatmentChips({ bookingId, undo, onApply }: TreatmentChipsProps
 
   return (
     <Column>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipScroller>
         {previous?.sharedAt && (
           <Chip
             label={`Repeat ${formatDayAndMonth(previous.sharedAt)}`}
@@ -47,13 +40,8 @@ export function TreatmentChips({ bookingId, undo, onApply }: TreatmentChipsProps
             onPress={() => onApply(template)}
           />
         ))}
-      </ScrollView>
+      </ChipScroller>
       {undo && <UndoNotice {...undo} />}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -spacing.gutter },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-});

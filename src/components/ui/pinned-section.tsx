@@ -3,9 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
-/** Sits above a `ScrollBody`, and stays in view while it scrolls. */
+import { FontScaleLimit } from './font-scale-limit';
+
+/** Sits beside a `ScrollBody` or a `PagedList`, and stays in view while it scrolls. */
 export function PinnedSection({ children }: PropsWithChildren) {
-  return <View style={styles.section}>{children}</View>;
+  return (
+    <View style={styles.section}>
+      <FontScaleLimit>{children}</FontScaleLimit>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -4,12 +4,12 @@ import type { Refusal } from '@loupe/domain/api/refusal';
 import type { PropsWithChildren } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Button, type ButtonProps } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
-import { ErrorNotice } from '@/components/ui/error-notice';
-import { FormSheet, useReportUnsavedText } from '@/components/ui/form-sheet';
-import { FormTextField } from '@/components/ui/form-text-field';
-import { Row } from '@/components/ui/stack';
+import { Button, type ButtonProps } from './button';
+import { Chip } from './chip';
+import { ErrorNotice } from './error-notice';
+import { FormSheet, useReportUnsavedText } from './form-sheet';
+import { FormTextField } from './form-text-field';
+import { Row } from './stack';
 
 type ReasonFormProps = {
   commonReasons: string[];
