@@ -8,6 +8,7 @@ import { callsMigration } from './007-calls';
 import { notificationsMigration } from './008-notifications';
 import { supportMigration } from './009-support';
 import { operationsMigration } from './010-operations';
+import { fileSizesMigration } from './011-file-sizes';
 
 /** In order of application. A released migration is never edited: append a new one. */
 export const migrations = [
@@ -21,4 +22,5 @@ export const migrations = [
   notificationsMigration,
   supportMigration,
   operationsMigration,
+  fileSizesMigration,
 ];
