@@ -64,6 +64,28 @@ export async function refreshQueries(queryClient: QueryClient, queryKey?: QueryK
   await queryClient.invalidateQueries({ predicate: (query) => firstFetches.includes(query) });
 }
 
+/** Changes a query's cached data, if it has any. */
+export function updateQuery<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (data: Data) => Data,
+): void {
+  const state = queryClient.getQueryState(queryKey);
+  queryClient.setQueryData<Data>(queryKey, (data) => data && update(data));
+  // A reply in flight may predate the update, and `setQueryData` marks a stale query as fresh.
+  if (state?.fetchStatus === 'fetching' || state?.isInvalidated) {
+    void refreshQueries(queryClient, queryKey);
+  }
+}
+
+/** A refetch requests every loaded page in turn, so a list that is off screen keeps only its first. */
+export function dropLaterPages(queryClient: QueryClient, queryKey: QueryKey): void {
+  updateQuery<InfiniteData<unknown>>(queryClient, queryKey, ({ pages, pageParams }) => ({
+    pages: pages.slice(0, 1),
+    pageParams: pageParams.slice(0, 1),
+  }));
+}
+
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap(({ items }) => items);
 }

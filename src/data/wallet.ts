@@ -1,8 +1,8 @@
 import { walletRoutes } from '@loupe/domain/wallet/routes';
 import type { Wallet } from '@loupe/domain/wallet/schemas';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import type { Account } from './account';
+import type { AccountCore } from './account';
 import { useAccount } from './account-context';
 import { createPagedQueryOptions, refreshQueries } from './query-client';
 
@@ -14,9 +14,19 @@ const BALANCES_KEY = [...WALLET_KEY, 'balances'];
 // A visit is two entries and one row, so this is about 25 rows.
 const TRANSACTION_PAGE_SIZE = 50;
 
+function createBalancesQueryOptions(api: AccountCore['api']) {
+  return queryOptions({
+    queryKey: BALANCES_KEY,
+    queryFn: () => api.callRoute(walletRoutes.get, {}),
+  });
+}
+
+export function prefetchBalances({ api, queryClient }: AccountCore): void {
+  void queryClient.prefetchQuery(createBalancesQueryOptions(api));
+}
+
 export function useWallet() {
-  const { api } = useAccount();
-  return useQuery({ queryKey: BALANCES_KEY, queryFn: () => api.callRoute(walletRoutes.get, {}) });
+  return useQuery(createBalancesQueryOptions(useAccount().api));
 }
 
 export function useTransactions(month: string) {
@@ -57,7 +67,7 @@ export function useRefreshWallet(): () => Promise<void> {
   return () => refreshQueries(queryClient, WALLET_KEY);
 }
 
-export function subscribeToWallet({ socket, clock, queryClient }: Account): void {
+export function subscribeToWallet({ socket, clock, queryClient }: AccountCore): void {
   const refreshWallet = () => void refreshQueries(queryClient, WALLET_KEY);
 
   socket.addListener('withdrawal.updated', refreshWallet);

@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+
 import { Icon } from './icon';
 import { Column, Row } from './stack';
 import { Text } from './text';
@@ -36,6 +38,20 @@ export function FieldError({ message }: { message: string | undefined }) {
     </Row>
   );
 }
+
+/** The frame around a text input or a picker. */
+export const fieldStyles = StyleSheet.create({
+  frame: {
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.field,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.bad },
+});
 
 const styles = StyleSheet.create({
   message: { flex: 1 },

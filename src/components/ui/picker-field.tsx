@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 
-import { Field, type FieldProps } from './field';
+import { Field, type FieldProps, fieldStyles } from './field';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -16,7 +16,7 @@ export function PickerField({ valueText, icon, onPress, ...fieldProps }: PickerF
       <Touchable
         aria-label={`${fieldProps.label}, ${valueText}`}
         onPress={() => onPress()}
-        style={[pickerStyles.frame, Boolean(fieldProps.error) && pickerStyles.invalid, styles.row]}
+        style={[fieldStyles.frame, Boolean(fieldProps.error) && fieldStyles.invalid, styles.row]}
       >
         <Text style={styles.value}>{valueText}</Text>
         <Icon name={icon} color="secondaryText" />
@@ -25,18 +25,7 @@ export function PickerField({ valueText, icon, onPress, ...fieldProps }: PickerF
   );
 }
 
-/** The same frame, for a picker that draws its own control. */
-export const pickerStyles = StyleSheet.create({
-  frame: {
-    minHeight: sizes.control,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.field,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.field,
-  },
-  invalid: { borderColor: colors.bad },
-});
+export { fieldStyles as pickerStyles };
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

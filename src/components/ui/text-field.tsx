@@ -1,12 +1,13 @@
 import { type ReactNode, type Ref, use, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
+import { colors, sizes, spacing, typography } from '@/constants/theme';
 
-import { Field, type FieldProps } from './field';
+import { Field, type FieldProps, fieldStyles } from './field';
 import { useMaxFontScale } from './font-scale-limit';
 import { InsideSheetContext } from './sheet-content';
 import { SheetTextInput } from './sheet-text-input';
+import { Row } from './stack';
 
 export type TextFieldProps = TextInputProps &
   FieldProps & { leading?: ReactNode; trailing?: ReactNode; ref?: Ref<TextInput> };
@@ -28,7 +29,13 @@ export function TextField({ maxLength, error: validationError, ...props }: TextF
 
   return (
     <Field label={label} hint={hint} error={error}>
-      <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <Row
+        style={[
+          fieldStyles.frame,
+          isFocused && fieldStyles.focused,
+          Boolean(error) && fieldStyles.invalid,
+        ]}
+      >
         {leading}
         <Input
           aria-label={label}
@@ -48,24 +55,12 @@ export function TextField({ maxLength, error: validationError, ...props }: TextF
           {...inputProps}
         />
         {trailing}
-      </View>
+      </Row>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.field,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.field,
-  },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.bad },
   input: {
     flex: 1,
     minWidth: 0,

@@ -5,12 +5,12 @@ import type { BookingFilter } from '@loupe/domain/bookings/routes';
 import type { Booking, BookingDetail } from '@loupe/domain/bookings/schemas';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
-import { refreshQueries } from '../query-client';
+import { refreshQueries, updateQuery } from '../query-client';
 
 export const BOOKINGS_KEY = ['bookings'];
 const LISTS_KEY = [...BOOKINGS_KEY, 'list'];
 export const COUNTS_KEY = [...BOOKINGS_KEY, 'counts'];
-const DETAILS_KEY = [...BOOKINGS_KEY, 'detail'];
+export const DETAILS_KEY = [...BOOKINGS_KEY, 'detail'];
 export const AVAILABILITY_KEY = [...BOOKINGS_KEY, 'availability'];
 
 type BookingPages = InfiniteData<Page<Booking>>;
@@ -64,31 +64,10 @@ export function findListedBooking(queryClient: QueryClient, id: string): Booking
     .find((booking) => booking.id === id);
 }
 
-/** A refetch requests every loaded page in turn, so a list that is off screen keeps only its first. */
-export function dropLaterPages(queryClient: QueryClient, filter: BookingFilter): void {
-  updateQuery<BookingPages>(queryClient, getListKey(filter), ({ pages, pageParams }) => ({
-    pages: pages.slice(0, 1),
-    pageParams: pageParams.slice(0, 1),
-  }));
-}
-
 /** Returns false for a change that is not new: a slow reply can arrive after a later socket event. */
 function recordRevision(queryClient: QueryClient, { id, revision }: Booking): boolean {
   const revisions = revisionsByClient.get(queryClient) ?? new Map<string, number>();
   if (revision <= (revisions.get(id) ?? 0)) return false;
   revisionsByClient.set(queryClient, revisions.set(id, revision));
   return true;
-}
-
-export function updateQuery<Data>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  update: (data: Data) => Data,
-) {
-  const state = queryClient.getQueryState(queryKey);
-  queryClient.setQueryData<Data>(queryKey, (data) => data && update(data));
-  // A reply in flight may predate the update, and `setQueryData` marks a stale query as fresh.
-  if (state?.fetchStatus === 'fetching' || state?.isInvalidated) {
-    void refreshQueries(queryClient, queryKey);
-  }
 }

@@ -1,14 +1,13 @@
 import { bookingRoutes } from '@loupe/domain/bookings/routes';
 import { SECOND_MS } from '@loupe/domain/time/durations';
 import { onlineManager } from '@tanstack/react-query';
-import { createStore } from 'zustand';
 
 import { getErrorMessage, isTransientError } from '@/api/errors';
 
 import type { AccountCore } from '../account';
+import { openPersistedStore } from '../persisted-store';
 import { applySavedNotes } from './cache';
 
-const STORAGE_KEY = 'private-notes';
 const SAVE_DELAY_MS = SECOND_MS;
 const RETRY_DELAY_MS = 5 * SECOND_MS;
 
@@ -26,10 +25,13 @@ type UnsavedEdits = Record<string, UnsavedEdit>;
 export type PrivateNotes = Awaited<ReturnType<typeof openPrivateNotes>>;
 
 /** Stores each edit on the device at once, by booking id, and keeps it until the server has it. */
-export async function openPrivateNotes({ api, storage, socket, queryClient, signal }: AccountCore) {
-  const storedJson = await storage.getItem(STORAGE_KEY);
-  const store = createStore(() => JSON.parse(storedJson ?? '{}') as UnsavedEdits);
-  store.subscribe((edits) => void storage.setItem(STORAGE_KEY, JSON.stringify(edits)));
+export async function openPrivateNotes(account: AccountCore) {
+  const { api, socket, queryClient, signal } = account;
+  const { store } = await openPersistedStore<UnsavedEdits>(account, {
+    storageKey: 'private-notes',
+    initialState: {},
+    contentName: 'notes',
+  });
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastSave = Promise.resolve();
 
@@ -42,8 +44,8 @@ export async function openPrivateNotes({ api, storage, socket, queryClient, sign
   /** Saves run in series, so an older text cannot reach the server last. */
   function scheduleSave(delayMs: number): void {
     clearTimeout(timer);
-    if (!signal.aborted)
-      timer = setTimeout(() => void (lastSave = lastSave.then(saveAll)), delayMs);
+    if (signal.aborted) return;
+    timer = setTimeout(() => void (lastSave = lastSave.then(saveAll)), delayMs);
   }
 
   async function saveAll(): Promise<void> {

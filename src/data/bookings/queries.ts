@@ -8,12 +8,11 @@ import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
 import type { AccountCore } from '../account';
 import { useAccount } from '../account-context';
-import { createPagedQueryOptions } from '../query-client';
+import { createPagedQueryOptions, dropLaterPages } from '../query-client';
 import { useAcceptingIds } from './actions';
 import {
   applyBookingChange,
   COUNTS_KEY,
-  dropLaterPages,
   findListedBooking,
   getBookingKey,
   getListKey,
@@ -22,20 +21,49 @@ import {
 const PAST_PAGE_SIZE = 30;
 const SEARCH_OPTIONS = { meta: { isTransient: true }, gcTime: MINUTE_MS };
 
-function useBookings(filter: BookingFilter, limit = MAX_PAGE_SIZE) {
-  const { api } = useAccount();
+const REQUESTS_FILTER: BookingFilter = { status: ['requested'] };
+const UPCOMING_FILTER: BookingFilter = { status: [...UPCOMING_STATUSES] };
+
+function getFinishedFilter(date: string): BookingFilter {
+  return { status: ['completed', 'no_show'], date };
+}
+
+function createListQueryOptions(
+  api: AccountCore['api'],
+  filter: BookingFilter,
+  limit = MAX_PAGE_SIZE,
+) {
   const query = { ...filter, status: filter.status?.join(','), limit };
-  return useInfiniteQuery({
+  return {
     ...createPagedQueryOptions(getListKey(filter), (cursor) =>
       api.callRoute(bookingRoutes.list, { query: { ...query, cursor } }),
     ),
     ...(filter.q ? SEARCH_OPTIONS : {}),
+  };
+}
+
+function createCountsQueryOptions(api: AccountCore['api']) {
+  return queryOptions({
+    queryKey: COUNTS_KEY,
+    queryFn: () => api.callRoute(bookingRoutes.getCounts, {}),
   });
+}
+
+export function prefetchHomeBookings({ api, queryClient, clock }: AccountCore): void {
+  const finishedFilter = getFinishedFilter(clock.store.getState().today);
+  for (const filter of [UPCOMING_FILTER, REQUESTS_FILTER, finishedFilter]) {
+    void queryClient.prefetchInfiniteQuery(createListQueryOptions(api, filter));
+  }
+  void queryClient.prefetchQuery(createCountsQueryOptions(api));
+}
+
+function useBookings(filter: BookingFilter, limit?: number) {
+  return useInfiniteQuery(createListQueryOptions(useAccount().api, filter, limit));
 }
 
 /** The unanswered requests. One that is being accepted is left out before the server has replied. */
 export function useRequests() {
-  const query = useBookings({ status: ['requested'] });
+  const query = useBookings(REQUESTS_FILTER);
   const counts = useBookingCounts();
   const acceptingIds = useAcceptingIds();
   const loadedCount = query.data?.length ?? 0;
@@ -46,7 +74,7 @@ export function useRequests() {
 }
 
 export function useUpcomingVisits() {
-  return useBookings({ status: [...UPCOMING_STATUSES] });
+  return useBookings(UPCOMING_FILTER);
 }
 
 export function useOpenBookings(date: string) {
@@ -54,23 +82,19 @@ export function useOpenBookings(date: string) {
 }
 
 export function useFinishedVisits(date: string) {
-  return useBookings({ status: ['completed', 'no_show'], date });
+  return useBookings(getFinishedFilter(date));
 }
 
 /** `filter` must be memoized. */
 export function usePastBookings(filter: BookingFilter) {
   const { queryClient } = useAccount();
   const query = useBookings(filter, PAST_PAGE_SIZE);
-  useEffect(() => () => dropLaterPages(queryClient, filter), [queryClient, filter]);
+  useEffect(() => () => dropLaterPages(queryClient, getListKey(filter)), [queryClient, filter]);
   return query;
 }
 
 export function useBookingCounts() {
-  const { api } = useAccount();
-  return useQuery({
-    queryKey: COUNTS_KEY,
-    queryFn: () => api.callRoute(bookingRoutes.getCounts, {}),
-  }).data;
+  return useQuery(createCountsQueryOptions(useAccount().api)).data;
 }
 
 export function createBookingQueryOptions(api: AccountCore['api'], id: string) {

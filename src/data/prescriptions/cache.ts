@@ -2,8 +2,8 @@ import type { BookingDetail } from '@loupe/domain/bookings/schemas';
 import type { Prescription } from '@loupe/domain/prescriptions/schemas';
 import type { QueryClient } from '@tanstack/react-query';
 
-import { BOOKINGS_KEY, getBookingKey, updateQuery } from '../bookings/cache';
-import { refreshQueries } from '../query-client';
+import { DETAILS_KEY, getBookingKey } from '../bookings/cache';
+import { refreshQueries, updateQuery } from '../query-client';
 
 export const PRESCRIPTIONS_KEY = ['prescriptions'];
 
@@ -13,7 +13,7 @@ export function refreshBooking(queryClient: QueryClient, bookingId: string): Pro
 
 export function findCachedPrescription(queryClient: QueryClient, id: string) {
   return queryClient
-    .getQueriesData<BookingDetail>({ queryKey: [...BOOKINGS_KEY, 'detail'] })
+    .getQueriesData<BookingDetail>({ queryKey: DETAILS_KEY })
     .flatMap(([, booking]) => booking?.prescriptions ?? [])
     .find((prescription) => prescription.id === id);
 }

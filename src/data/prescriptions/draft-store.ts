@@ -2,11 +2,10 @@ import type { Refusal } from '@loupe/domain/api/refusal';
 import { BLANK_CONTENT } from '@loupe/domain/prescriptions/editing';
 import type { DraftInput, PrescriptionContent } from '@loupe/domain/prescriptions/schemas';
 import { DAY_MS } from '@loupe/domain/time/durations';
-import { createStore } from 'zustand';
 
 import type { AccountCore } from '../account';
+import { openPersistedStore } from '../persisted-store';
 
-const STORAGE_KEY = 'prescription-drafts';
 /** How long the phone keeps a draft that the server also has. An unsent draft is kept for good. */
 const SAVED_DRAFT_RETENTION_MS = 14 * DAY_MS;
 
@@ -41,39 +40,28 @@ export function isUnsent(draft: LocalDraft): boolean {
 
 export type DraftStore = Awaited<ReturnType<typeof openDraftStore>>;
 
-/** Restores the account's drafts, and writes every change to its encrypted storage. */
-export async function openDraftStore({ storage, services, banners }: AccountCore) {
-  const storedDrafts = JSON.parse(
-    (await storage.getItem(STORAGE_KEY)) ?? '{}',
-  ) as DraftsByBookingId;
-  const oldestRetainedAt = services.getDeviceTime() - SAVED_DRAFT_RETENTION_MS;
-  const retainedEntries = Object.entries(storedDrafts).filter(
-    ([, draft]) => isUnsent(draft) || draft.updatedAt > oldestRetainedAt,
-  );
-  const store = createStore<DraftsByBookingId>(() => Object.fromEntries(retainedEntries));
-
-  let lastWrite = Promise.resolve();
-  let isWriteQueued = false;
-  // The changes made during one write share the next, so fast typing never builds a backlog.
-  store.subscribe(() => {
-    if (isWriteQueued) return;
-    isWriteQueued = true;
-    lastWrite = lastWrite.then(writeDrafts);
+export async function openDraftStore(account: AccountCore) {
+  const { services } = account;
+  const { store, waitForWrite } = await openPersistedStore<DraftsByBookingId>(account, {
+    storageKey: 'prescription-drafts',
+    initialState: {},
+    contentName: 'draft',
   });
+  const oldestRetainedAt = services.getDeviceTime() - SAVED_DRAFT_RETENTION_MS;
+  for (const [bookingId, draft] of Object.entries(store.getState())) {
+    if (!isUnsent(draft) && draft.updatedAt <= oldestRetainedAt) removeDraft(bookingId);
+  }
 
-  async function writeDrafts(): Promise<void> {
-    isWriteQueued = false;
-    try {
-      await storage.setItem(STORAGE_KEY, JSON.stringify(store.getState()));
-    } catch {
-      const title = "Your draft couldn't be saved on this phone. Check its free space.";
-      banners.showBanner({ tone: 'bad', title });
-    }
+  function removeDraft(bookingId: string): void {
+    const drafts = { ...store.getState() };
+    delete drafts[bookingId];
+    store.setState(drafts, true);
   }
 
   return {
     store,
-    waitForWrite: () => lastWrite,
+    waitForWrite,
+    removeDraft,
     getDraft: (bookingId: string) => store.getState()[bookingId] ?? BLANK_DRAFT,
     listUnsentBookingIds: () =>
       Object.entries(store.getState()).flatMap(([id, draft]) => (isUnsent(draft) ? [id] : [])),
@@ -82,11 +70,6 @@ export async function openDraftStore({ storage, services, banners }: AccountCore
       store.setState((drafts) => ({
         [bookingId]: { ...BLANK_DRAFT, ...drafts[bookingId], ...change, updatedAt },
       }));
-    },
-    removeDraft: (bookingId: string) => {
-      const drafts = { ...store.getState() };
-      delete drafts[bookingId];
-      store.setState(drafts, true);
     },
   };
 }

@@ -4,8 +4,8 @@ import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
 import type { AccountCore } from '../account';
 import { useAccount } from '../account-context';
-import { PRESCRIPTIONS_KEY } from './cache';
 import { refreshQueries } from '../query-client';
+import { PRESCRIPTIONS_KEY } from './cache';
 
 const LIBRARY_KEY = [...PRESCRIPTIONS_KEY, 'library'];
 

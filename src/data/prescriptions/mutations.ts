@@ -7,6 +7,7 @@ import { hasErrorCode } from '@/api/errors';
 
 import type { Account } from '../account';
 import { useAccount } from '../account-context';
+import { refreshQueries } from '../query-client';
 import {
   cachePrescription,
   PRESCRIPTIONS_KEY,
@@ -14,7 +15,6 @@ import {
   updateCachedPrescriptions,
 } from './cache';
 import { prefetchPrescriptionLibrary } from './library';
-import { refreshQueries } from '../query-client';
 
 /** Sharing and voiding also change the timeline, the past lines and what a later visit repeats. */
 function applyPrescriptionChange(account: Account, prescription: Prescription): void {
