@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import { removeSeparators } from '../text/digits';
+import { MINUTE_MS } from '../time/durations';
 import { normalizePhone } from './phone';
 
 export const CODE_LENGTH = 6;
 export const RESEND_DELAY_SECONDS = 30;
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
 const typedPhoneSchema = z.string().max(40, 'That number is too long.');
 

@@ -1,5 +1,5 @@
-import type { Tokens } from '@loupe/domain/auth/schemas';
-import { DAY_MS, MINUTE_MS } from '@loupe/domain/time/durations';
+import { ACCESS_TOKEN_LIFETIME_MS, type Tokens } from '@loupe/domain/auth/schemas';
+import { DAY_MS } from '@loupe/domain/time/durations';
 import { randomUUID } from 'node:crypto';
 
 import { recordAuditEvent } from '../audit/trail';
@@ -8,7 +8,6 @@ import { generateToken, hashText } from '../crypto';
 import { createUnauthorizedError } from '../http/refusals';
 import type { UserCaller } from './authenticate';
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 
 type SessionRow = { id: string; practitionerId: string };
