@@ -15,6 +15,7 @@ import {
   FILES_DIRECTORY_NAME,
   restrictNewFilesToOwner,
 } from './data-directory';
+import { describeError } from './errors';
 import { createWebhookSender } from './outbox/webhook-sender';
 import { parseSettings, type Settings } from './settings';
 
@@ -43,9 +44,22 @@ function buildConfig(settings: Settings): ServerConfig {
 }
 
 function createHttpServer({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings): http.Server {
-  return TLS_CERT_FILE && TLS_KEY_FILE
-    ? https.createServer({ cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) })
-    : http.createServer();
+  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return http.createServer();
+  try {
+    return https.createServer({
+      cert: readFileSync(TLS_CERT_FILE),
+      key: readFileSync(TLS_KEY_FILE),
+    });
+  } catch (cause) {
+    throw new Error('TLS_CERT_FILE and TLS_KEY_FILE must be a readable, matching PEM pair', {
+      cause,
+    });
+  }
+}
+
+/** The listeners stay, because Ctrl-C under npm sends SIGINT twice and a second would kill. */
+function waitForStopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }
 
 function createLogger(): Logger {
@@ -62,6 +76,8 @@ async function runServer(): Promise<void> {
   mkdirSync(config.filesDirectory, { recursive: true });
 
   const server = createHttpServer(settings);
+  // Listening comes first, so that a second start fails before it migrates a database in use.
+  await once(server.listen(settings.PORT, settings.HOST), 'listening');
   const app = createServerApp(config, {
     getNow: () => Date.now(),
     sendSms: createWebhookSender(settings.SMS_URL, settings.WEBHOOK_SECRET),
@@ -69,10 +85,9 @@ async function runServer(): Promise<void> {
     logger,
   });
   server.on('request', app.handleRequest).on('upgrade', app.handleUpgrade);
-  await once(server.listen(settings.PORT, settings.HOST), 'listening');
   logger.info({ address: server.address(), appUrl: `${config.publicUrl}/app` }, 'listening');
 
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await waitForStopSignal();
   logger.info('stopping');
   await Promise.race([once(server.close(), 'close'), sleep(SHUTDOWN_GRACE_MS)]);
   server.closeAllConnections();
@@ -82,8 +97,8 @@ async function runServer(): Promise<void> {
 
 runServer().then(
   () => process.exit(0),
-  (error: Error) => {
-    console.error(`Loupe cannot run. ${error.message}`);
+  (error: unknown) => {
+    console.error(`Loupe cannot run. ${describeError(error)}`);
     process.exit(1);
   },
 );

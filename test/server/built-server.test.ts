@@ -12,7 +12,7 @@ import { createJoinableBooking, joinCallTogether } from '../support/calls';
 import { joinChat } from '../support/chat';
 import { createApprovedPractitioner } from '../support/practitioners';
 import { sharePrescription } from '../support/prescriptions';
-import { runBuiltProgram } from '../support/release';
+import { createTemporaryDirectory, runBuiltProgram } from '../support/release';
 import { waitUntil } from '../support/wait';
 import { addBankAccount, createWithdrawal, getBalances, HOLD_MS } from '../support/wallet';
 
@@ -39,7 +39,7 @@ test('the built server runs a consultation from sign-up to a paid withdrawal', a
   assert.deepEqual(server.listLoggedErrors(), []);
 });
 
-test('SIGTERM lets a request in flight finish, and closes the database', async (t) => {
+test('a stop signal, even a repeated one, lets a request finish and closes the database', async (t) => {
   const server = await setUpBuiltServer(t);
   const headers = { 'content-type': 'application/json', expect: '100-continue' };
   const request = http.request(`${server.url}/auth/sign-out`, {
@@ -51,6 +51,7 @@ test('SIGTERM lets a request in flight finish, and closes the database', async (
 
   const exitCode = server.stop();
   await waitUntil(() => server.logEntries.some(({ msg }) => msg === 'stopping'));
+  process.kill(server.getProcessId(), 'SIGTERM');
   const [response] = await once(request.end('{"refreshToken":"unknown"}'), 'response');
 
   assert.equal(response.statusCode, 200);
@@ -58,7 +59,17 @@ test('SIGTERM lets a request in flight finish, and closes the database', async (
   assert.deepEqual(readdirSync(server.environment.DATA_DIR), ['files', 'loupe.db']);
 });
 
-test('the built server guards its data directory', async (t) => {
+test('a second start fails before it opens a database', async (t) => {
+  const { environment } = await setUpBuiltServer(t);
+  const DATA_DIR = createTemporaryDirectory();
+
+  const { output } = await runBuiltProgram('server.js', [], { ...environment, DATA_DIR });
+
+  assert.match(output, /address already in use/);
+  assert.deepEqual(readdirSync(DATA_DIR), ['files']);
+});
+
+test('the built server checks its data and settings', async (t) => {
   const { environment, stop } = await setUpBuiltServer(t);
   const databasePath = path.join(environment.DATA_DIR, 'loupe.db');
   await stop();
@@ -85,6 +96,13 @@ test('the built server guards its data directory', async (t) => {
 
   await t.test('a changed CURRENCY stops start-up', () =>
     assertStartRefused({ CURRENCY: 'USD' }, /Set CURRENCY=INR/),
+  );
+
+  await t.test('a file that is not a certificate stops start-up', () =>
+    assertStartRefused(
+      { TLS_CERT_FILE: __filename, TLS_KEY_FILE: __filename },
+      /TLS_CERT_FILE and TLS_KEY_FILE must be/,
+    ),
   );
 
   await t.test('a database from a newer version stops start-up', () => {
