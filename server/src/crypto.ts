@@ -4,6 +4,9 @@ import { hash, hkdfSync, randomBytes, randomInt } from 'node:crypto';
 const REFERENCE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const REFERENCE_LENGTH = 8;
 
+// HKDF costs more than most of the operations that need its key.
+const derivedKeys = new Map<string, Buffer>();
+
 export function generateToken(): string {
   return randomBytes(32).toString('base64url');
 }
@@ -22,5 +25,9 @@ export function hashText(text: string): Buffer {
 
 /** Derives an independent 32-byte key from `secretKey` for each `purpose`. */
 export function deriveKey(secretKey: Buffer, purpose: string): Buffer {
-  return Buffer.from(hkdfSync('sha256', secretKey, '', purpose, 32));
+  const cacheKey = `${purpose}:${secretKey.toString('hex')}`;
+  const key =
+    derivedKeys.get(cacheKey) ?? Buffer.from(hkdfSync('sha256', secretKey, '', purpose, 32));
+  derivedKeys.set(cacheKey, key);
+  return key;
 }

@@ -5,7 +5,7 @@ import { deleteExpiredCodes } from './auth/sign-in-codes';
 import { applyDueDeadlines } from './bookings/deadlines';
 import { sweepCalls } from './calls/presence';
 import type { Context } from './context';
-import { deleteUnreferencedFiles } from './files/cleanup';
+import { deleteUnreferencedFiles } from './files/references';
 
 const SWEEP_INTERVAL_MS = 2 * SECOND_MS;
 

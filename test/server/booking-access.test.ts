@@ -3,8 +3,15 @@ import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 
 import { assertRefusal } from '../support/api-client';
-import { createCompletedBooking, setUpPractice } from '../support/bookings';
+import {
+  createCompletedBooking,
+  createPatientClient,
+  PATIENT,
+  setUpPractice,
+} from '../support/bookings';
 import { approvePractitioner, suspendPractitioner, uploadLicence } from '../support/practitioners';
+import { setUpVisit, sharePrescription } from '../support/prescriptions';
+import { connectSocket } from '../support/socket';
 import { listBookingIds, readBooking } from './booking-steps';
 
 /** A practitioner who is back in review, with a visit that was completed 7 days ago. */
@@ -39,6 +46,28 @@ test('a locked visit does not count as a prescription due', async (t) => {
   const { practice } = await setUpLockedVisit(t);
 
   assert.equal((await practice.practitioner.get('/me/booking-counts')).prescriptionDueCount, 0);
+});
+
+test("a locked visit's prescription is closed to the practitioner but not the patient", async (t) => {
+  const visit = await setUpVisit(t);
+  const { id } = await sharePrescription(visit);
+  await suspendPractitioner(visit.server, visit.practitioner);
+
+  visit.server.advanceTime(7 * DAY_MS);
+
+  for (const path of [`/prescriptions/${id}`, `/prescriptions/${id}/document`]) {
+    assertRefusal(await visit.practitioner.sendRequest('GET', path), 409, 'not_approved');
+    assert.equal((await createPatientClient(visit.server).sendRequest('GET', path)).status, 200);
+  }
+});
+
+test("a patient's new details do not reach the practitioner through a locked visit", async (t) => {
+  const { server, practitioner } = (await setUpLockedVisit(t)).practice;
+  const socket = await connectSocket(server, practitioner);
+
+  await server.platform.put('/platform/patients/patient-1', { ...PATIENT, allergies: 'Sulfa' });
+
+  assert.deepEqual(await socket.readPendingFrames(), []);
 });
 
 test('approval unlocks the older visits', async (t) => {

@@ -130,6 +130,17 @@ test('notes over the limit are refused and the saved ones are kept', async (t) =
   assert.equal((await readBooking(practice, booking)).privateNotes, NOTES);
 });
 
+test('merged notes stop growing at 100,000 characters', async (t) => {
+  const practice = await setUpPractice(t);
+  const booking = await createAcceptedBooking(practice);
+  const mergeVersion = (digit) =>
+    saveNotes(practice, booking, { text: digit.repeat(10_000), baseText: '' });
+  for (const digit of '12345678') await mergeVersion(digit);
+
+  assert.equal((await mergeVersion('9')).status, 200);
+  assert.equal((await mergeVersion('0')).status, 422);
+});
+
 test('a newly stated allergy reaches the open app', async (t) => {
   const practice = await setUpPractice(t);
   await createAcceptedBooking(practice);

@@ -148,8 +148,9 @@ test('a crash keeps the time together up to the last sweep', async (t) => {
 test('no patient is left waiting after a crash', async (t) => {
   const { server, booking, practitionerCall } = await setUpCall(t);
   await practitionerCall.leaveCall();
+  const { revision } = await getBooking(server, booking);
 
-  const recoveredServer = await startAfterCrash(t, server);
+  const recovered = await getBooking(await startAfterCrash(t, server), booking);
 
-  assert.equal((await getBooking(recoveredServer, booking)).isPatientWaiting, false);
+  assert.deepEqual([recovered.isPatientWaiting, recovered.revision], [false, revision + 1]);
 });

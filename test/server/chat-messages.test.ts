@@ -110,6 +110,15 @@ test('history is paged newest first, and a new message does not shift the pages'
   assert.equal(secondPage.nextCursor, null);
 });
 
+test('a chat takes 100,000 messages and no more', async (t) => {
+  const { server, patient } = await setUpChat(t);
+  await patient.postMessage({ text: 'Hello' });
+  server.getContext().db.runStatement('UPDATE messages SET sequence = 99999');
+
+  assert.equal((await patient.postMessage({ text: 'Last' })).data.sequence, 100_000);
+  assert.equal((await patient.postMessage({ text: 'One more' })).data.code, 'chat_full');
+});
+
 test("the platform's event holds ids and no text", async (t) => {
   const { server, booking, practitioner } = await setUpChat(t);
 

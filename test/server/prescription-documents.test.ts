@@ -12,7 +12,7 @@ import {
   sharePrescription,
   voidPrescription,
 } from '../support/prescriptions';
-import { createImage, createUploadForm } from '../support/uploads';
+import { uploadImage } from '../support/uploads';
 
 function readDocument({ practitioner }, { id }) {
   return practitioner.get(`/prescriptions/${id}/document`);
@@ -31,11 +31,9 @@ function assertIncludesAll(text: string, expectedParts: string[]) {
 
 test("the patient's document has the prescriber, signature, patient, date and serial number", async (t) => {
   const visit = await setUpVisit(t);
-  const form = createUploadForm(await createImage().toBuffer(), 'signature.jpg');
-  const { url } = await visit.practitioner.post('/files', form);
   await visit.practitioner.put('/me/profile', {
     ...PROFILE,
-    signatureUrl: url,
+    signatureUrl: await uploadImage(visit.practitioner),
     clinicAddress: '4 Lake Road',
   });
   const { id, serialNumber, verifyUrl } = await sharePrescription(visit);
@@ -46,6 +44,13 @@ test("the patient's document has the prescriber, signature, patient, date and se
   assertIncludesAll(document, ['Dr Nandini Rao', 'MD Dermatology', 'KMC-48213', '4 Lake Road']);
   assertIncludesAll(document, ['Meera Iyer', '34, female', '11 Jan 2027', serialNumber, verifyUrl]);
   assertIncludesAll(document, ['src="data:image/jpeg;base64,', 'solely responsible', 'not stated']);
+});
+
+test('a blank signatureUrl means no signature, and does not block sharing', async (t) => {
+  const visit = await setUpVisit(t);
+  await visit.practitioner.put('/me/profile', { ...PROFILE, signatureUrl: '' });
+
+  assert.equal((await sharePrescription(visit)).prescriber.signatureUrl, null);
 });
 
 test('typed markup stays text on both pages', async (t) => {

@@ -179,11 +179,10 @@ for (const [event, schema] of Object.entries(clientEventSchemas)) {
   });
 }
 
-/** Frames are handled in order, so a pong follows everything that earlier frames caused. */
 async function readPendingEvents(socket) {
-  socket.sendEvent('ping', {});
-  await socket.readEvent('pong');
-  return socket.unreadFrames.splice(0).filter(({ event }) => !['error', 'pong'].includes(event));
+  return (await socket.readPendingFrames()).filter(
+    ({ event }) => !['error', 'pong'].includes(event),
+  );
 }
 
 test('the log of every route holds no private text, token or phone number', async () => {

@@ -53,8 +53,6 @@ test("a practitioner receives none of another's events", async (t) => {
   const socket = await connectSocket(practice.server, await signIn(practice.server));
 
   await createRequestedBooking(practice);
-  socket.sendEvent('ping', {});
-  await socket.readEvent('pong');
 
-  assert.deepEqual(socket.unreadFrames, []);
+  assert.deepEqual(await socket.readPendingFrames(), []);
 });

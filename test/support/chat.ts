@@ -5,20 +5,16 @@ import type { TestContext } from 'node:test';
 import { createAcceptedBooking, createPatientClient, setUpPractice } from './bookings';
 import { connectSocket } from './socket';
 import type { TestServer, TestServerOptions } from './test-server';
-import { waitUntil } from './wait';
 
 /** One person's HTTP client and socket, bound to the chat of `booking`. */
 export async function joinChat(server: TestServer, client, booking) {
   const socket = await connectSocket(server, client);
 
   /** Returns the frame that answers the message: its receipt, or an `error`. */
-  async function postMessage(content: object) {
+  function postMessage(content: object) {
     const message = { channelId: booking.chatChannelId, clientId: randomUUID(), ...content };
     socket.sendEvent('message.send', message);
-    const isAnswer = ({ data }) => data.clientId === message.clientId;
-    const frame = await waitUntil(() => socket.unreadFrames.find(isAnswer));
-    socket.unreadFrames.splice(socket.unreadFrames.indexOf(frame), 1);
-    return frame;
+    return socket.readFrame(({ data }) => data.clientId === message.clientId);
   }
 
   async function listMessages() {

@@ -2,6 +2,8 @@ import type { Refusal } from '../api/refusal';
 import { getEffectiveStatus, getFollowUpEnd } from '../bookings/lifecycle';
 import type { Booking, BookingStatus } from '../bookings/schemas';
 
+const MAX_MESSAGE_COUNT = 100_000;
+
 const NOT_OPEN_MESSAGES: Partial<Record<BookingStatus, string>> = {
   requested: 'Chat opens once the request is accepted.',
   declined: 'This request was declined, so it has no chat.',
@@ -27,4 +29,9 @@ export function checkSendMessage(booking: Booking, now: number): Refusal | null 
   const status = getEffectiveStatus(booking, now);
   const message = READ_ONLY_MESSAGES[status];
   return message ? { code: 'chat_closed', message } : checkOpenChat({ status });
+}
+
+export function checkMessageCount(messageCount: number): Refusal | null {
+  if (messageCount < MAX_MESSAGE_COUNT) return null;
+  return { code: 'chat_full', message: 'This chat has reached 100,000 messages.' };
 }

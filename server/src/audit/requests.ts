@@ -6,15 +6,17 @@ import type { Caller } from '../auth/authenticate';
 import type { Context } from '../context';
 import { recordAuditEvent } from './trail';
 
+const PATIENT_RECORD_PATH = /\/(bookings|patients|prescriptions)\/:id/;
 const PATIENT_FIELDS = ['patient', 'patientName', 'patientFirstName', 'allergies'];
 
 type ReplyRecord = { id?: string; bookingId?: string | null; items?: ReplyRecord[] };
 type AuditedRequest = { route: Route; caller: Caller; params: { id?: string } };
 
-/** True for the back office's routes, and for every route that can reply with patient data. */
-export function isAuditedRoute({ roles, reply, isUpload }: Route): boolean {
+/** True for the back office's routes, and for every route that reads or changes patient data. */
+export function isAuditedRoute({ path, roles, reply, isUpload }: Route): boolean {
   if (isUpload || roles.length === 0) return false;
   if (roles.includes('office') || roles.includes('patient')) return true;
+  if (PATIENT_RECORD_PATH.test(path)) return true;
   if (typeof reply === 'string') return false;
   const schemaJson = JSON.stringify(z.toJSONSchema(reply));
   return PATIENT_FIELDS.some((field) => schemaJson.includes(`"${field}":`));
@@ -27,8 +29,12 @@ export async function runAuditedRequest(
   handleRequest: () => unknown,
 ): Promise<unknown> {
   function recordReply(reply: unknown): unknown {
-    const recordIds = listRecordIds([params, ...listRecords(reply as ReplyRecord)]);
-    recordAuditEvent(context, caller, getRouteName(route), recordIds);
+    const records = typeof route.reply === 'string' ? [] : listRecords(reply as ReplyRecord);
+    const recordIds = listRecordIds([params, ...records]);
+    // Anyone can sign in, so an empty list must not grow the trail.
+    if (recordIds.length > 0 || caller.role === 'office') {
+      recordAuditEvent(context, caller, getRouteName(route), recordIds);
+    }
     return reply;
   }
 

@@ -3,19 +3,20 @@ import type { Role } from '@loupe/domain/api/route';
 import type { AuditEvent, AuditQuery } from '@loupe/domain/audit/routes';
 
 import type { Context } from '../context';
-import { buildPage, encodeCursor, getPageParams } from '../db/paging';
+import { buildPage, encodeCursor, getPageParams, getSequenceKey } from '../db/paging';
 
 // An index on record ids would cost every audited read one write for each id. A search instead
 // scans at most this many rows for each page.
 const MAX_SCANNED_ROW_COUNT = 5000;
 
-/** `:id` itself and, if it is a patient's, the ids of that patient's records. */
+/** `:id` itself, a patient's records, and the withdrawals that show a practitioner's bank numbers. */
 const SELECT_RELATED_IDS = `
   SELECT :id
   UNION ALL SELECT id FROM bookings WHERE patientId = :id
   UNION ALL SELECT prescriptions.id FROM bookings JOIN prescriptions ON bookingId = bookings.id
     WHERE bookings.patientId = :id
-  UNION ALL SELECT id FROM files WHERE ownerRole = 'patient' AND ownerId = :id`;
+  UNION ALL SELECT id FROM files WHERE ownerRole = 'patient' AND ownerId = :id
+  UNION ALL SELECT id FROM withdrawals WHERE practitionerId = :id`;
 
 type AuditRow = Omit<AuditEvent, 'recordIds' | 'createdAt'> & {
   recordIdsJson: string;
@@ -43,8 +44,8 @@ export function recordAuditEvent(
 
 export function listAuditEvents({ db }: Context, query: AuditQuery): Page<AuditEvent> {
   const { cursorValue, limit } = getPageParams(query, 'descending');
-  const latest = db.getRow<AuditRow>('SELECT * FROM audit_events ORDER BY sequence DESC LIMIT 1');
-  const endSequence = Math.min(cursorValue, (latest?.sequence ?? 0) + 1);
+  const lastSequence = db.getNumber('SELECT MAX(sequence) FROM audit_events');
+  const endSequence = Math.min(cursorValue, lastSequence + 1);
   const startSequence = endSequence - MAX_SCANNED_ROW_COUNT;
   const rows = db.getRows<AuditRow>(
     `SELECT * FROM audit_events
@@ -55,7 +56,7 @@ export function listAuditEvents({ db }: Context, query: AuditQuery): Page<AuditE
      ORDER BY sequence DESC LIMIT +:limit`,
     { startSequence, endSequence, id: query.id ?? null, limit },
   );
-  const { items, nextCursor } = buildPage(rows, query, (row) => [row.sequence, ''], toAuditEvent);
+  const { items, nextCursor } = buildPage(rows, query, getSequenceKey, toAuditEvent);
   const nextScanCursor = startSequence > 1 ? encodeCursor([startSequence, '']) : null;
   return { items, nextCursor: nextCursor ?? nextScanCursor };
 }

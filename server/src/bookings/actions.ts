@@ -10,14 +10,14 @@ import type { Booking } from '@loupe/domain/bookings/schemas';
 import type { User } from '../auth/authenticate';
 import type { Context } from '../context';
 import { assertAllowed } from '../http/refusals';
-import { getPractitionerRow } from '../profile/practitioners';
+import { getPractitionerStatus } from '../profile/practitioners';
 import { type BookingViewer, getBooking } from './queries';
 import { applyTransition, type Transition } from './transitions';
 
 export function acceptBooking(context: Context, practitioner: User, id: string): Booking {
   const transition = { status: 'accepted', by: 'practitioner' } as const;
   return runAction(context, practitioner, id, transition, (booking, now) =>
-    checkAccept(booking, getPractitionerRow(context, practitioner.id).status, now),
+    checkAccept(booking, getPractitionerStatus(context, practitioner.id), now),
   );
 }
 

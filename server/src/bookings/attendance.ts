@@ -39,7 +39,9 @@ export function recordAttendance(context: Context, bookingId: string, presence: 
 
 /** Call at start-up: no call connection survives a restart. */
 export function clearWaitingPatients({ db }: Context): void {
-  db.runStatement('UPDATE bookings SET isPatientWaiting = 0 WHERE isPatientWaiting = 1');
+  db.runStatement(
+    'UPDATE bookings SET isPatientWaiting = 0, revision = revision + 1 WHERE isPatientWaiting = 1',
+  );
 }
 
 function storeAttendance(

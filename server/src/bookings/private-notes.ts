@@ -1,8 +1,9 @@
-import { mergePrivateNotes } from '@loupe/domain/bookings/private-notes';
+import { checkMergedNotes, mergePrivateNotes } from '@loupe/domain/bookings/private-notes';
 import type { PrivateNotesEdit } from '@loupe/domain/bookings/schemas';
 
 import type { User } from '../auth/authenticate';
 import type { Context } from '../context';
+import { assertAllowed } from '../http/refusals';
 import { getAccessibleBooking } from './queries';
 
 export function getPrivateNotes({ db }: Context, bookingId: string): string {
@@ -19,6 +20,7 @@ export function savePrivateNotes(
 ): string {
   const { id } = getAccessibleBooking(context, practitioner, bookingId);
   const text = mergePrivateNotes(getPrivateNotes(context, id), edit);
+  assertAllowed(checkMergedNotes(text));
   context.db.runStatement(
     `INSERT INTO private_notes (bookingId, text) VALUES (:id, :text)
      ON CONFLICT DO UPDATE SET text = :text`,

@@ -1,10 +1,11 @@
+import type { Refusal } from '@loupe/domain/api/refusal';
 import { checkOpenBooking } from '@loupe/domain/bookings/rules';
 import type { Booking } from '@loupe/domain/bookings/schemas';
 
 import type { User } from '../auth/authenticate';
 import type { Context } from '../context';
 import { assertAllowed, createNotFoundError } from '../http/refusals';
-import { getPractitionerRow } from '../profile/practitioners';
+import { getPractitionerStatus } from '../profile/practitioners';
 import { type BookingRow, SELECT_BOOKINGS, toBooking } from './rows';
 
 /** A user reaches only their own bookings. The other roles reach all of them. */
@@ -26,9 +27,11 @@ export function getBooking({ db }: Context, viewer: BookingViewer, id: string): 
 /** Also refuses an old booking to a practitioner who is suspended or under review. */
 export function getAccessibleBooking(context: Context, user: User, id: string): Booking {
   const booking = getBooking(context, user, id);
-  if (user.role === 'practitioner') {
-    const { status } = getPractitionerRow(context, user.id);
-    assertAllowed(checkOpenBooking(booking, status, context.getNow()));
-  }
+  if (user.role === 'practitioner') assertAllowed(checkPractitionerAccess(context, booking));
   return booking;
+}
+
+export function checkPractitionerAccess(context: Context, booking: Booking): Refusal | null {
+  const status = getPractitionerStatus(context, booking.practitionerId);
+  return checkOpenBooking(booking, status, context.getNow());
 }

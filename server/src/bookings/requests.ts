@@ -7,7 +7,7 @@ import { parseSlotId } from '../availability/slot-id';
 import { isSlotOpen } from '../availability/slots';
 import type { Context } from '../context';
 import { generateReference } from '../crypto';
-import { attachFile } from '../files/access';
+import { attachImage } from '../files/references';
 import { createRecordOnce } from '../http/idempotency';
 import { createConflictError, createNotFoundError } from '../http/refusals';
 import { getPatient } from '../patients/patients';
@@ -45,7 +45,7 @@ function insertBooking(context: Context, request: BookingRequest): string {
   }
 
   for (const [index, url] of photoUrls.entries()) {
-    attachFile(context, {
+    attachImage(context, {
       url,
       field: `photoUrls.${index}`,
       owner: { role: 'patient', id: patient.id },

@@ -6,7 +6,7 @@ import { enqueuePlatformEvent } from '../outbox/enqueue';
 import { publishEvent } from '../socket/publish';
 import { postEarning } from '../wallet/ledger';
 import { notifyStatusChange } from './notifications';
-import { getBooking } from './queries';
+import { checkPractitionerAccess, getBooking } from './queries';
 import { requestRefund } from './refunds';
 import { addTimelineEvent } from './timeline';
 
@@ -66,7 +66,9 @@ export function syncBooking(context: Context, id: string): Booking {
     deadlineAt: getDeadline(booking)?.at ?? null,
   });
   const { practitionerId, patientId } = booking;
-  publishEvent(context, { role: 'practitioner', id: practitionerId }, 'booking.updated', booking);
+  if (checkPractitionerAccess(context, booking) === null) {
+    publishEvent(context, { role: 'practitioner', id: practitionerId }, 'booking.updated', booking);
+  }
   publishEvent(context, { role: 'patient', id: patientId }, 'booking.updated', booking);
   return booking;
 }

@@ -1,12 +1,12 @@
 import type { Booking } from '@loupe/domain/bookings/schemas';
-import { checkSendMessage } from '@loupe/domain/chat/rules';
+import { checkMessageCount, checkSendMessage } from '@loupe/domain/chat/rules';
 import type { OutgoingMessage } from '@loupe/domain/chat/schemas';
 import { randomUUID } from 'node:crypto';
 
 import type { User } from '../auth/authenticate';
 import { getBooking } from '../bookings/queries';
 import type { Context } from '../context';
-import { attachFile } from '../files/access';
+import { attachImage } from '../files/references';
 import { assertAllowed } from '../http/refusals';
 import { enqueuePlatformEvent } from '../outbox/enqueue';
 import { getTimeZone } from '../profile/practitioners';
@@ -31,7 +31,7 @@ export function sendMessage(context: Context, sender: User, outgoing: OutgoingMe
     const members = listChannelMembers(booking);
     const { imageUrl } = outgoing;
     if (imageUrl !== undefined) {
-      attachFile(context, { url: imageUrl, field: 'imageUrl', owner: sender, readers: members });
+      attachImage(context, { url: imageUrl, field: 'imageUrl', owner: sender, readers: members });
     }
 
     const message = toMessage(insertMessage(context, booking, sender, outgoing), timeZone);
@@ -65,14 +65,15 @@ function insertMessage(
   sender: User,
   { clientId, text, imageUrl }: OutgoingMessage,
 ): MessageRow {
-  const lastRow = context.db.getRow<{ sequence: number }>(
-    'SELECT sequence FROM messages WHERE bookingId = :bookingId ORDER BY sequence DESC LIMIT 1',
+  const lastSequence = context.db.getNumber(
+    'SELECT MAX(sequence) FROM messages WHERE bookingId = :bookingId',
     { bookingId: booking.id },
   );
+  assertAllowed(checkMessageCount(lastSequence));
   const row: MessageRow = {
     id: randomUUID(),
     bookingId: booking.id,
-    sequence: (lastRow?.sequence ?? 0) + 1,
+    sequence: lastSequence + 1,
     sender: sender.role,
     clientId,
     text: text ?? null,

@@ -38,6 +38,11 @@ export class Database {
     return this.#getStatement(sql).getRows(params) as Row[];
   }
 
+  /** The first column of the first row, or 0 if that is NULL or there is no row. */
+  getNumber(sql: string, params: SqlParams = {}): number {
+    return Number(this.#getStatement(sql).getValue(params) ?? 0);
+  }
+
   /** Returns the number of changed rows. */
   runStatement(sql: string, params: SqlParams = {}): number {
     return this.#getStatement(sql).run(params);

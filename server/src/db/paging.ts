@@ -29,6 +29,22 @@ export function buildPage<Row, Item>(
   };
 }
 
+/** The sort key of a row whose `sequence` is unique in its list. */
+export function getSequenceKey({ sequence }: { sequence: number }): SortKey {
+  return [sequence, ''];
+}
+
+/**
+ * Reads a page of each status and merges them, oldest first. One status is an index range, whereas
+ * `status IN (…)` can make SQLite read every matching row to sort them.
+ */
+export function listRowsOfStatuses<Status, Row extends { sequence: number }>(
+  statuses: Status[],
+  listRows: (status: Status) => Row[],
+): Row[] {
+  return statuses.flatMap(listRows).sort((first, second) => first.sequence - second.sequence);
+}
+
 export function encodeCursor(sortKey: SortKey): string {
   return Buffer.from(sortKey.join(':')).toString('base64url');
 }

@@ -24,7 +24,7 @@ export function prepareStatement(connection: Sqlite.Database, sql: string) {
       return values && toRow(values);
     },
     getRows: (params: SqlParams) => statement.all(params).map(toRow),
-    /** Returns the number of changed rows. */
+    getValue: (params: SqlParams) => statement.get(params)?.[0],
     run: (params: SqlParams) => statement.run(params).changes,
   };
 }

@@ -1,37 +1,28 @@
 import type { Role } from '@loupe/domain/api/route';
 
-import type { Caller, User } from '../auth/authenticate';
+import type { Caller } from '../auth/authenticate';
 import type { Context } from '../context';
-import { createInvalidFieldError, createNotFoundError } from '../http/refusals';
-import { FILE_URL_PREFIX } from './storage';
+import { createNotFoundError } from '../http/refusals';
 
 const EVERY_READER_ID = '*';
 
 /** Without `id`, every caller with that role. */
 export type Reader = { role: Role; id?: string };
 
-type Attachment = {
-  url: string;
-  /** The request field that held `url`. */
-  field: string;
-  owner: User;
-  readers: Reader[];
-};
-
-/** Checks that `owner` uploaded the file at `url`, counts a reference, and lets `readers` read it. */
-export function attachFile({ db }: Context, { url, field, owner, readers }: Attachment): void {
-  const fileId = url.startsWith(FILE_URL_PREFIX) ? url.slice(FILE_URL_PREFIX.length) : '';
-  const changedRowCount = db.runStatement(
-    `UPDATE files SET referenceCount = referenceCount + 1
-     WHERE id = :fileId AND ownerRole = :ownerRole AND ownerId = :ownerId`,
-    { fileId, ownerRole: owner.role, ownerId: owner.id },
-  );
-  if (changedRowCount === 0) throw createInvalidFieldError(field, 'Upload that file first.');
-
+export function grantAccess({ db }: Context, fileId: string, readers: Reader[]): void {
   for (const { role, id = EVERY_READER_ID } of readers) {
     db.runStatement(
       `INSERT INTO file_grants (fileId, readerRole, readerId) VALUES (:fileId, :role, :id)
        ON CONFLICT DO NOTHING`,
+      { fileId, role, id },
+    );
+  }
+}
+
+export function revokeAccess({ db }: Context, fileId: string, readers: Reader[]): void {
+  for (const { role, id = EVERY_READER_ID } of readers) {
+    db.runStatement(
+      'DELETE FROM file_grants WHERE fileId = :fileId AND readerRole = :role AND readerId = :id',
       { fileId, role, id },
     );
   }

@@ -1,22 +1,27 @@
 import { fileRoutes } from '@loupe/domain/files/routes';
 
+import type { User } from '../auth/authenticate';
+import type { Context } from '../context';
 import { implementRoute, type ResponseWriter } from '../http/endpoint';
 import { getPatient } from '../patients/patients';
 import { getReadableFile } from './access';
 import { prepareImage } from './content';
+import { assertWithinUploadQuota } from './quota';
 import { getFilePath, getFileUrl, storeFile } from './storage';
 
-export const fileEndpoints = [
-  implementRoute(fileRoutes.upload, async (context, { caller, upload }) => {
-    const fileId = await storeFile(context, caller, await prepareImage(upload.bytes));
-    return { url: getFileUrl(fileId) };
-  }),
+async function storeImage(context: Context, owner: User, bytes: Buffer): Promise<{ url: string }> {
+  assertWithinUploadQuota(context, owner);
+  return { url: getFileUrl(await storeFile(context, owner, await prepareImage(bytes))) };
+}
 
-  implementRoute(fileRoutes.uploadForPatient, async (context, { params, upload }) => {
-    const owner = { role: 'patient', id: getPatient(context, params.id).id } as const;
-    const fileId = await storeFile(context, owner, await prepareImage(upload.bytes));
-    return { url: getFileUrl(fileId) };
-  }),
+export const fileEndpoints = [
+  implementRoute(fileRoutes.upload, (context, { caller, upload }) =>
+    storeImage(context, caller, upload.bytes),
+  ),
+
+  implementRoute(fileRoutes.uploadForPatient, (context, { params, upload }) =>
+    storeImage(context, { role: 'patient', id: getPatient(context, params.id).id }, upload.bytes),
+  ),
 
   implementRoute(fileRoutes.download, (context, { caller, params, query }): ResponseWriter => {
     const { id, contentType } = getReadableFile(context, caller, params.id);

@@ -7,12 +7,17 @@ import type { Context } from '../context';
 import { syncPath } from '../data-directory';
 import type { FileContent } from './content';
 
-export const FILE_URL_PREFIX = '/files/';
+const FILE_URL_PREFIX = '/files/';
 
 type FileSize = 'full' | 'thumbnail';
 
 export function getFileUrl(fileId: string): string {
   return FILE_URL_PREFIX + fileId;
+}
+
+/** Returns an empty string, which is no file's id, for a `url` that is not an upload's. */
+export function getFileId(url: string): string {
+  return url.startsWith(FILE_URL_PREFIX) ? url.slice(FILE_URL_PREFIX.length) : '';
 }
 
 export function getStoredFileName(fileId: string, size: FileSize): string {
@@ -37,10 +42,11 @@ export async function storeFile(
     }
     await syncPath(context.config.filesDirectory);
 
+    const byteCount = bytes.length + (thumbnailBytes?.length ?? 0);
     context.db.runStatement(
-      `INSERT INTO files (id, ownerRole, ownerId, contentType, createdAt)
-     VALUES (:id, :ownerRole, :ownerId, :contentType, :now)`,
-      { id, ownerRole: owner.role, ownerId: owner.id, contentType, now: context.getNow() },
+      `INSERT INTO files (id, ownerRole, ownerId, contentType, byteCount, createdAt)
+       VALUES (:id, :role, :ownerId, :contentType, :byteCount, :now)`,
+      { id, role: owner.role, ownerId: owner.id, contentType, byteCount, now: context.getNow() },
     );
     return id;
   } catch (error) {
@@ -50,9 +56,14 @@ export async function storeFile(
   }
 }
 
-export async function deleteFile(context: Context, id: string): Promise<void> {
+/** The bytes are deleted only once the deletion of the row has committed. */
+export function deleteFile(context: Context, id: string): void {
   context.db.runStatement('DELETE FROM files WHERE id = :id', { id });
-  await deleteFileBytes(context, id);
+  context.db.runAfterCommit(() => {
+    deleteFileBytes(context, id).catch((error: unknown) =>
+      context.logger.error({ err: error }, 'file deletion failed'),
+    );
+  });
 }
 
 async function deleteFileBytes(context: Context, id: string): Promise<void> {

@@ -8,6 +8,7 @@ import { authenticateRequest, type Caller } from '../auth/authenticate';
 import type { Context } from '../context';
 import { idempotencyKeySchema } from './idempotency';
 import { readUpload, type Upload } from './upload';
+import { createUploadLimiter } from './upload-limit';
 import { parseInput } from './validation';
 
 const MAX_JSON_BODY_SIZE = '512kb';
@@ -25,12 +26,12 @@ type EndpointInput<R extends Route> = {
   request: Request;
 };
 
-/** A route whose reply is not JSON returns a function that writes the response. */
 export type ResponseWriter = (response: Response) => void | Promise<void>;
 
+/** A route whose reply is not JSON returns its text, or a function that writes the response. */
 type EndpointOutput<R extends Route> = R['reply'] extends z.ZodType
   ? z.output<R['reply']>
-  : ResponseWriter;
+  : string | ResponseWriter;
 
 export type Endpoint = { route: Route; createHandler: (context: Context) => RequestHandler };
 
@@ -42,28 +43,42 @@ export function implementRoute<R extends Route>(
   ) => EndpointOutput<R> | Promise<EndpointOutput<R>>,
 ): Endpoint {
   const isAudited = isAuditedRoute(route);
-  return {
-    route,
-    createHandler: (context) => async (request, response) => {
-      const input = await readInput(context, route, request, response);
-      const { caller, params } = input;
-      const runHandler = () => handleRequest(context, input as EndpointInput<R>);
-      const output = await (isAudited && caller
-        ? runAuditedRequest(context, { route, caller, params }, runHandler)
-        : runHandler());
-      if (typeof route.reply === 'string') await (output as ResponseWriter)(response);
-      else response.json(output);
-    },
-  };
+
+  async function serveRequest(
+    context: Context,
+    caller: Caller | undefined,
+    request: Request,
+    response: Response,
+  ): Promise<void> {
+    const input = { caller, ...(await readInput(route, request, response)) };
+    const runHandler = () => handleRequest(context, input as EndpointInput<R>);
+    const output = await (isAudited && caller
+      ? runAuditedRequest(context, { route, caller, params: input.params }, runHandler)
+      : runHandler());
+    if (typeof route.reply !== 'string') response.json(output);
+    else if (typeof output === 'string') response.type(route.reply).send(output);
+    else await (output as ResponseWriter)(response);
+  }
+
+  function createHandler(context: Context): RequestHandler {
+    const runUpload = route.isUpload && createUploadLimiter();
+    return (request, response) => {
+      if (route.roles.length === 0) return serveRequest(context, undefined, request, response);
+      // Authentication comes first, so that the body of an unknown caller is never buffered.
+      const caller = authenticateRequest(context, request, route.roles);
+      return runUpload && 'id' in caller
+        ? runUpload(caller, () => serveRequest(context, caller, request, response))
+        : serveRequest(context, caller, request, response);
+    };
+  }
+
+  return { route, createHandler };
 }
 
-async function readInput(context: Context, route: Route, request: Request, response: Response) {
-  // Authentication comes first, so that the body of an unknown caller is never buffered.
-  const caller = route.roles.length > 0 && authenticateRequest(context, request, route.roles);
+async function readInput(route: Route, request: Request, response: Response) {
   const upload = route.isUpload && (await readUpload(request, response));
   if (route.body && !route.isUpload) await readJsonBody(request, response);
   return {
-    caller,
     params: request.params,
     query: route.query && parseInput(route.query, request.query),
     body: route.body && parseInput(route.body, request.body ?? {}),

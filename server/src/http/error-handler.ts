@@ -30,9 +30,10 @@ export function toRefusalError(error: unknown, logger: Logger): RefusalError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, _request, response, next) => {
-    if (response.headersSent) return next(error);
     const requestLogger = logger.child({ requestId: response.get(REQUEST_ID_HEADER) });
     const { status, refusal, retryAfterSeconds } = toRefusalError(error, requestLogger);
+    // Express then closes the connection, so a cut-off download cannot pass for a whole one.
+    if (response.headersSent) return next(error);
     if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
     response.status(status).type('json').json(refusal);
   };

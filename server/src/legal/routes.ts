@@ -2,7 +2,7 @@ import { type LegalPageName, legalRoutes } from '@loupe/domain/legal/routes';
 import { readFile } from 'node:fs/promises';
 
 import type { ServerConfig } from '../context';
-import { type Endpoint, implementRoute, type ResponseWriter } from '../http/endpoint';
+import { type Endpoint, implementRoute } from '../http/endpoint';
 import { type LegalDocument, renderLegalPage } from './page';
 import { buildPrivacyPolicy } from './privacy';
 import { buildTerms } from './terms';
@@ -12,12 +12,9 @@ function implementLegalRoute(
   name: LegalPageName,
   buildDocument: (config: ServerConfig) => LegalDocument,
 ): Endpoint {
-  return implementRoute(legalRoutes[name], async ({ config }): Promise<ResponseWriter> => {
+  return implementRoute(legalRoutes[name], ({ config }) => {
     const filePath = config.legalFiles?.[name];
-    const page = filePath
-      ? await readFile(filePath, 'utf8')
-      : renderLegalPage(buildDocument(config));
-    return (response) => void response.type('html').send(page);
+    return filePath ? readFile(filePath, 'utf8') : renderLegalPage(buildDocument(config));
   });
 }
 

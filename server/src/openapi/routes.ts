@@ -1,6 +1,6 @@
 import { defineRoute } from '@loupe/domain/api/route';
 
-import { type Endpoint, implementRoute, type ResponseWriter } from '../http/endpoint';
+import { type Endpoint, implementRoute } from '../http/endpoint';
 import { buildOpenApiDocument } from './document';
 
 const openApiRoute = defineRoute({
@@ -14,8 +14,8 @@ const openApiRoute = defineRoute({
 export function createOpenApiEndpoint(endpoints: Endpoint[]): Endpoint {
   const routes = [...endpoints.map(({ route }) => route), openApiRoute];
   let documentJson: string | undefined;
-  return implementRoute(openApiRoute, (): ResponseWriter => {
-    documentJson ??= JSON.stringify(buildOpenApiDocument(routes));
-    return (response) => void response.type('json').send(documentJson);
-  });
+  return implementRoute(
+    openApiRoute,
+    () => (documentJson ??= JSON.stringify(buildOpenApiDocument(routes))),
+  );
 }

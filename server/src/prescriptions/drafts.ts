@@ -15,7 +15,7 @@ import { getBooking } from '../bookings/queries';
 import type { Context } from '../context';
 import { generateReference } from '../crypto';
 import { assertAllowed, createConflictError } from '../http/refusals';
-import { getPractitionerRow } from '../profile/practitioners';
+import { getStatusAndTimeZone } from '../profile/practitioners';
 import { getPrescription, listBookingPrescriptions } from './queries';
 
 export function saveDraft(
@@ -31,7 +31,7 @@ export function saveDraft(
     if (draft && isLatestSave(context, draft.id, input.saveId)) return draft;
 
     const now = context.getNow();
-    const { status, timeZone } = getPractitionerRow(context, practitioner.id);
+    const { status, timeZone } = getStatusAndTimeZone(context, practitioner.id);
     assertAllowed(checkPrescribe(booking, status, now));
     assertAllowed(checkRevision(draft, input.revision));
     assertReplacesCurrent(context, practitioner, input.replacesId, prescriptions);

@@ -2,6 +2,7 @@ import type { Booking } from '@loupe/domain/bookings/schemas';
 import type { Prescription } from '@loupe/domain/prescriptions/schemas';
 
 import type { User } from '../auth/authenticate';
+import { getAccessibleBooking } from '../bookings/queries';
 import type { Context } from '../context';
 import { createNotFoundError } from '../http/refusals';
 import { type PrescriptionRow, SELECT_PRESCRIPTIONS, toPrescription } from './rows';
@@ -17,6 +18,13 @@ export function getPrescription(context: Context, user: User, id: string): Presc
   );
   if (!row) throw createNotFoundError('prescription');
   return toPrescription(context, row);
+}
+
+/** Also refuses a prescription whose booking `getAccessibleBooking` refuses. */
+export function getAccessiblePrescription(context: Context, user: User, id: string): Prescription {
+  const prescription = getPrescription(context, user, id);
+  getAccessibleBooking(context, user, prescription.bookingId);
+  return prescription;
 }
 
 /** Oldest first, so a draft is last. */

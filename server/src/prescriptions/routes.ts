@@ -2,10 +2,10 @@ import { renderPrintHtml } from '@loupe/domain/prescriptions/document/print-html
 import { prescriptionLibraryRoutes, prescriptionRoutes } from '@loupe/domain/prescriptions/routes';
 
 import { getAccessibleBooking } from '../bookings/queries';
-import { implementRoute, type ResponseWriter } from '../http/endpoint';
+import { implementRoute } from '../http/endpoint';
 import { discardDraft, saveDraft } from './drafts';
 import { listPastLines } from './past-lines';
-import { findPreviousPrescription, getPrescription } from './queries';
+import { findPreviousPrescription, getAccessiblePrescription, getPrescription } from './queries';
 import { sharePrescription, voidPrescription } from './sharing';
 import { readSignature } from './signature';
 import { createTemplate, deleteTemplate, listTemplates, renameTemplate } from './templates';
@@ -37,18 +37,13 @@ export const prescriptionEndpoints = [
   ),
 
   implementRoute(prescriptionRoutes.get, (context, { caller, params }) =>
-    getPrescription(context, caller, params.id),
+    getAccessiblePrescription(context, caller, params.id),
   ),
 
-  implementRoute(
-    prescriptionRoutes.getDocument,
-    async (context, { caller, params }): Promise<ResponseWriter> => {
-      const prescription = getPrescription(context, caller, params.id);
-      const signatureUri = await readSignature(context, caller, prescription);
-      const markup = renderPrintHtml(prescription, signatureUri);
-      return (response) => void response.send(markup);
-    },
-  ),
+  implementRoute(prescriptionRoutes.getDocument, async (context, { caller, params }) => {
+    const prescription = getAccessiblePrescription(context, caller, params.id);
+    return renderPrintHtml(prescription, await readSignature(context, caller, prescription));
+  }),
 
   implementRoute(prescriptionRoutes.getSignature, async (context, { caller, params }) => ({
     dataUri: await readSignature(context, caller, getPrescription(context, caller, params.id)),

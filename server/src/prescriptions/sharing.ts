@@ -12,11 +12,11 @@ import { recordPrescriptionChange } from '../bookings/prescription-changes';
 import { getBooking } from '../bookings/queries';
 import type { Context } from '../context';
 import { generateToken } from '../crypto';
-import { attachFile } from '../files/access';
-import { FILE_URL_PREFIX } from '../files/storage';
+import { attachImage } from '../files/references';
+import { getFileId } from '../files/storage';
 import { assertAllowed, createConflictError } from '../http/refusals';
 import { enqueuePlatformEvent } from '../outbox/enqueue';
-import { getPractitionerRow } from '../profile/practitioners';
+import { getStatusAndTimeZone } from '../profile/practitioners';
 import { detachCorrection } from './drafts';
 import { getPrescription, listBookingPrescriptions } from './queries';
 
@@ -33,7 +33,7 @@ export function sharePrescription(
 
     const { bookingId, replacesId, correctionReason } = prescription;
     const now = context.getNow();
-    const { status, timeZone } = getPractitionerRow(context, practitioner.id);
+    const { status, timeZone } = getStatusAndTimeZone(context, practitioner.id);
     assertAllowed(checkPrescribe(getBooking(context, practitioner, bookingId), status, now));
     assertAllowed(checkShareable(prescription, toLocalDate(now, timeZone)));
 
@@ -95,7 +95,7 @@ function freezeDraft(context: Context, owner: User, draft: Prescription, timeZon
   const { signatureUrl } = prescriber;
   if (signatureUrl) {
     const readers = [{ role: 'patient', id: patient.id } as const];
-    attachFile(context, { url: signatureUrl, field: 'signatureUrl', owner, readers });
+    attachImage(context, { url: signatureUrl, field: 'signatureUrl', owner, readers });
   }
   context.db.runStatement(
     `UPDATE prescriptions SET
@@ -106,7 +106,7 @@ function freezeDraft(context: Context, owner: User, draft: Prescription, timeZon
       id,
       timeZone,
       partiesJson: JSON.stringify({ prescriber, patient }),
-      signatureFileId: signatureUrl?.slice(FILE_URL_PREFIX.length) ?? null,
+      signatureFileId: signatureUrl ? getFileId(signatureUrl) : null,
       verifyToken: generateToken(),
       now: context.getNow(),
     },

@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import type { UserCaller } from '../auth/authenticate';
 import type { Context } from '../context';
 import { getReadableFile } from '../files/access';
-import { FILE_URL_PREFIX, getFilePath } from '../files/storage';
+import { getFileId, getFilePath } from '../files/storage';
 
 /** The signature image as a data URI, or null if the prescriber had none. */
 export async function readSignature(
@@ -13,7 +13,7 @@ export async function readSignature(
   { prescriber: { signatureUrl } }: Prescription,
 ): Promise<string | null> {
   if (!signatureUrl) return null;
-  const file = getReadableFile(context, caller, signatureUrl.slice(FILE_URL_PREFIX.length));
+  const file = getReadableFile(context, caller, getFileId(signatureUrl));
   const base64 = await readFile(getFilePath(context, file.id, 'thumbnail'), 'base64');
   return `data:${file.contentType};base64,${base64}`;
 }

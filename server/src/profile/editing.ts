@@ -42,11 +42,11 @@ export function saveProfile(context: Context, id: string, update: ProfileUpdate)
     if (input.registrationNo !== current.registrationNo) recordCredentialChange(context, id);
     context.db.runStatement(
       `UPDATE practitioners SET
-         name = :name, photoUrl = :photoUrl, specialization = :specialization,
+         name = :name, photoUrl = NULLIF(:photoUrl, ''), specialization = :specialization,
          qualificationsJson = :qualificationsJson, registrationNo = :registrationNo,
          experienceYears = :experienceYears, languagesJson = :languagesJson, feeMinor = :feeMinor,
          slotMinutes = :slotMinutes, bio = :bio, timeZone = :timeZone,
-         clinicAddress = NULLIF(:clinicAddress, ''), signatureUrl = :signatureUrl,
+         clinicAddress = NULLIF(:clinicAddress, ''), signatureUrl = NULLIF(:signatureUrl, ''),
          revision = :revision + 1
        WHERE id = :id`,
       {

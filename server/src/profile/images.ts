@@ -1,16 +1,17 @@
 import type { Context } from '../context';
-import { attachFile, type Reader } from '../files/access';
-import { releaseFile } from '../files/cleanup';
-import { FILE_URL_PREFIX } from '../files/storage';
+import { type Reader, revokeAccess } from '../files/access';
+import { attachImage, releaseFile } from '../files/references';
+import { getFileId } from '../files/storage';
 
 const IMAGE_FIELDS = ['photoUrl', 'signatureUrl'] as const;
 
 type ImageField = (typeof IMAGE_FIELDS)[number];
 type ImageUrls = Record<ImageField, string | null>;
 
-const READERS: Record<ImageField, Reader[]> = {
-  photoUrl: [{ role: 'office' }, { role: 'platform' }, { role: 'patient' }],
-  signatureUrl: [{ role: 'office' }],
+/** Who reads an image, besides the back office, for as long as the profile shows it. */
+const PUBLIC_READERS: Record<ImageField, Reader[]> = {
+  photoUrl: [{ role: 'platform' }, { role: 'patient' }],
+  signatureUrl: [],
 };
 
 /** A replaced image is deleted unless another record, such as a shared prescription, refers to it. */
@@ -25,20 +26,13 @@ export function replaceImages(
   // Attaching comes first, so a file that moves from one field to the other keeps a reference.
   for (const field of changedFields) {
     const url = newUrls[field];
-    if (url) attachFile(context, { url, field, owner, readers: READERS[field] });
+    const readers: Reader[] = [{ role: 'office' }, ...PUBLIC_READERS[field]];
+    if (url) attachImage(context, { url, field, owner, readers });
   }
   for (const field of changedFields) {
-    const fileId = oldUrls[field]?.slice(FILE_URL_PREFIX.length);
+    const fileId = getFileId(oldUrls[field] ?? '');
     if (!fileId) continue;
-    if (field === 'photoUrl') revokePublicAccess(context, fileId);
+    revokeAccess(context, fileId, PUBLIC_READERS[field]);
     releaseFile(context, fileId);
   }
-}
-
-function revokePublicAccess({ db }: Context, fileId: string): void {
-  db.runStatement(
-    `DELETE FROM file_grants
-     WHERE fileId = :fileId AND readerRole IN ('patient', 'platform') AND readerId = '*'`,
-    { fileId },
-  );
 }

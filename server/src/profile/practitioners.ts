@@ -41,11 +41,20 @@ export function getPractitioner(context: Context, id: string): Practitioner {
   return toPractitioner(context, getPractitionerRow(context, id));
 }
 
-export function getTimeZone({ db }: Context, id: string): string {
-  const sql = 'SELECT timeZone FROM practitioners WHERE id = :id';
-  const row = db.getRow<Pick<PractitionerRow, 'timeZone'>>(sql, { id });
+export function getTimeZone(context: Context, id: string): string {
+  return getStatusAndTimeZone(context, id).timeZone;
+}
+
+export function getPractitionerStatus(context: Context, id: string): PractitionerStatus {
+  return getStatusAndTimeZone(context, id).status;
+}
+
+/** Most requests need only these two columns, which are far cheaper to read than the whole row. */
+export function getStatusAndTimeZone({ db }: Context, id: string) {
+  const sql = 'SELECT status, timeZone FROM practitioners WHERE id = :id';
+  const row = db.getRow<Pick<PractitionerRow, 'status' | 'timeZone'>>(sql, { id });
   if (!row) throw createNotFoundError('practitioner');
-  return row.timeZone;
+  return row;
 }
 
 export function findOrCreatePractitioner(

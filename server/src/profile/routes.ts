@@ -29,8 +29,8 @@ export const profileEndpoints = [
     addDocument(context, caller.id, body.kind, upload),
   ),
 
-  implementRoute(profileRoutes.removeDocument, async (context, { caller, params }) => {
-    await removeDocument(context, caller.id, params.id);
+  implementRoute(profileRoutes.removeDocument, (context, { caller, params }) => {
+    removeDocument(context, caller.id, params.id);
     return {};
   }),
 

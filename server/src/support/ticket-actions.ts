@@ -3,7 +3,7 @@ import type { Ticket, TicketInput, TicketStatus } from '@loupe/domain/support/sc
 import { randomUUID } from 'node:crypto';
 
 import type { Context } from '../context';
-import { attachFile } from '../files/access';
+import { attachImage } from '../files/references';
 import { createRecordOnce } from '../http/idempotency';
 import { assertAllowed } from '../http/refusals';
 import { createNotification } from '../notifications/notifications';
@@ -27,7 +27,7 @@ export function createTicket(
     assertAllowed(checkCreateTicket(countOpenTickets(context, practitionerId)));
     const url = input.attachmentUrl || null;
     if (url) {
-      attachFile(context, { url, field: 'attachmentUrl', owner, readers: [{ role: 'office' }] });
+      attachImage(context, { url, field: 'attachmentUrl', owner, readers: [{ role: 'office' }] });
     }
     const id = randomUUID();
     context.db.runStatement(

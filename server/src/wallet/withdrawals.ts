@@ -9,7 +9,7 @@ import { generateReference } from '../crypto';
 import { buildPage, getPageParams } from '../db/paging';
 import { createRecordOnce } from '../http/idempotency';
 import { assertAllowed, createNotFoundError } from '../http/refusals';
-import { getPractitionerRow } from '../profile/practitioners';
+import { getPractitionerStatus } from '../profile/practitioners';
 import { publishEvent } from '../socket/publish';
 import { postWithdrawal } from './ledger';
 import { getWallet } from './totals';
@@ -103,7 +103,7 @@ function assertCanWithdraw(context: Context, practitionerId: string, request: Wi
   );
   if (!bankAccount) throw createNotFoundError('bank account');
 
-  const { status } = getPractitionerRow(context, practitionerId);
+  const status = getPractitionerStatus(context, practitionerId);
   const latestWithdrawal = findLatestWithdrawal(context, practitionerId);
   assertAllowed(checkWithdraw(status, latestWithdrawal, context.config.currency));
   assertAllowed(checkWithdrawalAmount(request.amountMinor, getWallet(context, practitionerId)));
