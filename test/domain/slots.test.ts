@@ -24,7 +24,7 @@ const createOverride = (kind, range) => ({ kind, date: MONDAY, ...createRange(ra
 /** The UTC start times of the open slots. */
 function listOpenTimes(settings, date) {
   return generateSlots(settings, date)
-    .filter(({ isBlocked }) => !isBlocked)
+    .filter(({ state }) => state === 'open')
     .map(({ startAt }) => new Date(startAt).toISOString().slice(11, 16));
 }
 
@@ -179,7 +179,7 @@ test('no open slot starts or ends in blocked time, whatever the schedule', () =>
   const property = fc.property(arbitraryDay, (day) => {
     const blocks = day.overrides.filter(({ kind }) => kind === 'block');
     return generateSlots(day, day.date)
-      .filter(({ isBlocked }) => !isBlocked)
+      .filter(({ state }) => state === 'open')
       .flatMap(({ startAt, endAt }) => [startAt, endAt - MINUTE_MS])
       .map((time) => getMinuteOfDay(toInstant(time, day.timeZone)))
       .every((minute) =>

@@ -10,11 +10,11 @@ export function doRangesOverlap(first: MinuteRange, second: MinuteRange): boolea
 
 /** Whether every minute of `range` lies in one of `covers`. */
 export function isRangeCovered(range: MinuteRange, covers: MinuteRange[]): boolean {
-  let uncoveredParts = [range];
-  for (const cover of covers) {
-    uncoveredParts = uncoveredParts.flatMap((part) => subtractRange(part, cover));
+  let coveredUntil = range.startMin;
+  for (const cover of [...covers].sort((first, second) => first.startMin - second.startMin)) {
+    if (cover.startMin <= coveredUntil) coveredUntil = Math.max(coveredUntil, cover.endMin);
   }
-  return uncoveredParts.length === 0;
+  return coveredUntil >= range.endMin;
 }
 
 /** Cuts `range` into pieces of `lengthMinutes` and drops the remainder. */

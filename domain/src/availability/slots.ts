@@ -2,10 +2,10 @@ import { getWeekday } from '../time/calendar';
 import { MINUTE_MS } from '../time/durations';
 import { createLocalTimeResolver, listLocalDates } from '../time/zone';
 import { doRangesOverlap, isRangeCovered, splitRange } from './ranges';
-import { HORIZON_DAY_COUNT, type MinuteRange, type Schedule } from './schemas';
+import { HORIZON_DAY_COUNT, type MinuteRange, type Schedule, type Slot } from './schemas';
 
 export type Interval = { startAt: number; endAt: number };
-export type GeneratedSlot = Interval & { isBlocked: boolean };
+export type SlotInterval = Interval & Pick<Slot, 'state'>;
 type SlotSettings = Schedule & { slotMinutes: number; timeZone: string };
 
 export function doIntervalsOverlap(first: Interval, second: Interval): boolean {
@@ -30,13 +30,13 @@ function getRangesOnDate({ rules, overrides }: Schedule, date: string) {
 }
 
 /** The non-overlapping slots that `settings` produces on `date`, earliest first. */
-export function generateSlots(settings: SlotSettings, date: string): GeneratedSlot[] {
+export function generateSlots(settings: SlotSettings, date: string): SlotInterval[] {
   const { slotMinutes, timeZone } = settings;
   const { openRanges, blockedRanges } = getRangesOnDate(settings, date);
   const resolveMinute = createLocalTimeResolver(date, timeZone);
 
   // Keyed by the start minute, because added ranges can overlap and so repeat a piece.
-  const candidates = new Map<number, GeneratedSlot>();
+  const candidates = new Map<number, SlotInterval>();
   for (const range of openRanges) {
     for (const piece of splitRange(range, slotMinutes)) {
       if (candidates.has(piece.startMin)) continue;
@@ -45,19 +45,23 @@ export function generateSlots(settings: SlotSettings, date: string): GeneratedSl
       if (startAt === null || resolveMinute(piece.endMin - 1) === null) continue;
       const endAt = startAt + slotMinutes * MINUTE_MS;
       const isBlocked = blockedRanges.some((block) => doRangesOverlap(block, piece));
-      candidates.set(piece.startMin, { startAt, endAt, isBlocked });
+      candidates.set(piece.startMin, { startAt, endAt, state: isBlocked ? 'blocked' : 'open' });
     }
   }
   return removeOverlaps([...candidates.values()]);
 }
 
-function removeOverlaps(candidates: GeneratedSlot[]): GeneratedSlot[] {
+function removeOverlaps(candidates: SlotInterval[]): SlotInterval[] {
   // Open candidates come first, so that a blocked slot never displaces a bookable one.
-  const openCandidates = candidates.filter(({ isBlocked }) => !isBlocked);
-  const blockedCandidates = candidates.filter(({ isBlocked }) => isBlocked);
-  const slots: GeneratedSlot[] = [];
+  const openCandidates = candidates.filter(({ state }) => state === 'open');
+  const blockedCandidates = candidates.filter(({ state }) => state === 'blocked');
+  const slots: SlotInterval[] = [];
+  let latestEndAt = 0;
   for (const candidate of [...openCandidates, ...blockedCandidates]) {
-    if (!slots.some((slot) => doIntervalsOverlap(slot, candidate))) slots.push(candidate);
+    const mayOverlap = candidate.startAt < latestEndAt;
+    if (mayOverlap && slots.some((slot) => doIntervalsOverlap(slot, candidate))) continue;
+    slots.push(candidate);
+    latestEndAt = Math.max(latestEndAt, candidate.endAt);
   }
   return slots.sort((first, second) => first.startAt - second.startAt);
 }

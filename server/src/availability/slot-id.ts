@@ -6,6 +6,10 @@ import { toInstant } from '@loupe/domain/time/zone';
 
 export type SlotKey = Interval & { practitionerId: string };
 
+export function buildSlotId(practitionerId: string, { startAt, endAt }: Interval): string {
+  return `${practitionerId}_${startAt / MINUTE_MS}_${(endAt - startAt) / MINUTE_MS}`;
+}
+
 export function parseSlotId(slotId: string): SlotKey | null {
   const match = /^([\da-f-]{36})_(\d{8,9})_(\d{2})$/.exec(slotId);
   if (!match) return null;
@@ -17,7 +21,7 @@ export function parseSlotId(slotId: string): SlotKey | null {
 export function toSlot(key: SlotKey, state: Slot['state'], timeZone: string): Slot {
   const { practitionerId, startAt, endAt } = key;
   return {
-    id: `${practitionerId}_${startAt / MINUTE_MS}_${(endAt - startAt) / MINUTE_MS}`,
+    id: buildSlotId(practitionerId, key),
     practitionerId,
     start: toInstant(startAt, timeZone),
     end: toInstant(endAt, timeZone),
