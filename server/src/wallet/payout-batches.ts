@@ -10,7 +10,8 @@ import type { Context } from '../context';
 import { generateReference } from '../crypto';
 import { buildPage, getPageParams } from '../db/paging';
 import { createConflictError, createNotFoundError } from '../http/refusals';
-import { getPayout, updatePayout } from './payouts';
+import { getPayout } from './payouts';
+import { publishWithdrawal } from './withdrawals';
 
 type BatchRow = Omit<PayoutBatch, 'currency' | 'createdAt'> & {
   sequence: number;
@@ -27,8 +28,9 @@ const SELECT_BATCHES = `
 export function createPayoutBatch(context: Context): PayoutBatchDetail {
   const { db } = context;
   return db.runTransaction(() => {
-    const dueWithdrawals = db.getRows<{ id: string }>(
-      `SELECT withdrawals.id FROM withdrawals JOIN practitioners ON practitioners.id = practitionerId
+    const dueWithdrawals = db.getRows<{ id: string; practitionerId: string }>(
+      `SELECT withdrawals.id, practitionerId
+       FROM withdrawals JOIN practitioners ON practitioners.id = practitionerId
        WHERE withdrawals.status = 'requested' AND practitioners.status <> 'suspended'
        ORDER BY sequence LIMIT +:limit`,
       { limit: MAX_BATCH_SIZE },
@@ -38,16 +40,22 @@ export function createPayoutBatch(context: Context): PayoutBatchDetail {
     }
 
     const batchId = generateReference('B');
+    const now = context.getNow();
     db.runStatement('INSERT INTO payout_batches (id, createdAt) VALUES (:batchId, :now)', {
       batchId,
-      now: context.getNow(),
+      now,
     });
-    for (const { id } of dueWithdrawals) {
-      updatePayout(context, id, { status: 'processing' });
+    for (const { id, practitionerId } of dueWithdrawals) {
+      // `updatePayout` would read and decrypt each one twice, to check what the query has checked.
+      db.runStatement(
+        "UPDATE withdrawals SET status = 'processing', processingAt = :now WHERE id = :id",
+        { id, now },
+      );
       db.runStatement(
         'INSERT INTO payout_batch_items (withdrawalId, batchId) VALUES (:id, :batchId)',
         { id, batchId },
       );
+      publishWithdrawal(context, practitionerId, id);
     }
     return getPayoutBatch(context, batchId);
   });
