@@ -5,6 +5,7 @@ import { getAccessCutoff } from '@loupe/domain/bookings/rules';
 import {
   type Booking,
   type BookingCounts,
+  type BookingStatus,
   bookingStatusSchema,
 } from '@loupe/domain/bookings/schemas';
 import { splitSearchTerms } from '@loupe/domain/text/search';
@@ -15,12 +16,17 @@ import type { Context } from '../context';
 import { buildPage, getPageParams } from '../db/paging';
 import { getPractitionerRow } from '../profile/practitioners';
 import { type BookingRow, buildBookingSelect, toBooking } from './rows';
+import { listSearchRanges, type StartRange } from './search-index';
+
+const ALL_TIME: StartRange = { from: 0, until: Number.MAX_SAFE_INTEGER };
 
 // Each of these conditions repeats that of a partial index, so that SQLite uses the index.
 const IS_REQUESTED = "bookings.status = 'requested'";
 const IS_OPEN = 'endedAt IS NULL';
 const IS_PRESCRIPTION_DUE = "bookings.status = 'completed' AND medicineCount IS NULL";
 
+// The unary plus leaves the cursor as the only upper bound of the index range.
+const IS_IN_RANGE = 'startAt >= :from AND +startAt < :until';
 const HAS_STATUS = 'bookings.status = +:status';
 // Without the unary plus, SQLite uses the status as an index key and then sorts every match.
 const HAS_ANY_STATUS = '+bookings.status IN (SELECT value FROM json_each(:statusesJson))';
@@ -46,11 +52,48 @@ export function listBookings(
   query: BookingQuery,
 ): Page<Booking> {
   const { status, timeZone } = getPractitionerRow(context, practitionerId);
-  const { column, order, condition } = SORTS[getListOrder(query)];
-  const [comparison, direction] = order === 'ascending' ? ['>', 'ASC'] : ['<', 'DESC'];
+  const { column, order } = SORTS[getListOrder(query)];
   const statuses = query.status ?? bookingStatusSchema.options;
   const terms = splitSearchTerms(query.q ?? '');
-  const isSearch = terms.length > 0;
+  const { cursorValue, cursorId, limit } = getPageParams(query, order);
+
+  let ranges: Iterable<StartRange> = [ALL_TIME];
+  if (query.date) {
+    ranges = [getDayRange(query.date, timeZone)];
+  } else if (terms.length > 0 && order === 'descending') {
+    const search = { terms, statuses, until: cursorValue + 1, limit };
+    ranges = listSearchRanges(context, practitionerId, search);
+  }
+
+  const sql = buildListSelect(query, statuses, terms.length > 0);
+  const params = {
+    practitionerId,
+    status: statuses[0] ?? null,
+    statusesJson: JSON.stringify(statuses),
+    accessCutoff: getAccessCutoff(status, context.getNow()),
+    firstTerm: terms[0] ?? null,
+    termsJson: JSON.stringify(terms),
+    cursorId,
+  };
+  const rows: BookingRow[] = [];
+  for (const { from, until } of ranges) {
+    const rangeRows = context.db.getRows<BookingRow>(sql, {
+      ...params,
+      from,
+      until,
+      // SQLite starts its index range at the cursor, so it would otherwise read every later booking.
+      cursorValue: order === 'descending' ? Math.min(cursorValue, until) : cursorValue,
+      limit: limit - rows.length,
+    });
+    rows.push(...rangeRows);
+    if (rows.length === limit) break;
+  }
+  return buildPage(rows, query, (row) => [row[column], row.id], toBooking);
+}
+
+function buildListSelect(query: BookingQuery, statuses: BookingStatus[], isSearch: boolean) {
+  const { column, order, condition } = SORTS[getListOrder(query)];
+  const [comparison, direction] = order === 'ascending' ? ['>', 'ASC'] : ['<', 'DESC'];
   // Most bookings are completed, so an index narrows a search only when it excludes those.
   const isBroadSearch = isSearch && statuses.includes('completed') && !query.prescription;
   const table = isBroadSearch ? 'booking_search' : 'bookings';
@@ -58,32 +101,13 @@ export function listBookings(
   const conditions: string[] = [condition, statuses.length === 1 ? HAS_STATUS : HAS_ANY_STATUS];
   if (isSearch) conditions.push(HAS_EVERY_TERM);
   if (query.prescription) conditions.push(IS_PRESCRIPTION_DUE);
-  if (query.date) conditions.push('startAt >= :dayStart AND startAt < :dayEnd');
+  if (query.date || (isSearch && order === 'descending')) conditions.push(IS_IN_RANGE);
 
-  const page = getPageParams(query, order);
-  const dayEnd = query.date ? getDayStart(addCalendarDays(query.date, 1), timeZone) : null;
-  // SQLite starts its index range at the cursor, so it would otherwise read every later booking.
-  if (dayEnd && order === 'descending') page.cursorValue = Math.min(page.cursorValue, dayEnd);
-
-  const rows = context.db.getRows<BookingRow>(
-    `${buildBookingSelect(isSearch ? SEARCH_SOURCES[table] : 'bookings')}
-     WHERE practitionerId = :practitionerId AND ${conditions.join(' AND ')}
-       AND (endedAt IS NULL OR endedAt > :accessCutoff)
-       AND (${table}.${column}, ${table}.id) ${comparison} (:cursorValue, :cursorId)
-     ORDER BY ${table}.${column} ${direction}, ${table}.id ${direction} LIMIT +:limit`,
-    {
-      ...page,
-      practitionerId,
-      status: statuses[0] ?? null,
-      statusesJson: JSON.stringify(statuses),
-      accessCutoff: getAccessCutoff(status, context.getNow()),
-      firstTerm: terms[0] ?? null,
-      termsJson: JSON.stringify(terms),
-      dayStart: query.date ? getDayStart(query.date, timeZone) : null,
-      dayEnd,
-    },
-  );
-  return buildPage(rows, query, (row) => [row[column], row.id], toBooking);
+  return `${buildBookingSelect(isSearch ? SEARCH_SOURCES[table] : 'bookings')}
+    WHERE practitionerId = :practitionerId AND ${conditions.join(' AND ')}
+      AND (endedAt IS NULL OR endedAt > :accessCutoff)
+      AND (${table}.${column}, ${table}.id) ${comparison} (:cursorValue, :cursorId)
+    ORDER BY ${table}.${column} ${direction}, ${table}.id ${direction} LIMIT +:limit`;
 }
 
 export function countBookings(context: Context, practitionerId: string): BookingCounts {
@@ -100,6 +124,13 @@ export function countBookings(context: Context, practitionerId: string): Booking
   return {
     requestCount: countWhere(IS_REQUESTED),
     prescriptionDueCount: countWhere(`${IS_PRESCRIPTION_DUE} AND ${accessCondition}`),
+  };
+}
+
+function getDayRange(date: string, timeZone: string): StartRange {
+  return {
+    from: getDayStart(date, timeZone),
+    until: getDayStart(addCalendarDays(date, 1), timeZone),
   };
 }
 

@@ -9,6 +9,7 @@ import { notificationsMigration } from './008-notifications';
 import { supportMigration } from './009-support';
 import { operationsMigration } from './010-operations';
 import { fileSizesMigration } from './011-file-sizes';
+import { searchNgramsMigration } from './012-search-ngrams';
 
 /** In order of application. A released migration is never edited: append a new one. */
 export const migrations = [
@@ -23,4 +24,5 @@ export const migrations = [
   supportMigration,
   operationsMigration,
   fileSizesMigration,
+  searchNgramsMigration,
 ];
