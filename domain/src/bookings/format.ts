@@ -27,9 +27,11 @@ export function formatVisitNumber(earlierVisitCount: number): string {
 
 /** "Hand eczema · 2 medicines". */
 export function formatEarlierVisit({ status, prescriptionSummary }: EarlierVisit): string {
-  if (isFinalStatus(status) && status !== 'completed' && !prescriptionSummary)
-    return 'Did not take place';
-  if (!prescriptionSummary) return 'No prescription';
+  if (!prescriptionSummary) {
+    return isFinalStatus(status) && status !== 'completed'
+      ? 'Did not take place'
+      : 'No prescription';
+  }
   const { diagnosis, medicineCount } = prescriptionSummary;
   const contents = medicineCount > 0 ? formatCount(medicineCount, 'medicine') : 'Advice only';
   return diagnosis ? `${diagnosis} · ${contents}` : contents;

@@ -27,7 +27,7 @@ export const bookingStatusSchema = z.enum([
 export type BookingStatus = z.infer<typeof bookingStatusSchema>;
 
 /** Who caused a change. `system` is a deadline or the length of the call. */
-const actorSchema = z.enum(['patient', 'practitioner', 'office', 'system']);
+export const actorSchema = z.enum(['patient', 'practitioner', 'office', 'system']);
 export type Actor = z.infer<typeof actorSchema>;
 
 const prescriptionSummarySchema = z.object({ diagnosis: z.string(), medicineCount: z.int() });

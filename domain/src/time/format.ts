@@ -1,8 +1,8 @@
 // Display text for dates and instants. An instant is shown at the UTC offset it is written with,
 // which is the practitioner's, so the device's time zone has no effect.
+import { formatCount } from '../text/plural';
 import { addCalendarDays, getInstantDate, getWeekday } from './calendar';
 import { MINUTE_MS, MINUTES_PER_DAY } from './durations';
-import { formatCount } from '../text/plural';
 
 export const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 const MONTH_NAMES =

@@ -107,12 +107,3 @@ export function createLocalTimeResolver(date: string, timeZone: string) {
       ? dayStart + minuteOfDay * MINUTE_MS
       : resolveLocalTime(date, minuteOfDay, timeZone);
 }
-
-export function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}

@@ -1,6 +1,7 @@
 import { createFieldRefusal, type Refusal } from '../api/refusal';
 import { getMinorUnitsPerMajor } from '../money/currency';
 import { formatMoney } from '../money/format';
+import { checkApproved } from '../profile/rules';
 import type { PractitionerStatus } from '../profile/schemas';
 import type { LedgerTotals, Wallet, Withdrawal, WithdrawalStatus } from './schemas';
 
@@ -37,13 +38,7 @@ export function checkWithdraw(
   latestWithdrawal: Withdrawal | undefined,
   currency: string,
 ): Refusal | null {
-  if (status !== 'approved') {
-    const message =
-      status === 'suspended'
-        ? 'Withdrawals are paused while your account is suspended.'
-        : 'You can withdraw once your profile is approved.';
-    return { code: 'not_approved', message };
-  }
+  if (status !== 'approved') return checkApproved(status, 'withdraw');
   if (latestWithdrawal && isOpenWithdrawal(latestWithdrawal)) {
     const amount = formatMoney(latestWithdrawal.amountMinor, currency);
     const message = `Your withdrawal of ${amount} is still open. You can make another once it is paid.`;

@@ -1,6 +1,6 @@
 import { RESEND_DELAY_SECONDS } from '@loupe/domain/auth/schemas';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@loupe/domain/time/durations';
 import { formatCount } from '@loupe/domain/text/plural';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@loupe/domain/time/durations';
 import { formatDuration } from '@loupe/domain/time/format';
 
 import type { Context } from '../context';
@@ -26,13 +26,12 @@ export function assertWithinSignInLimits(context: Context, request: CodeRequest)
   ];
   const delaysMs = windows.map(({ condition, maxCount, windowMs }) => {
     // A full window admits a request again when its `maxCount`-th newest request leaves it.
-    const row = context.db.getRow<{ delayMs: number }>(
-      `SELECT requestedAt - :windowStart AS delayMs FROM code_requests
+    return context.db.getNumber(
+      `SELECT requestedAt - :windowStart FROM code_requests
        WHERE ${condition} AND requestedAt > :windowStart
        ORDER BY requestedAt DESC LIMIT 1 OFFSET :maxCount - 1`,
       { ...request, windowStart: context.getNow() - windowMs, maxCount },
     );
-    return row?.delayMs ?? 0;
   });
 
   const delayMs = Math.max(...delaysMs);

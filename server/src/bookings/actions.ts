@@ -21,7 +21,12 @@ export function acceptBooking(context: Context, practitioner: User, id: string):
   );
 }
 
-export function declineBooking(context: Context, practitioner: User, id: string, reason: string) {
+export function declineBooking(
+  context: Context,
+  practitioner: User,
+  id: string,
+  reason: string,
+): Booking {
   const transition = { status: 'declined', by: 'practitioner', reason } as const;
   return runAction(context, practitioner, id, transition, checkDecline);
 }
@@ -33,7 +38,7 @@ export function completeBooking(context: Context, practitioner: User, id: string
 
 export function cancelBooking(
   context: Context,
-  caller: User | { role: 'platform' | 'office' },
+  caller: BookingViewer,
   id: string,
   reason: string,
 ): Booking {
@@ -60,8 +65,9 @@ function runAction(
 
 /** A client that lost the reply repeats its action, which must succeed and change nothing. */
 function isAlreadyApplied(booking: Booking, { status, by }: Transition): boolean {
-  if (status === 'accepted')
+  if (status === 'accepted') {
     return ['accepted', 'in_progress', 'completed'].includes(booking.status);
+  }
   if (status === 'cancelled') return booking.status === status && booking.outcome?.by === by;
   return booking.status === status;
 }

@@ -3,7 +3,7 @@ import type { Booking } from '@loupe/domain/bookings/schemas';
 
 import type { Context } from '../context';
 import { notifyPatientWaiting } from './notifications';
-import { getBooking } from './queries';
+import { getBookingById } from './queries';
 import { addTimelineEvent } from './timeline';
 import { applyTransition, syncBooking } from './transitions';
 
@@ -15,7 +15,7 @@ const PARTICIPANTS = ['practitioner', 'patient'] as const;
 /** Call whenever someone joins or leaves the call. The caller has applied `checkJoin` to a join. */
 export function recordAttendance(context: Context, bookingId: string, presence: Presence): Booking {
   return context.db.runTransaction(() => {
-    const booking = getBooking(context, { role: 'system' }, bookingId);
+    const booking = getBookingById(context, bookingId);
     const status = getEffectiveStatus(booking, context.getNow());
     if (!['accepted', 'in_progress', 'completed'].includes(status)) return booking;
 
@@ -27,8 +27,9 @@ export function recordAttendance(context: Context, bookingId: string, presence: 
       addTimelineEvent(context, bookingId, { type: 'joined', by, reason: null });
     }
     // Only the first join notifies, because a weak connection rejoins many times.
-    if (isPatientWaiting && firstJoiners.includes('patient'))
+    if (isPatientWaiting && firstJoiners.includes('patient')) {
       notifyPatientWaiting(context, booking);
+    }
 
     const [by] = firstJoiners;
     return status === 'accepted' && by
@@ -54,10 +55,10 @@ function storeAttendance(
   const areBothPresent = practitioner && patient;
   context.db.runStatement(
     `UPDATE bookings SET
-       practitionerJoinedAt = coalesce(practitionerJoinedAt, :practitionerJoinedAt),
-       patientJoinedAt = coalesce(patientJoinedAt, :patientJoinedAt),
-       metAt = coalesce(metAt, :metAt),
-       leftOpenReminderAt = coalesce(leftOpenReminderAt, :leftOpenReminderAt),
+       practitionerJoinedAt = COALESCE(practitionerJoinedAt, :practitionerJoinedAt),
+       patientJoinedAt = COALESCE(patientJoinedAt, :patientJoinedAt),
+       metAt = COALESCE(metAt, :metAt),
+       leftOpenReminderAt = COALESCE(leftOpenReminderAt, :leftOpenReminderAt),
        isPatientWaiting = :isPatientWaiting
      WHERE id = :id`,
     {

@@ -3,7 +3,7 @@ import { DAY_MS } from '@loupe/domain/time/durations';
 
 import type { Context } from '../context';
 import { notifyVisitLeftOpen } from './notifications';
-import { getBooking } from './queries';
+import { getBookingById } from './queries';
 import { sendDeferredRequestSms } from './request-sms';
 import { applyTransition } from './transitions';
 
@@ -25,7 +25,7 @@ function endOverdueBookings(context: Context): number {
   );
   let endedCount = 0;
   for (const { id } of dueRows) {
-    const deadline = getDeadline(getBooking(context, { role: 'system' }, id));
+    const deadline = getDeadline(getBookingById(context, id));
     if (!deadline) continue;
     applyTransition(context, id, { status: deadline.status, by: 'system' });
     endedCount += 1;
@@ -45,7 +45,7 @@ function sendLeftOpenReminders(context: Context): number {
     { now, nextReminderAt: now + DAY_MS, limit: BATCH_SIZE },
   );
   for (const { id } of dueRows) {
-    notifyVisitLeftOpen(context, getBooking(context, { role: 'system' }, id));
+    notifyVisitLeftOpen(context, getBookingById(context, id));
   }
   return dueRows.length;
 }

@@ -9,7 +9,7 @@ import type { User } from '../auth/authenticate';
 import type { Context } from '../context';
 import { listBookingPrescriptions } from '../prescriptions/queries';
 import { getPrivateNotes } from './private-notes';
-import { getAccessibleBooking, getBooking } from './queries';
+import { getAccessibleBooking, getBookingById } from './queries';
 import { type BookingRow, SELECT_BOOKINGS, toBooking } from './rows';
 import { listTimelineEvents } from './timeline';
 
@@ -27,7 +27,7 @@ export function getBookingDetail(context: Context, practitioner: User, id: strin
 }
 
 export function getPlatformBooking(context: Context, id: string): PlatformBooking {
-  const booking = getBooking(context, { role: 'platform' }, id);
+  const booking = getBookingById(context, id);
   const prescriptions = listBookingPrescriptions(context, booking, { includesDraft: false });
   return { ...booking, prescriptions };
 }

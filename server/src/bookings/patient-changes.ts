@@ -12,7 +12,8 @@ export function recordPatientChange(context: Context, patientId: string): void {
   });
   for (const booking of rows.map(toBooking)) {
     indexBooking(context, booking);
-    if (!isFinalStatus(booking.status) || isPrescriptionDue(booking))
+    if (!isFinalStatus(booking.status) || isPrescriptionDue(booking)) {
       syncBooking(context, booking.id);
+    }
   }
 }

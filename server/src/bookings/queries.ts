@@ -9,19 +9,18 @@ import { getPractitionerStatus } from '../profile/practitioners';
 import { type BookingRow, SELECT_BOOKINGS, toBooking } from './rows';
 
 /** A user reaches only their own bookings. The other roles reach all of them. */
-export type BookingViewer = User | { role: 'platform' | 'office' | 'system' };
+export type BookingViewer = User | { role: 'platform' | 'office' };
 
-export function getBooking({ db }: Context, viewer: BookingViewer, id: string): Booking {
-  const row = db.getRow<BookingRow>(
-    `${SELECT_BOOKINGS} WHERE bookings.id = :id AND CASE :role
-       WHEN 'practitioner' THEN practitionerId = :viewerId
-       WHEN 'patient' THEN patientId = :viewerId
-       ELSE TRUE
-     END`,
-    { id, role: viewer.role, viewerId: 'id' in viewer ? viewer.id : null },
-  );
-  if (!row) throw createNotFoundError('booking');
-  return toBooking(row);
+export function getBooking(context: Context, viewer: BookingViewer, id: string): Booking {
+  if (!('id' in viewer)) return getBookingById(context, id);
+  const ownerColumn = viewer.role === 'patient' ? 'patientId' : 'practitionerId';
+  const sql = `${SELECT_BOOKINGS} WHERE bookings.id = :id AND ${ownerColumn} = :ownerId`;
+  return readBooking(context, sql, { id, ownerId: viewer.id });
+}
+
+/** Checks no owner, so `id` must not come from a user's request. */
+export function getBookingById(context: Context, id: string): Booking {
+  return readBooking(context, `${SELECT_BOOKINGS} WHERE bookings.id = :id`, { id });
 }
 
 /** Also refuses an old booking to a practitioner who is suspended or under review. */
@@ -34,4 +33,10 @@ export function getAccessibleBooking(context: Context, user: User, id: string): 
 export function checkPractitionerAccess(context: Context, booking: Booking): Refusal | null {
   const status = getPractitionerStatus(context, booking.practitionerId);
   return checkOpenBooking(booking, status, context.getNow());
+}
+
+function readBooking({ db }: Context, sql: string, params: Record<string, string>): Booking {
+  const row = db.getRow<BookingRow>(sql, params);
+  if (!row) throw createNotFoundError('booking');
+  return toBooking(row);
 }

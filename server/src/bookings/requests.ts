@@ -12,7 +12,7 @@ import { createRecordOnce } from '../http/idempotency';
 import { createConflictError, createNotFoundError } from '../http/refusals';
 import { getPatient } from '../patients/patients';
 import { getPractitionerRow } from '../profile/practitioners';
-import { getBooking } from './queries';
+import { getBookingById } from './queries';
 import { sendRequestSms } from './request-sms';
 import { indexBooking } from './search-index';
 import { applyStatusEffects } from './transitions';
@@ -27,7 +27,7 @@ export function requestBooking(
     { scope: 'platform/bookings', key: idempotencyKey, body: request },
     () => insertBooking(context, request),
   );
-  return getBooking(context, { role: 'platform' }, id);
+  return getBookingById(context, id);
 }
 
 function insertBooking(context: Context, request: BookingRequest): string {
@@ -62,7 +62,7 @@ function insertBooking(context: Context, request: BookingRequest): string {
      ) VALUES (
        :id, :reference, :practitionerId, :patientId, 'requested', :startAt, :endAt, :feeMinor,
        :commissionBps, :expiresAt, :now, :now, :concern, :photoUrlsJson,
-       (SELECT count(*) FROM bookings
+       (SELECT COUNT(*) FROM bookings
         WHERE patientId = :patientId AND practitionerId = :practitionerId
           AND startAt < :startAt AND status = 'completed')
      )`,

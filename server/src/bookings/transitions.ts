@@ -3,10 +3,10 @@ import type { Actor, Booking, BookingStatus } from '@loupe/domain/bookings/schem
 
 import type { Context } from '../context';
 import { enqueuePlatformEvent } from '../outbox/enqueue';
-import { publishEvent } from '../socket/publish';
+import { publishEvent, publishToPractitioner } from '../socket/publish';
 import { postEarning } from '../wallet/ledger';
 import { notifyStatusChange } from './notifications';
-import { checkPractitionerAccess, getBooking } from './queries';
+import { checkPractitionerAccess, getBookingById } from './queries';
 import { requestRefund } from './refunds';
 import { addTimelineEvent } from './timeline';
 
@@ -37,7 +37,7 @@ export function applyStatusEffects(context: Context, id: string, transition: Tra
   if (status === 'completed') {
     postEarning(context, id);
   } else if (isFinalStatus(status)) {
-    requestRefund(context, getBooking(context, { role: 'system' }, id), status, by);
+    requestRefund(context, getBookingById(context, id), status, by);
   }
 
   const booking = syncBooking(context, id);
@@ -60,14 +60,14 @@ export function syncBooking(context: Context, id: string): Booking {
     'UPDATE bookings SET updatedAt = :now, revision = revision + 1 WHERE id = :id',
     { id, now: context.getNow() },
   );
-  const booking = getBooking(context, { role: 'system' }, id);
+  const booking = getBookingById(context, id);
   context.db.runStatement('UPDATE bookings SET deadlineAt = :deadlineAt WHERE id = :id', {
     id,
     deadlineAt: getDeadline(booking)?.at ?? null,
   });
   const { practitionerId, patientId } = booking;
   if (checkPractitionerAccess(context, booking) === null) {
-    publishEvent(context, { role: 'practitioner', id: practitionerId }, 'booking.updated', booking);
+    publishToPractitioner(context, practitionerId, 'booking.updated', booking);
   }
   publishEvent(context, { role: 'patient', id: patientId }, 'booking.updated', booking);
   return booking;

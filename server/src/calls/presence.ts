@@ -1,7 +1,7 @@
 import type { Refusal } from '@loupe/domain/api/refusal';
 import { CALL_REPLACED, checkStayInCall } from '@loupe/domain/calls/rules';
 
-import { getBooking } from '../bookings/queries';
+import { getBookingById } from '../bookings/queries';
 import type { Context } from '../context';
 import { type Connection, sendEvent } from '../socket/connections';
 import { verifyRoomToken } from './access';
@@ -55,7 +55,7 @@ function sweepRoom(context: Context, bookingId: string): void {
   if (!room) return;
   const now = context.getNow();
   room.countTimeTogether(now);
-  const booking = getBooking(context, { role: 'system' }, bookingId);
+  const booking = getBookingById(context, bookingId);
   const refusal = checkStayInCall(booking, room.areBothPresent(), now);
   if (refusal) closeRoom(context, room, refusal);
   else saveProgress(context, room);

@@ -2,18 +2,15 @@
 import { isCompletionDue } from '@loupe/domain/calls/rules';
 
 import { recordAttendance } from '../bookings/attendance';
-import { getBooking } from '../bookings/queries';
+import { getBookingById } from '../bookings/queries';
 import { applyTransition } from '../bookings/transitions';
 import type { Context } from '../context';
 import { CallRoom } from './room';
 
 /** An empty room that continues from the booking's stored time together. */
 export function loadRoom({ db }: Context, bookingId: string): CallRoom {
-  const row = db.getRow<{ timeTogetherMs: number }>(
-    'SELECT timeTogetherMs FROM calls WHERE bookingId = :bookingId',
-    { bookingId },
-  );
-  return new CallRoom(bookingId, row?.timeTogetherMs ?? 0);
+  const sql = 'SELECT timeTogetherMs FROM calls WHERE bookingId = :bookingId';
+  return new CallRoom(bookingId, db.getNumber(sql, { bookingId }));
 }
 
 /** Stores the time together, and completes the visit once that is half of its slot. */
@@ -24,7 +21,7 @@ export function saveProgress(context: Context, room: CallRoom): void {
      VALUES (:bookingId, :timeTogetherMs)`,
     { bookingId, timeTogetherMs },
   );
-  if (isCompletionDue(getBooking(context, { role: 'system' }, bookingId), timeTogetherMs)) {
+  if (isCompletionDue(getBookingById(context, bookingId), timeTogetherMs)) {
     applyTransition(context, bookingId, { status: 'completed', by: 'system' });
   }
 }

@@ -5,7 +5,7 @@ import { toInstant } from '@loupe/domain/time/zone';
 import type { User } from '../auth/authenticate';
 import { getAccessibleBooking } from '../bookings/queries';
 import type { Context } from '../context';
-import { buildPage, getPageParams } from '../db/paging';
+import { buildPage, getPageParams, getSequenceKey } from '../db/paging';
 import { getTimeZone } from '../profile/practitioners';
 
 export type MessageRow = Pick<Message, 'id' | 'sequence' | 'clientId'> & {
@@ -29,12 +29,7 @@ export function listMessages(
     { ...getPageParams(query, 'descending'), bookingId },
   );
   const timeZone = getTimeZone(context, practitionerId);
-  return buildPage(
-    rows,
-    query,
-    (row) => [row.sequence, row.id],
-    (row) => toMessage(row, timeZone),
-  );
+  return buildPage(rows, query, getSequenceKey, (row) => toMessage(row, timeZone));
 }
 
 export function toMessage(row: MessageRow, timeZone: string): Message {

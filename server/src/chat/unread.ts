@@ -8,11 +8,11 @@ import { getBooking } from '../bookings/queries';
 import type { Context } from '../context';
 import { createNotification } from '../notifications/notifications';
 import { markNotificationsRead } from '../notifications/read-state';
-import { publishEvent } from '../socket/publish';
+import { publishToPractitioner } from '../socket/publish';
 
 export function getUnreadCounts({ db }: Context, practitionerId: string): Record<string, number> {
   const rows = db.getRows<UnreadCount>(
-    `SELECT bookingId, count(*) AS unreadCount FROM messages
+    `SELECT bookingId, COUNT(*) AS unreadCount FROM messages
      WHERE unreadBy = :practitionerId GROUP BY bookingId`,
     { practitionerId },
   );
@@ -54,11 +54,11 @@ export function announceUnreadMessage(context: Context, booking: Booking): void 
 }
 
 function publishUnreadCount(context: Context, { id, practitionerId }: Booking): UnreadCount {
-  const row = context.db.getRow<{ unreadCount: number }>(
-    'SELECT count(*) AS unreadCount FROM messages WHERE unreadBy = :practitionerId AND bookingId = :id',
+  const unreadCount = context.db.getNumber(
+    'SELECT COUNT(*) FROM messages WHERE unreadBy = :practitionerId AND bookingId = :id',
     { practitionerId, id },
   );
-  const count = { bookingId: id, unreadCount: row?.unreadCount ?? 0 };
-  publishEvent(context, { role: 'practitioner', id: practitionerId }, 'message.unread', count);
+  const count = { bookingId: id, unreadCount };
+  publishToPractitioner(context, practitionerId, 'message.unread', count);
   return count;
 }

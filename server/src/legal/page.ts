@@ -1,4 +1,5 @@
 import { Html, html } from '@loupe/domain/text/html';
+import { renderHtmlPage } from '@loupe/domain/text/html-page';
 
 export type LegalDocument = {
   title: string;
@@ -8,7 +9,7 @@ export type LegalDocument = {
 
 const STYLES = new Html(`
   body { max-width: 40rem; margin: 0 auto; padding: 24px 20px 48px; background: #fdf8f3;
-    color: #26190f; font: 1rem/1.55 system-ui, sans-serif; }
+    font: 1rem/1.55 system-ui, sans-serif; }
   header { color: #b4421a; font-size: 1.25rem; font-weight: 700; }
   h1 { margin: 16px 0 8px; font-size: 1.75rem; line-height: 1.2; }
   h2 { margin: 32px 0 8px; font-size: 1.15rem; line-height: 1.3; }
@@ -22,23 +23,11 @@ export function renderLegalPage({ title, introduction, sections }: LegalDocument
       ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
     `,
   );
-  return html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${title} · Loupe</title>
-        <style>
-          ${STYLES}
-        </style>
-      </head>
-      <body>
-        <header>Loupe</header>
-        <main>
-          <h1>${title}</h1>
-          <p>${introduction}</p>
-          ${sectionsHtml}
-        </main>
-      </body>
-    </html>`.markup;
+  const body = html`<header>Loupe</header>
+    <main>
+      <h1>${title}</h1>
+      <p>${introduction}</p>
+      ${sectionsHtml}
+    </main>`;
+  return renderHtmlPage(`${title} · Loupe`, STYLES, body);
 }

@@ -5,9 +5,9 @@ import { toInstant } from '@loupe/domain/time/zone';
 import { randomUUID } from 'node:crypto';
 
 import type { Context } from '../context';
-import { buildPage, getPageParams } from '../db/paging';
+import { buildPage, getPageParams, getSequenceKey } from '../db/paging';
 import { getTimeZone } from '../profile/practitioners';
-import { publishEvent } from '../socket/publish';
+import { publishToPractitioner } from '../socket/publish';
 import { getNotificationSettings } from './settings';
 
 type NotificationContent = Pick<Notification, 'type' | 'title' | 'body' | 'targetRoute'>;
@@ -28,9 +28,8 @@ export function createNotification(
      VALUES (:id, :practitionerId, :type, :title, :body, :targetRoute, :createdAt)`,
     { ...row, practitionerId },
   );
-  const toNotification = createRowMapper(context, practitionerId);
-  const recipient = { role: 'practitioner', id: practitionerId } as const;
-  publishEvent(context, recipient, 'notification.new', toNotification(row));
+  const toNotification = createNotificationMapper(context, practitionerId);
+  publishToPractitioner(context, practitionerId, 'notification.new', toNotification(row));
 }
 
 export function listNotifications(
@@ -43,11 +42,11 @@ export function listNotifications(
      ORDER BY sequence DESC LIMIT +:limit`,
     { ...getPageParams(query, 'descending'), practitionerId },
   );
-  const toNotification = createRowMapper(context, practitionerId);
-  return buildPage(rows, query, (row) => [row.sequence, row.id], toNotification);
+  const toNotification = createNotificationMapper(context, practitionerId);
+  return buildPage(rows, query, getSequenceKey, toNotification);
 }
 
-function createRowMapper(context: Context, practitionerId: string) {
+function createNotificationMapper(context: Context, practitionerId: string) {
   const timeZone = getTimeZone(context, practitionerId);
   const settings = getNotificationSettings(context, practitionerId);
   return (row: NotificationRow): Notification => ({

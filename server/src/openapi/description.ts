@@ -32,4 +32,5 @@ are retried under the same \`webhook-id\` until a 2xx reply.
 
 export const REFUSAL_DESCRIPTION =
   'A refusal. 401: no token, or the wrong kind. 404: missing, or not yours. 409: the wrong state. ' +
-  '413: too large. 422: an invalid value. 429: wait for Retry-After seconds.';
+  '413: too large. 422: an invalid value. 429: wait for Retry-After seconds. ' +
+  'Sign-in also uses 400 for a wrong or expired code, and 503 for a code that could not be sent.';

@@ -1,5 +1,5 @@
 import { idSchema } from '@loupe/domain/api/fields';
-import { bookingSchema, bookingStatusSchema } from '@loupe/domain/bookings/schemas';
+import { actorSchema, bookingSchema, bookingStatusSchema } from '@loupe/domain/bookings/schemas';
 import { messageSchema } from '@loupe/domain/chat/schemas';
 import { z } from 'zod';
 
@@ -10,22 +10,22 @@ export type Sms = z.infer<typeof smsSchema>;
 const refundReasonSchema = z.enum(['declined', 'expired', 'cancelled', 'no_show', 'office_refund']);
 export type RefundReasonCode = z.infer<typeof refundReasonSchema>;
 
-const bookingFactsSchema = z.object({
+const bookingEventSchema = z.object({
   bookingId: idSchema,
-  by: bookingSchema.shape.outcome.unwrap().shape.by,
+  by: actorSchema,
   attendance: bookingSchema.shape.attendance,
 });
-const prescriptionFactsSchema = z.object({ bookingId: idSchema, prescriptionId: idSchema });
+const prescriptionEventSchema = z.object({ bookingId: idSchema, prescriptionId: idSchema });
 
 /** The data of each webhook event: ids, states and reason codes, never typed text. */
 export const platformEventSchemas = {
-  'booking.updated': bookingFactsSchema.extend({ status: bookingStatusSchema }),
-  'refund.requested': bookingFactsSchema.extend({
+  'booking.updated': bookingEventSchema.extend({ status: bookingStatusSchema }),
+  'refund.requested': bookingEventSchema.extend({
     amountMinor: z.int(),
     reason: refundReasonSchema,
   }),
-  'prescription.shared': prescriptionFactsSchema.extend({ replacesId: idSchema.nullable() }),
-  'prescription.voided': prescriptionFactsSchema,
+  'prescription.shared': prescriptionEventSchema.extend({ replacesId: idSchema.nullable() }),
+  'prescription.voided': prescriptionEventSchema,
   'message.new': z.object({
     bookingId: idSchema,
     messageId: idSchema,

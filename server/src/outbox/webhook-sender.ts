@@ -34,7 +34,8 @@ export function createWebhookSender(url: string, secret: string) {
       'webhook-signature': signer.sign(messageId, sentAt, body),
     };
     const status = await postBody(new URL(url), headers, body);
-    if (status < 200 || status > 299)
+    if (status < 200 || status > 299) {
       throw new Error(`Webhook receiver replied with status ${status}`);
+    }
   };
 }

@@ -29,11 +29,11 @@ export function savePatient(context: Context, id: string, input: PatientInput): 
   context.db.runTransaction(() => {
     const changedRowCount = context.db.runStatement(
       `INSERT INTO patients (id, firstName, age, sex, fullName, allergies)
-     VALUES (:id, :firstName, :age, :sex, :fullName, :allergies)
-     ON CONFLICT DO UPDATE SET
-       firstName = :firstName, age = :age, sex = :sex, fullName = :fullName, allergies = :allergies
-     WHERE (firstName, age, sex, fullName, allergies)
-       IS NOT (:firstName, :age, :sex, :fullName, :allergies)`,
+       VALUES (:id, :firstName, :age, :sex, :fullName, :allergies)
+       ON CONFLICT DO UPDATE SET
+         firstName = :firstName, age = :age, sex = :sex, fullName = :fullName, allergies = :allergies
+       WHERE (firstName, age, sex, fullName, allergies)
+         IS NOT (:firstName, :age, :sex, :fullName, :allergies)`,
       patient,
     );
     if (changedRowCount > 0) recordPatientChange(context, id);

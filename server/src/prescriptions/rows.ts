@@ -28,7 +28,7 @@ export type PrescriptionRow = PartyIds &
 
 // A shared prescription keeps the zone that it was shared in, so that its date never moves.
 export const SELECT_PRESCRIPTIONS = `
-  SELECT prescriptions.*, coalesce(sharedTimeZone, timeZone) AS timeZone
+  SELECT prescriptions.*, COALESCE(sharedTimeZone, timeZone) AS timeZone
   FROM prescriptions JOIN practitioners ON practitioners.id = practitionerId`;
 
 function getCurrentParties(context: Context, ids: PartyIds): Parties {

@@ -78,8 +78,9 @@ export function voidPrescription(
        WHERE id = :id`,
       { id, reason, now: context.getNow() },
     );
-    if (state === 'current')
+    if (state === 'current') {
       detachCorrection(context, getBooking(context, practitioner, bookingId));
+    }
     enqueuePlatformEvent(context, 'prescription.voided', { bookingId, prescriptionId: id });
     recordPrescriptionChange(context, bookingId, {
       type: 'prescription_voided',

@@ -32,7 +32,11 @@ export function createTemplate(
   practitionerId: string,
   input: TemplateInput,
 ): Template {
-  if (listTemplates(context, practitionerId).length >= MAX_TEMPLATE_COUNT) {
+  const templateCount = context.db.getNumber(
+    'SELECT COUNT(*) FROM prescription_templates WHERE practitionerId = :practitionerId',
+    { practitionerId },
+  );
+  if (templateCount >= MAX_TEMPLATE_COUNT) {
     const message = `You can keep up to ${MAX_TEMPLATE_COUNT} templates. Delete one first.`;
     throw createConflictError('too_many_templates', message);
   }

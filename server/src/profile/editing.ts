@@ -4,16 +4,14 @@ import {
   needsSubmission,
 } from '@loupe/domain/profile/rules';
 import type { Practitioner, ProfileUpdate } from '@loupe/domain/profile/schemas';
-import { isKnownTimeZone, toLocalDate } from '@loupe/domain/time/zone';
+import { toLocalDate } from '@loupe/domain/time/zone';
 
 import type { Context } from '../context';
 import { assertAllowed, createConflictError, createInvalidFieldError } from '../http/refusals';
 import { createNotification } from '../notifications/notifications';
 import { replaceImages } from './images';
-import { getPractitioner, getPractitionerRow } from './practitioners';
-
-// Intl accepts these ambiguous names, and reads BST as Bangladesh's time.
-const ZONE_ABBREVIATION = /^(?!UTC|GMT)[a-z]{3}$/i;
+import { getPractitioner, getPractitionerRow, getPractitionerStatus } from './practitioners';
+import { isKnownTimeZone } from './time-zones';
 
 export function acceptTerms(context: Context, id: string): Practitioner {
   context.db.runStatement(
@@ -25,7 +23,7 @@ export function acceptTerms(context: Context, id: string): Practitioner {
 
 export function saveProfile(context: Context, id: string, update: ProfileUpdate): Practitioner {
   const { baseRevision, ...input } = update;
-  if (!isKnownTimeZone(input.timeZone) || ZONE_ABBREVIATION.test(input.timeZone)) {
+  if (!isKnownTimeZone(input.timeZone)) {
     throw createInvalidFieldError('timeZone', 'Choose a time zone such as Asia/Kolkata.');
   }
   const today = toLocalDate(context.getNow(), input.timeZone);
@@ -77,7 +75,7 @@ export function submitProfile(context: Context, id: string): Practitioner {
 
 /** Invalidates any review in progress, and sends an approved profile back to review. */
 export function recordCredentialChange(context: Context, id: string): void {
-  const wasApproved = getPractitionerRow(context, id).status === 'approved';
+  const wasApproved = getPractitionerStatus(context, id) === 'approved';
   context.db.runStatement(
     `UPDATE practitioners
      SET revision = revision + 1, status = IIF(status = 'approved', 'pending', status)

@@ -4,13 +4,14 @@ import type {
   PractitionerStatus,
   PublicPractitioner,
 } from '@loupe/domain/profile/schemas';
-import { isKnownTimeZone, toInstant, toNullableInstant } from '@loupe/domain/time/zone';
+import { toInstant, toNullableInstant } from '@loupe/domain/time/zone';
 import { randomUUID } from 'node:crypto';
 
 import type { Context } from '../context';
 import { buildPage, getPageParams } from '../db/paging';
 import { getFileUrl } from '../files/storage';
 import { createNotFoundError } from '../http/refusals';
+import { isKnownTimeZone } from './time-zones';
 
 export type PractitionerRow = Omit<
   PublicPractitioner,

@@ -1,5 +1,8 @@
 import type { TimeZoneOption } from '@loupe/domain/profile/schemas';
 
+// Intl accepts these ambiguous names, and reads BST as Bangladesh's time.
+const ZONE_ABBREVIATION = /^(?!UTC|GMT)[a-z]{3}$/i;
+
 // Cached because it constructs over 400 Intl formatters.
 let timeZones: TimeZoneOption[] | undefined;
 
@@ -10,6 +13,15 @@ export function listTimeZones(): TimeZoneOption[] {
     name: getZoneName(id),
   }));
   return timeZones;
+}
+
+export function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return !ZONE_ABBREVIATION.test(timeZone);
+  } catch {
+    return false;
+  }
 }
 
 function getZoneName(timeZone: string): string {

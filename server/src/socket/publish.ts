@@ -15,3 +15,12 @@ export function publishEvent<Name extends ServerEventName>(
     for (const { socket } of connections.listConnections(recipient)) sendEvent(socket, event, data);
   });
 }
+
+export function publishToPractitioner<Name extends ServerEventName>(
+  context: Context,
+  practitionerId: string,
+  event: Name,
+  data: ServerEvents[Name],
+): void {
+  publishEvent(context, { role: 'practitioner', id: practitionerId }, event, data);
+}

@@ -72,10 +72,10 @@ export function closeTicket(context: Context, caller: { role: 'office' }, id: st
 }
 
 function countOpenTickets({ db }: Context, practitionerId: string): number {
-  return db.getRows(
-    "SELECT 1 FROM tickets WHERE practitionerId = :practitionerId AND status = 'open'",
+  return db.getNumber(
+    "SELECT COUNT(*) FROM tickets WHERE practitionerId = :practitionerId AND status = 'open'",
     { practitionerId },
-  ).length;
+  );
 }
 
 function changeStatus(context: Context, { id, practitioner }: Ticket, status: TicketStatus): void {

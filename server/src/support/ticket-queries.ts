@@ -4,7 +4,7 @@ import { type Ticket, type TicketReply, ticketStatusSchema } from '@loupe/domain
 import { toInstant } from '@loupe/domain/time/zone';
 
 import type { Context } from '../context';
-import { buildPage, getPageParams } from '../db/paging';
+import { buildPage, getPageParams, getSequenceKey, listRowsOfStatuses } from '../db/paging';
 import { createNotFoundError } from '../http/refusals';
 
 export type TicketCaller = { role: 'practitioner'; id: string } | { role: 'office' };
@@ -33,36 +33,28 @@ export function getTicket(context: Context, caller: TicketCaller, id: string): T
   return toTicket(context, row);
 }
 
-export function listTickets(context: Context, practitionerId: string, query: PageQuery) {
+export function listTickets(
+  context: Context,
+  practitionerId: string,
+  query: PageQuery,
+): Page<Ticket> {
   const rows = context.db.getRows<TicketRow>(
     `${SELECT_TICKETS} WHERE practitionerId = :practitionerId AND sequence < :cursorValue
      ORDER BY sequence DESC LIMIT +:limit`,
     { ...getPageParams(query, 'descending'), practitionerId },
   );
-  return buildTicketPage(context, rows, query);
+  return buildPage(rows, query, getSequenceKey, (row) => toTicket(context, row));
 }
 
-export function listOfficeTickets(context: Context, query: OfficeTicketQuery) {
-  // With `status IN (…)`, SQLite reads every matching row to sort them. One status is an index range.
-  const rows = (query.status ?? ticketStatusSchema.options)
-    .flatMap((status) =>
-      context.db.getRows<TicketRow>(
-        `${SELECT_TICKETS} WHERE tickets.status = :status AND sequence > :cursorValue
-         ORDER BY sequence LIMIT +:limit`,
-        { ...getPageParams(query, 'ascending'), status },
-      ),
-    )
-    .sort((first, second) => first.sequence - second.sequence);
-  return buildTicketPage(context, rows, query);
-}
-
-function buildTicketPage(context: Context, rows: TicketRow[], query: PageQuery): Page<Ticket> {
-  return buildPage(
-    rows,
-    query,
-    (row) => [row.sequence, row.id],
-    (row) => toTicket(context, row),
+export function listOfficeTickets(context: Context, query: OfficeTicketQuery): Page<Ticket> {
+  const rows = listRowsOfStatuses(query.status ?? ticketStatusSchema.options, (status) =>
+    context.db.getRows<TicketRow>(
+      `${SELECT_TICKETS} WHERE tickets.status = :status AND sequence > :cursorValue
+       ORDER BY sequence LIMIT +:limit`,
+      { ...getPageParams(query, 'ascending'), status },
+    ),
   );
+  return buildPage(rows, query, getSequenceKey, (row) => toTicket(context, row));
 }
 
 function toTicket({ db }: Context, row: TicketRow): Ticket {

@@ -14,15 +14,19 @@ const SEPARATOR_PATTERN = '[\\s./-]*';
 export function encryptAccountNumber(
   { config }: Pick<Context, 'config'>,
   accountId: string,
-  number: string,
-) {
+  accountNumber: string,
+): Buffer {
   const iv = randomBytes(IV_LENGTH);
   const cipher = createCipheriv(ALGORITHM, deriveKey(config.secretKey, KEY_PURPOSE), iv);
   cipher.setAAD(Buffer.from(accountId));
-  return Buffer.concat([iv, cipher.update(number), cipher.final(), cipher.getAuthTag()]);
+  return Buffer.concat([iv, cipher.update(accountNumber), cipher.final(), cipher.getAuthTag()]);
 }
 
-export function decryptAccountNumber({ config }: Context, accountId: string, value: Buffer) {
+export function decryptAccountNumber(
+  { config }: Context,
+  accountId: string,
+  value: Buffer,
+): string {
   const iv = value.subarray(0, IV_LENGTH);
   const decipher = createDecipheriv(ALGORITHM, deriveKey(config.secretKey, KEY_PURPOSE), iv);
   decipher.setAAD(Buffer.from(accountId));

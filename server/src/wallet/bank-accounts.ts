@@ -14,7 +14,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Context } from '../context';
 import { generateReference } from '../crypto';
-import { buildPage, getPageParams } from '../db/paging';
+import { buildPage, getPageParams, getSequenceKey } from '../db/paging';
 import {
   assertAllowed,
   createConflictError,
@@ -22,7 +22,7 @@ import {
   createRateLimitError,
 } from '../http/refusals';
 import { parseInput } from '../http/validation';
-import { publishEvent } from '../socket/publish';
+import { publishToPractitioner } from '../socket/publish';
 import { decryptAccountNumber, encryptAccountNumber } from './account-number';
 import { notifyBankAccountAdded } from './notifications';
 import { findLatestWithdrawal } from './withdrawals';
@@ -42,7 +42,7 @@ export function listBankAccounts(
   query: PageQuery,
 ): Page<BankAccount> {
   const rows = listBankAccountRows(context, practitionerId, query);
-  return buildPage(rows, query, (row) => [row.sequence, row.id], toBankAccount);
+  return buildPage(rows, query, getSequenceKey, toBankAccount);
 }
 
 export function addBankAccount(
@@ -68,7 +68,7 @@ export function addBankAccount(
     assertWithinDailyLimit(context, practitionerId);
 
     const account = insertBankAccount(context, practitionerId, input);
-    publishBankAccount(context, practitionerId, account.id);
+    publishToPractitioner(context, practitionerId, 'bank_account.updated', { id: account.id });
     notifyBankAccountAdded(context, practitionerId, account);
     return account;
   });
@@ -87,13 +87,8 @@ export function removeBankAccount(context: Context, practitionerId: string, id: 
       { id, practitionerId, now: context.getNow() },
     );
     if (changedRowCount === 0) throw createNotFoundError('bank account');
-    publishBankAccount(context, practitionerId, id);
+    publishToPractitioner(context, practitionerId, 'bank_account.updated', { id });
   });
-}
-
-function publishBankAccount(context: Context, practitionerId: string, id: string): void {
-  const recipient = { role: 'practitioner', id: practitionerId } as const;
-  publishEvent(context, recipient, 'bank_account.updated', { id });
 }
 
 function listBankAccountRows({ db }: Context, practitionerId: string, query: PageQuery) {
@@ -110,15 +105,15 @@ function listBankAccountRows({ db }: Context, practitionerId: string, query: Pag
 }
 
 function assertWithinDailyLimit(context: Context, practitionerId: string): void {
-  const windowStart = context.getNow() - DAY_MS;
-  const additions = context.db.getRow<{ count: number; firstCreatedAt: number }>(
-    `SELECT COUNT(*) AS count, MIN(createdAt) AS firstCreatedAt FROM bank_accounts
-     WHERE practitionerId = :practitionerId AND createdAt > :windowStart`,
-    { practitionerId, windowStart },
+  // A full day admits an addition again when its oldest addition leaves it.
+  const retryAfterMs = context.db.getNumber(
+    `SELECT MIN(createdAt) - :windowStart FROM bank_accounts
+     WHERE practitionerId = :practitionerId AND createdAt > :windowStart
+     HAVING COUNT(*) >= :maxCount`,
+    { practitionerId, windowStart: context.getNow() - DAY_MS, maxCount: MAX_ADDITIONS_PER_DAY },
   );
-  if (!additions || additions.count < MAX_ADDITIONS_PER_DAY) return;
+  if (retryAfterMs === 0) return;
   const message = `You can add ${MAX_ADDITIONS_PER_DAY} bank accounts a day. Try again tomorrow.`;
-  const retryAfterMs = additions.firstCreatedAt - windowStart;
   throw createRateLimitError({ code: 'too_many_requests', message }, retryAfterMs);
 }
 

@@ -51,11 +51,15 @@ export function postRefund(context: Context, bookingId: string): number {
   return earning.netMinor;
 }
 
-export function postWithdrawal(context: Context, source: WithdrawalSource, amountMinor: number) {
+export function postWithdrawal(
+  context: Context,
+  source: WithdrawalSource,
+  amountMinor: number,
+): void {
   appendEntry(context, source, 'withdrawal', -amountMinor);
 }
 
-export function postReturn(context: Context, source: WithdrawalSource, amountMinor: number) {
+export function postReturn(context: Context, source: WithdrawalSource, amountMinor: number): void {
   appendEntry(context, source, 'return', amountMinor);
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@loupe/domain/wallet/schemas';
 
 import type { Context } from '../context';
-import { buildPage, getPageParams } from '../db/paging';
+import { buildPage, getPageParams, getSequenceKey, listRowsOfStatuses } from '../db/paging';
 import { assertAllowed, createNotFoundError } from '../http/refusals';
 import { decryptAccountNumber, maskAccountNumber } from './account-number';
 import { postReturn } from './ledger';
@@ -50,20 +50,14 @@ export function listPayouts(
   context: Context,
   query: PageQuery & { status?: WithdrawalStatus[] },
 ): Page<OfficeWithdrawal> {
-  // One index range for each status, merged here, keeps the cost independent of the table's size.
-  const rows = (query.status ?? withdrawalStatusSchema.options).flatMap((status) =>
+  const rows = listRowsOfStatuses(query.status ?? withdrawalStatusSchema.options, (status) =>
     context.db.getRows<PayoutRow>(
       `${SELECT_PAYOUTS} WHERE withdrawals.status = :status AND withdrawals.sequence > :cursorValue
        ORDER BY withdrawals.sequence LIMIT +:limit`,
       { ...getPageParams(query, 'ascending'), status },
     ),
   );
-  return buildPage(
-    rows.sort((first, second) => first.sequence - second.sequence),
-    query,
-    (row) => [row.sequence, row.id],
-    (row) => toOfficeWithdrawal(context, row),
-  );
+  return buildPage(rows, query, getSequenceKey, (row) => toOfficeWithdrawal(context, row));
 }
 
 export function updatePayout(context: Context, id: string, input: PayoutUpdate): OfficeWithdrawal {

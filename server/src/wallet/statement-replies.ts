@@ -7,10 +7,8 @@ import {
   renderStatementStart,
   type StatementHeading,
 } from '@loupe/domain/wallet/statement-html';
-import compression from 'compression';
 import type { Response } from 'express';
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
 
 import type { Context } from '../context';
 import type { ResponseWriter } from '../http/endpoint';
@@ -18,9 +16,6 @@ import { assertAllowed } from '../http/refusals';
 import { getPractitionerRow } from '../profile/practitioners';
 import { readStatement, type Statement } from './statement';
 import { generateStatementCsv } from './statement-csv';
-
-// A busy year is megabytes of text, which would time out on a weak connection.
-const enableCompression = promisify(compression());
 
 export function createCsvWriter(
   context: Context,
@@ -53,7 +48,6 @@ async function* generateStatementHtml(statement: Statement & StatementHeading) {
 }
 
 async function sendChunks(response: Response, chunks: AsyncIterable<string>): Promise<void> {
-  await enableCompression(response.req, response);
   try {
     await pipeline(chunks, response);
   } catch (error) {

@@ -46,8 +46,8 @@ async function* readEntryBatches({ db }: Context, range: EntryRange) {
        LEFT JOIN bank_accounts ON bank_accounts.id = withdrawals.bankAccountId
        WHERE entry.practitionerId = :practitionerId AND entry.postedOn BETWEEN :from AND :to
          AND entry.sequence > :afterSequence AND entry.sequence <= :lastSequence
-       ORDER BY entry.postedOn, entry.sequence LIMIT ${BATCH_SIZE}`,
-      { ...range, ...cursor },
+       ORDER BY entry.postedOn, entry.sequence LIMIT +:limit`,
+      { ...range, ...cursor, limit: BATCH_SIZE },
     );
     const lastRow = rows.at(-1);
     if (!lastRow) return;

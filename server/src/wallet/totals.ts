@@ -93,7 +93,7 @@ export function getMonthlyHistory(
     ...getPeriodSummary(context, practitionerId, getMonthPeriod(month)),
   }));
   const firstEntry = context.db.getRow<{ month: string }>(
-    `SELECT substr(postedOn, 1, 7) AS month FROM ledger_entries
+    `SELECT SUBSTR(postedOn, 1, 7) AS month FROM ledger_entries
      WHERE practitionerId = :practitionerId ORDER BY postedOn LIMIT 1`,
     { practitionerId },
   );

@@ -5,7 +5,7 @@ import { getMonthPeriod } from '@loupe/domain/wallet/periods';
 import type { Transaction, VisitEarning, WithdrawalStatus } from '@loupe/domain/wallet/schemas';
 
 import type { Context } from '../context';
-import { buildPage, getPageParams } from '../db/paging';
+import { buildPage, getPageParams, getSequenceKey } from '../db/paging';
 import { getTimeZone } from '../profile/practitioners';
 import { ALL_DATES } from './totals';
 
@@ -61,7 +61,7 @@ export function listTransactions(
     { ...getPageParams(query, 'descending'), ...period, practitionerId },
   );
   const toItem = createTransactionMapper(context, practitionerId);
-  return buildPage(rows, query, (row) => [row.sequence, row.id], toItem);
+  return buildPage(rows, query, getSequenceKey, toItem);
 }
 
 export function listPendingEarnings(

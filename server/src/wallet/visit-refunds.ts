@@ -1,6 +1,6 @@
 import type { Booking } from '@loupe/domain/bookings/schemas';
 
-import { getBooking } from '../bookings/queries';
+import { getBookingById } from '../bookings/queries';
 import { requestRefund } from '../bookings/refunds';
 import { addTimelineEvent } from '../bookings/timeline';
 import { syncBooking } from '../bookings/transitions';
@@ -11,14 +11,13 @@ import { notifyVisitRefunded } from './notifications';
 
 /** The patient gets the full fee, and the practitioner gives up only the net earning. */
 export function refundVisit(context: Context, id: string, reason: string): Booking {
-  const { db } = context;
-  return db.runTransaction(() => {
-    const booking = getBooking(context, { role: 'office' }, id);
+  return context.db.runTransaction(() => {
+    const booking = getBookingById(context, id);
     if (booking.status !== 'completed') {
       const message = 'Only a completed visit can be refunded. Any other is refunded when it ends.';
       throw createConflictError('not_completed', message);
     }
-    if (db.getRow('SELECT 1 FROM refunds WHERE bookingId = :id', { id })) return booking;
+    if (booking.isRefunded) return booking;
 
     requestRefund(context, booking, 'office_refund', 'office');
     const netMinor = postRefund(context, id);

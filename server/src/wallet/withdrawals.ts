@@ -6,11 +6,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Context } from '../context';
 import { generateReference } from '../crypto';
-import { buildPage, getPageParams } from '../db/paging';
+import { buildPage, getPageParams, getSequenceKey } from '../db/paging';
 import { createRecordOnce } from '../http/idempotency';
 import { assertAllowed, createNotFoundError } from '../http/refusals';
 import { getPractitionerStatus } from '../profile/practitioners';
-import { publishEvent } from '../socket/publish';
+import { publishToPractitioner } from '../socket/publish';
 import { postWithdrawal } from './ledger';
 import { getWallet } from './totals';
 
@@ -44,7 +44,7 @@ export function listWithdrawals(
      ORDER BY withdrawals.sequence DESC LIMIT +:limit`,
     { ...getPageParams(query, 'descending'), practitionerId },
   );
-  return buildPage(rows, query, (row) => [row.sequence, row.id], toWithdrawal);
+  return buildPage(rows, query, getSequenceKey, toWithdrawal);
 }
 
 export function findLatestWithdrawal(context: Context, practitionerId: string) {
@@ -70,9 +70,8 @@ export function requestWithdrawal(
 
 /** Reads the practitioner's own view, so that the office's fields cannot reach the socket. */
 export function publishWithdrawal(context: Context, practitionerId: string, id: string): void {
-  const recipient = { role: 'practitioner', id: practitionerId } as const;
   const withdrawal = getWithdrawal(context, practitionerId, id);
-  publishEvent(context, recipient, 'withdrawal.updated', withdrawal);
+  publishToPractitioner(context, practitionerId, 'withdrawal.updated', withdrawal);
 }
 
 export function toWithdrawal(row: WithdrawalRow): Withdrawal {

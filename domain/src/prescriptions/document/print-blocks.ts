@@ -1,5 +1,5 @@
 import { type Html, html } from '../../text/html';
-import { renderParagraph } from './html-page';
+import { renderParagraph } from '../../text/html-page';
 import { type LabelledText, type PrescriptionDocument, QR_CODE_CAPTION } from './model';
 import { type Block, estimateLineCount, MAX_BLOCK_LINES, splitText } from './pagination';
 import { buildQrCode } from './qr-code';

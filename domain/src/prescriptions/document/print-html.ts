@@ -1,6 +1,6 @@
 import { html } from '../../text/html';
+import { renderHtmlPage, renderParagraph } from '../../text/html-page';
 import type { Prescription } from '../schemas';
-import { renderHtmlPage, renderParagraph } from './html-page';
 import { RESPONSIBILITY_NOTICE, toDocument } from './model';
 import { estimateLineCount, LINES_PER_PAGE, paginateBlocks } from './pagination';
 import { buildPrintBlocks } from './print-blocks';

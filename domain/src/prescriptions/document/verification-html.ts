@@ -1,9 +1,9 @@
 // The page that a pharmacist reaches from the QR code. Anyone who holds the paper can open it, so it
 // leaves out the patient's name and all free text that could describe them.
 import { Html, html } from '../../text/html';
+import { renderHtmlPage, renderParagraph } from '../../text/html-page';
 import { formatProduct, listDirections } from '../medicine-line';
 import type { MedicineLine, Prescription } from '../schemas';
-import { renderHtmlPage, renderParagraph } from './html-page';
 import { RESPONSIBILITY_NOTICE, toDocument } from './model';
 
 const PAGE_TITLE = 'Loupe prescription check';

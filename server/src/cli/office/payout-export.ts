@@ -24,8 +24,9 @@ export async function exportPayouts(filePath: string, options: ExportOptions): P
   const total = formatExactMoney(totalMinor, currency);
   printLine(`Wrote batch ${id} to ${filePath}: ${formatCount(items.length, 'payout')}, ${total}.`);
   for (const { wasAccountEverPaid, holderName, accountLast4 } of items) {
-    if (!wasAccountEverPaid)
+    if (!wasAccountEverPaid) {
       printLine(`Never paid before: ${holderName}, account ending ${accountLast4}.`);
+    }
   }
   if (processingCount > items.length) {
     printLine(`Left out ${processingCount - items.length} whose practitioner is now suspended.`);

@@ -1,4 +1,4 @@
-import { Html, html } from '../../text/html';
+import { Html, html } from './html';
 
 // Only the device's own fonts are used, so the page loads nothing and covers every script.
 const BASE_STYLES = new Html(`
