@@ -17,8 +17,9 @@ export function loadRoom({ db }: Context, bookingId: string): CallRoom {
 export function saveProgress(context: Context, room: CallRoom): void {
   const { bookingId, timeTogetherMs } = room;
   context.db.runStatement(
-    `INSERT OR REPLACE INTO calls (bookingId, timeTogetherMs)
-     VALUES (:bookingId, :timeTogetherMs)`,
+    `INSERT INTO calls (bookingId, timeTogetherMs) VALUES (:bookingId, :timeTogetherMs)
+     ON CONFLICT DO UPDATE SET timeTogetherMs = :timeTogetherMs
+     WHERE timeTogetherMs <> :timeTogetherMs`,
     { bookingId, timeTogetherMs },
   );
   if (isCompletionDue(getBookingById(context, bookingId), timeTogetherMs)) {
