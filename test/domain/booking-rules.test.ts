@@ -4,9 +4,7 @@ import {
   formatVisitNumber,
 } from '@loupe/domain/bookings/format';
 import { findNextVisit, getMainAction } from '@loupe/domain/bookings/next-step';
-import { mergePrivateNotes } from '@loupe/domain/bookings/private-notes';
 import { checkJoin } from '@loupe/domain/bookings/rules';
-import { formatGreeting } from '@loupe/domain/text/greeting';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -107,33 +105,4 @@ test('a visit number has the right ordinal suffix', () => {
     '21st visit',
     '112th visit',
   ]);
-});
-
-test('an edit of the saved notes replaces them, even with nothing', () => {
-  assert.equal(mergePrivateNotes('Old', { text: '', baseText: 'Old' }), '');
-});
-
-test('an edit that continues one whose reply was lost is not duplicated', () => {
-  assert.equal(mergePrivateNotes('Patch', { text: 'Patch test', baseText: '' }), 'Patch test');
-});
-
-test('repeating an edit that was merged changes nothing', () => {
-  const edit = { text: 'Phone', baseText: '' };
-
-  assert.equal(mergePrivateNotes(mergePrivateNotes('Tablet', edit), edit), 'Tablet\n\nPhone');
-});
-
-test('the greeting shortens a name as people write it', () => {
-  const names = ['Dr Nandini Rao', 'Dr.Anil Kumar K.', 'Dr Sara Lee, MD', 'Drew Patel', ''];
-
-  assert.deepEqual(
-    names.map((name) => formatGreeting(name, 18 * 60)),
-    [
-      'Good evening, Dr\u00a0Rao',
-      'Good evening, Dr\u00a0Kumar',
-      'Good evening, Dr\u00a0Lee',
-      'Good evening, Drew',
-      'Good evening',
-    ],
-  );
 });

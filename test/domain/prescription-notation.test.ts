@@ -46,15 +46,13 @@ test('safe notation, times and ordinary words are left alone', () => {
     'at 8.30 pm',
     'from 10.10.2027',
     '3 months',
-  ];
-  texts.push(
     'Use with food',
     'under occlusion',
     'drug',
     'UV light',
     'made in the U.S.',
     'مرتين يوميا',
-  );
+  ];
 
   assert.deepEqual(texts.flatMap(findNotationIssues), []);
 });

@@ -1,3 +1,4 @@
+import { formatGreeting } from '@loupe/domain/text/greeting';
 import { html } from '@loupe/domain/text/html';
 import { normalizeSearchText } from '@loupe/domain/text/search';
 import assert from 'node:assert/strict';
@@ -37,4 +38,19 @@ for (const [stored, typed] of EQUIVALENT_SEARCH_TEXTS) {
 
 test('search distinguishes Devanagari vowel signs', () => {
   assert.notEqual(normalizeSearchText('मीरा'), normalizeSearchText('मोर'));
+});
+
+test('the greeting shortens a name as people write it', () => {
+  const names = ['Dr Nandini Rao', 'Dr.Anil Kumar K.', 'Dr Sara Lee, MD', 'Drew Patel', ''];
+
+  assert.deepEqual(
+    names.map((name) => formatGreeting(name, 18 * 60)),
+    [
+      'Good evening, Dr\u00a0Rao',
+      'Good evening, Dr\u00a0Kumar',
+      'Good evening, Dr\u00a0Lee',
+      'Good evening, Drew',
+      'Good evening',
+    ],
+  );
 });

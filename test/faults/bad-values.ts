@@ -34,7 +34,7 @@ export const BAD_TEXTS = [
   encodeCursor('-1:{}'),
 ];
 
-export const BAD_VALUES = [
+const BAD_VALUES = [
   ...BAD_TEXTS,
   '\uD800',
   undefined,

@@ -6,7 +6,7 @@ import { WebSocket } from 'ws';
 
 import { createRequestedBooking } from '../support/bookings';
 import { sharePrescription } from '../support/prescriptions';
-import { createImageForm } from '../support/uploads';
+import { uploadImage } from '../support/uploads';
 
 const MESSAGE_COUNT = 5;
 
@@ -97,7 +97,7 @@ async function advanceWithdrawal({ server, practitioner, account }, expectRow) {
 }
 
 async function uploadPhoto({ practitioner }, expectRow) {
-  const { url } = await practitioner.post('/files', await createImageForm());
+  const url = await uploadImage(practitioner);
   expectRow('files', { id: url.split('/').at(-1) });
 }
 

@@ -1,6 +1,8 @@
 import { getJoinWindow } from '@loupe/domain/bookings/lifecycle';
 
-import type { Practice } from '../support/bookings';
+import { createPatientClient, PATIENT, type Practice } from '../support/bookings';
+import { createApprovedPractitioner } from '../support/practitioners';
+import type { TestServer } from '../support/test-server';
 
 export const CANCELLATION_REASON = 'A family emergency';
 
@@ -46,6 +48,15 @@ export async function countNotifications({ practitioner }: Practice, title: stri
 export function closeJoinWindow({ server }: Practice, booking: any) {
   server.setTime(getJoinWindow(booking).closesAt);
 }
+
+/** Each function returns a client of a user who has no part in the default booking. */
+export const OTHER_USERS = {
+  'another practitioner': (server: TestServer) => createApprovedPractitioner(server),
+  'another patient': async (server: TestServer) => {
+    await server.platform.put('/platform/patients/patient-2', PATIENT);
+    return createPatientClient(server, 'patient-2');
+  },
+};
 
 export async function sharePrescription({ practitioner }: Practice, booking: { id: string }) {
   const draft = { diagnosis: 'Hand eczema', advice: 'Wear gloves for wet work.' };

@@ -19,14 +19,14 @@ async function getStatus(server, booking) {
 }
 
 /** Starts a server on a copy of what `server` has committed, which is what a crash leaves. */
-async function startAfterCrash(t, server) {
+async function startAfterCrash(testContext, server) {
   const databasePath = path.join(server.config.filesDirectory, 'snapshot.db');
   server.getContext().db.runStatement('VACUUM INTO :databasePath', { databasePath });
   const recoveredServer = await startTestServer({
     databasePath,
     secretKey: server.config.secretKey,
   });
-  t.after(() => recoveredServer.close());
+  testContext.after(() => recoveredServer.close());
   recoveredServer.setTime(server.getNow() + MINUTE_MS);
   return recoveredServer;
 }

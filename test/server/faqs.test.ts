@@ -10,8 +10,8 @@ async function listFaqs(testContext, options?) {
   return (await practitioner.get('/faqs?limit=100')).items;
 }
 
-test('FAQs are paged in order', async (testContext) => {
-  const practitioner = await signIn(await setUpServer(testContext));
+test('FAQs are paged in order', async (t) => {
+  const practitioner = await signIn(await setUpServer(t));
 
   const { nextCursor } = await practitioner.get('/faqs?limit=2');
   const { items } = await practitioner.get(`/faqs?limit=2&cursor=${nextCursor}`);
@@ -19,14 +19,14 @@ test('FAQs are paged in order', async (testContext) => {
   assert.deepEqual([items[0].order, items[1].order], [3, 4]);
 });
 
-test("answers quote the deployment's commission and currency", async (testContext) => {
-  const faqs = await listFaqs(testContext, { currency: 'JPY', commissionBps: 1750 });
+test("answers quote the deployment's commission and currency", async (t) => {
+  const faqs = await listFaqs(t, { currency: 'JPY', commissionBps: 1750 });
 
   assert.match(JSON.stringify(faqs), /17\.5% commission.*from ¥500 up/);
 });
 
-test('search puts the answer to a typed question first', async (testContext) => {
-  const faqs = await listFaqs(testContext);
+test('search puts the answer to a typed question first', async (t) => {
+  const faqs = await listFaqs(t);
   const expectedQuestions = {
     '  COMMISSION ': 'When do I get paid, and what is the commission?',
     'Why did my withdrawal fail?': 'What if a withdrawal fails?',
@@ -42,8 +42,8 @@ test('search puts the answer to a typed question first', async (testContext) => 
   }
 });
 
-test('a blank search keeps every FAQ in order', async (testContext) => {
-  const faqs = await listFaqs(testContext);
+test('a blank search keeps every FAQ in order', async (t) => {
+  const faqs = await listFaqs(t);
 
   assert.deepEqual(searchFaqs(faqs, '  '), faqs);
 });

@@ -5,8 +5,8 @@ import { test } from 'node:test';
 
 import { setUpServer } from '../support/test-server';
 
-test("the terms need no token and quote the deployment's commission", async (testContext) => {
-  const server = await setUpServer(testContext, { commissionBps: 1750 });
+test("the terms need no token and quote the deployment's commission", async (t) => {
+  const server = await setUpServer(t, { commissionBps: 1750 });
 
   const { headers, body } = await server.anonymous.sendRequest('GET', '/legal/terms');
 
@@ -14,8 +14,8 @@ test("the terms need no token and quote the deployment's commission", async (tes
   assert.match(body, /commission of 17\.5%/);
 });
 
-test("an operator's file replaces only its own page", async (testContext) => {
-  const server = await setUpServer(testContext);
+test("an operator's file replaces only its own page", async (t) => {
+  const server = await setUpServer(t);
   const filePath = path.join(server.config.filesDirectory, 'terms.html');
   writeFileSync(filePath, '<h1>नियम</h1>');
 

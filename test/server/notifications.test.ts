@@ -16,8 +16,8 @@ async function setUpInbox(testContext, titles = []) {
   return { ...practice, ids: items.map(({ id }) => id).reverse() };
 }
 
-test('notifications are paged newest first', async (testContext) => {
-  const { practitioner } = await setUpInbox(testContext, ['A', 'B', 'C']);
+test('notifications are paged newest first', async (t) => {
+  const { practitioner } = await setUpInbox(t, ['A', 'B', 'C']);
 
   const firstPage = await practitioner.get('/notifications?limit=2');
   const lastPage = await practitioner.get(`/notifications?cursor=${firstPage.nextCursor}`);
@@ -26,8 +26,8 @@ test('notifications are paged newest first', async (testContext) => {
   assert.deepEqual(titles, [['C', 'B'], ['A']]);
 });
 
-test('marking one notification read leaves the others unread', async (testContext) => {
-  const inbox = await setUpInbox(testContext, ['A', 'B']);
+test('marking one notification read leaves the others unread', async (t) => {
+  const inbox = await setUpInbox(t, ['A', 'B']);
 
   const summary = await inbox.practitioner.post(`/notifications/${inbox.ids[1]}/read`);
 
@@ -35,16 +35,16 @@ test('marking one notification read leaves the others unread', async (testContex
   assert.deepEqual(await listUnreadTitles(inbox), ['A']);
 });
 
-test('marking all read leaves out what arrived after upToId', async (testContext) => {
-  const inbox = await setUpInbox(testContext, ['A', 'B', 'C']);
+test('marking all read leaves out what arrived after upToId', async (t) => {
+  const inbox = await setUpInbox(t, ['A', 'B', 'C']);
 
   await inbox.practitioner.post('/notifications/read', { upToId: inbox.ids[1] });
 
   assert.deepEqual(await listUnreadTitles(inbox), ['C']);
 });
 
-test('marking a target read leaves other targets unread', async (testContext) => {
-  const inbox = await setUpInbox(testContext, ['A']);
+test('marking a target read leaves other targets unread', async (t) => {
+  const inbox = await setUpInbox(t, ['A']);
   sendNotification(inbox, { title: 'B', targetRoute: '/profile' });
 
   await inbox.practitioner.post('/notifications/read', { targetRoute: '/profile' });
@@ -52,8 +52,8 @@ test('marking a target read leaves other targets unread', async (testContext) =>
   assert.deepEqual(await listUnreadTitles(inbox), ['A']);
 });
 
-test("one practitioner cannot mark another's notifications read", async (testContext) => {
-  const inbox = await setUpInbox(testContext, ['A']);
+test("one practitioner cannot mark another's notifications read", async (t) => {
+  const inbox = await setUpInbox(t, ['A']);
   const other = await signIn(inbox.server);
 
   await other.post('/notifications/read');
@@ -63,15 +63,15 @@ test("one practitioner cannot mark another's notifications read", async (testCon
   assert.deepEqual(await listUnreadTitles(inbox), ['A']);
 });
 
-test('the unread count stops at 100, and marking all read clears it', async (testContext) => {
-  const { practitioner } = await setUpInbox(testContext, Array(150).fill('A'));
+test('the unread count stops at 100, and marking all read clears it', async (t) => {
+  const { practitioner } = await setUpInbox(t, Array(150).fill('A'));
 
   assert.equal((await practitioner.get('/notifications/unread')).count, 100);
   assert.equal((await practitioner.post('/notifications/read')).count, 0);
 });
 
-test('a settings change keeps the settings that it does not name', async (testContext) => {
-  const { practitioner } = await setUpInbox(testContext);
+test('a settings change keeps the settings that it does not name', async (t) => {
+  const { practitioner } = await setUpInbox(t);
 
   await practitioner.put('/me/notification-settings', { requestSms: false });
   await practitioner.put('/me/notification-settings', { messageAlerts: false });
@@ -86,8 +86,8 @@ test('a settings change keeps the settings that it does not name', async (testCo
 });
 
 for (const body of [{ requestSms: 'false' }, { accountAlerts: false }]) {
-  test(`the settings change ${JSON.stringify(body)} is refused`, async (testContext) => {
-    const { practitioner } = await setUpInbox(testContext);
+  test(`the settings change ${JSON.stringify(body)} is refused`, async (t) => {
+    const { practitioner } = await setUpInbox(t);
 
     const reply = await practitioner.sendRequest('PUT', '/me/notification-settings', body);
 
@@ -96,8 +96,8 @@ for (const body of [{ requestSms: 'false' }, { accountAlerts: false }]) {
 }
 
 for (const mutedType of ['booking', 'message', 'payout']) {
-  test(`turning ${mutedType} alerts off mutes only that type`, async (testContext) => {
-    const inbox = await setUpInbox(testContext);
+  test(`turning ${mutedType} alerts off mutes only that type`, async (t) => {
+    const inbox = await setUpInbox(t);
     const socket = await connectSocket(inbox.server, inbox.practitioner);
 
     await inbox.practitioner.put('/me/notification-settings', { [`${mutedType}Alerts`]: false });

@@ -7,12 +7,8 @@ import { test } from 'node:test';
 import { setUpPractice } from '../support/bookings';
 import { PROFILE, signIn } from '../support/practitioners';
 import { TICKET } from '../support/tickets';
-import { createImageForm } from '../support/uploads';
+import { uploadImage } from '../support/uploads';
 import { waitUntil } from '../support/wait';
-
-async function uploadImage(practitioner) {
-  return (await practitioner.post('/files', await createImageForm())).url;
-}
 
 /** Counts the image and its thumbnail. */
 function countStoredFiles(server, url: string) {

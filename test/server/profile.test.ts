@@ -6,7 +6,7 @@ import { assertRefusal } from '../support/api-client';
 import { setUpPractice } from '../support/bookings';
 import { PROFILE, signIn, uploadLicence } from '../support/practitioners';
 import { setUpServer } from '../support/test-server';
-import { createImageForm } from '../support/uploads';
+import { uploadImage } from '../support/uploads';
 
 async function setUpDraft(testContext) {
   const server = await setUpServer(testContext);
@@ -66,7 +66,7 @@ test('a request cannot set its own status or phone number', async (t) => {
 
 test('an omitted optional field keeps its value, and null clears it', async (t) => {
   const { practitioner } = await setUpDraft(t);
-  const { url } = await practitioner.post('/files', await createImageForm());
+  const url = await uploadImage(practitioner);
   await practitioner.put('/me/profile', { ...PROFILE, photoUrl: url, clinicAddress: 'Pune' });
   const profile = await practitioner.put('/me/profile', { ...PROFILE, clinicAddress: null });
   assert.deepEqual([profile.photoUrl, profile.clinicAddress], [url, null]);

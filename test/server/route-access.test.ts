@@ -58,10 +58,10 @@ function countAuditEvents() {
   return server.getContext().db.getRow('SELECT COUNT(*) AS count FROM audit_events').count;
 }
 
-async function assertRefused(client, route, expectedStatuses) {
+async function assertRefused(client, route, expectedStatus) {
   const changeCount = countChanges();
   const reply = await sendExample(client, route, buildExample(route, practice));
-  assert.ok(expectedStatuses.includes(reply.status), `${reply.status} ${reply.bytes}`);
+  assert.equal(reply.status, expectedStatus, reply.bytes.toString());
   assert.doesNotMatch(reply.bytes.toString(), PRIVATE_TEXT);
   assert.equal(countChanges(), changeCount);
 }
@@ -88,8 +88,7 @@ async function assertServed(route, role) {
 
 async function assertIsolated(route, client) {
   const example = buildExample(route, practice);
-  if (example.params.id) return assertRefused(client, route, [404]);
-  if (example.body?.bankAccountId) return assertRefused(client, route, [404, 409]);
+  if (example.params.id ?? example.body?.bankAccountId) return assertRefused(client, route, 404);
   const reply = await runAndRollBack(practice, () => sendExample(client, route, example));
   assert.ok(reply.status === 200 || reply.body.code === 'not_approved', reply.bytes.toString());
   assert.doesNotMatch(reply.bytes.toString(), PRIVATE_TEXT);
@@ -136,12 +135,12 @@ for (const route of ROUTES) {
       .filter((role) => !roles.includes(role))
       .map((role) => getOwner(practice, role));
     for (const client of [...invalidClients, ...wrongRoleClients]) {
-      await assertRefused(client, route, [401]);
+      await assertRefused(client, route, 401);
     }
     for (const { role, client } of otherUsers) {
       await (roles.includes(role)
         ? assertIsolated(route, client)
-        : assertRefused(client, route, [401]));
+        : assertRefused(client, route, 401));
     }
   });
 }

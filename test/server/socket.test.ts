@@ -1,8 +1,9 @@
-import { HOUR_MS } from '@loupe/domain/time/durations';
+import { HOUR_MS, SECOND_MS } from '@loupe/domain/time/durations';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createRequestedBooking, setUpPractice } from '../support/bookings';
+import { setUpChat } from '../support/chat';
 import { signIn } from '../support/practitioners';
 import { connectSocket, openSocket } from '../support/socket';
 import { setUpServer } from '../support/test-server';
@@ -55,4 +56,39 @@ test("a practitioner receives none of another's events", async (t) => {
   await createRequestedBooking(practice);
 
   assert.deepEqual(await socket.readPendingFrames(), []);
+});
+
+/** Starts a new rate-limit window, so that the `auth` frame does not count. */
+function sendPings(server, { socket }, pingCount: number) {
+  server.advanceTime(10 * SECOND_MS);
+  for (let count = 0; count < pingCount; count += 1) socket.sendEvent('ping', {});
+}
+
+test("a socket's 1,001st frame in 10 seconds is refused", async (t) => {
+  const { server, patient } = await setUpChat(t);
+  sendPings(server, patient, 999);
+
+  const lastAllowed = await patient.postMessage({ text: 'Frame 1,000' });
+  const firstRefused = await patient.postMessage({ text: 'Frame 1,001' });
+
+  assert.equal(firstRefused.data.code, 'too_many_frames');
+  assert.deepEqual(await patient.listMessages(), [lastAllowed.data]);
+});
+
+test('a rate-limited socket can send again 10 seconds later', async (t) => {
+  const { server, patient } = await setUpChat(t);
+  sendPings(server, patient, 1000);
+  assert.equal((await patient.postMessage({ text: 'Hello' })).event, 'error');
+
+  server.advanceTime(10 * SECOND_MS);
+
+  assert.equal((await patient.postMessage({ text: 'Hello' })).event, 'message.new');
+});
+
+test("one socket's rate limit does not affect another", async (t) => {
+  const { server, practitioner, patient } = await setUpChat(t);
+  sendPings(server, patient, 1000);
+  assert.equal((await patient.postMessage({ text: 'Hello' })).event, 'error');
+
+  assert.equal((await practitioner.postMessage({ text: 'Hello' })).event, 'message.new');
 });

@@ -8,8 +8,8 @@ import { waitUntil } from '../support/wait';
 // More than two of the sweep's batches.
 const REQUEST_COUNT = 25;
 
-async function setUpBacklog(t) {
-  const practice = await setUpPractice(t);
+async function setUpBacklog(testContext) {
+  const practice = await setUpPractice(testContext);
   for (let index = 0; index < REQUEST_COUNT; index += 1) await createRequestedBooking(practice);
   return practice.server;
 }

@@ -48,6 +48,14 @@ test('a statement runs from the opening balance through every entry to the closi
   ]);
 });
 
+test('a statement is compressed for a weak connection', async (t) => {
+  const { practitioner } = await setUpPractice(t);
+
+  const { headers } = await practitioner.sendRequest('GET', JANUARY_CSV_PATH);
+
+  assert.match(headers.get('content-encoding'), /gzip|br/);
+});
+
 test("a past month's statement never changes", async (t) => {
   const practice = await setUpWallet(t);
   const { server, practitioner } = practice;

@@ -1,8 +1,8 @@
 import type { Refusal } from '../api/refusal';
 import type { Ticket, TicketReply } from './schemas';
 
-export const MAX_OPEN_TICKET_COUNT = 20;
-export const MAX_REPLY_COUNT = 100;
+const MAX_OPEN_TICKET_COUNT = 20;
+const MAX_REPLY_COUNT = 100;
 
 export function checkCreateTicket(openTicketCount: number): Refusal | null {
   if (openTicketCount < MAX_OPEN_TICKET_COUNT) return null;
