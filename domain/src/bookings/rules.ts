@@ -71,7 +71,7 @@ export function checkJoin(booking: Booking, now: number): Refusal | null {
   if (refusal) return refusal;
   const { opensAt, closesAt } = getJoinWindow(booking);
   if (now < opensAt) {
-    const message = `The call opens in ${formatDuration(opensAt - now)}, 10 minutes before the visit.`;
+    const message = `The call opens in ${formatDuration(opensAt - now)}.`;
     return { code: 'call_not_open', message };
   }
   if (now >= closesAt) {
