@@ -97,6 +97,21 @@ test('an undelivered webhook is listed with its booking and its error', async (t
   assert.match(output, new RegExp(`booking.updated.*Receiver is down.*${id}`, 's'));
 });
 
+test('an id is read whatever its case and spacing', async (t) => {
+  const practice = await setUpPractice(t);
+  const { id } = await createTicket(practice);
+
+  const output = await runOffice(practice.server, 'tickets', 'close', ` ${id.toUpperCase()} `);
+
+  assert.equal(output, '"Payout is late" is closed.\n');
+});
+
+test('a reference given for an id is named as the cause', async (t) => {
+  const { output } = await tryOffice(await setUpServer(t), 'payouts', 'process', 'W-E4XY9S9A');
+
+  assert.match(output, /Give the 36-character id/);
+});
+
 test('a wrong key is named as the cause', async (t) => {
   const { url } = await setUpServer(t);
 

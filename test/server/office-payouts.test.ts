@@ -81,6 +81,15 @@ test('a payout that is marked paid leaves its batch', async (t) => {
   assert.deepEqual((await server.office.get('/office/payout-batches')).items, []);
 });
 
+test('a second bank reference for one payout is reported as a possible double payment', async (t) => {
+  const practice = await setUpWallet(t);
+  const { id } = await createWithdrawal(practice, ['process', 'paid']);
+
+  const { output } = await tryOffice(practice.server, 'payouts', 'paid', id, '--reference', 'UTR9');
+
+  assert.match(output, /^error: W-\w+ was already paid under UTR0042/);
+});
+
 test('an export claims nothing if its file exists or cannot be created', async (t) => {
   const payout = await setUpPayout(t);
   writeFileSync(payout.filePath, 'earlier export');

@@ -3,10 +3,12 @@ import { officeWalletRoutes } from '@loupe/domain/wallet/routes';
 import type { OfficeWithdrawal } from '@loupe/domain/wallet/schemas';
 import type { Command } from 'commander';
 
+import { maskAccountNumber } from '../../wallet/account-number';
 import { resolvePathArgument } from '../program';
 import { callRoute, fetchItems } from './client';
 import { printLine, printTable } from './output';
 import { exportPayouts, printOpenBatches } from './payout-export';
+import { addRecordCommand } from './record-command';
 
 export function addPayoutCommands(program: Command): void {
   const group = program
@@ -28,22 +30,18 @@ export function addPayoutCommands(program: Command): void {
     .command('batches')
     .description('list the exports that still have unmarked payouts')
     .action(printOpenBatches);
-  group
-    .command('process <id>')
-    .description('move one withdrawal to processing without an export')
-    .action(async (id: string) =>
+  addRecordCommand(group, 'process', 'move one withdrawal to processing without an export').action(
+    async (id: string) =>
       printStatus(await callRoute(officeWalletRoutes.markProcessing, { params: { id } })),
-    );
-  group
-    .command('paid <id>')
-    .description('mark a withdrawal in processing as paid')
+  );
+  addRecordCommand(group, 'paid', 'mark a withdrawal in processing as paid')
     .requiredOption('--reference <text>', "the bank's reference for the transfer")
-    .action(async (id: string, body: { reference: string }) =>
-      printStatus(await callRoute(officeWalletRoutes.markPaid, { params: { id }, body })),
-    );
-  group
-    .command('fail <id>')
-    .description('mark a withdrawal as failed, and return its amount to the wallet')
+    .action(markPaid);
+  addRecordCommand(
+    group,
+    'fail',
+    'mark a withdrawal as failed, and return its amount to the wallet',
+  )
     .requiredOption('--reason <text>', 'shown to the practitioner')
     .action(async (id: string, body: { reason: string }) =>
       printStatus(await callRoute(officeWalletRoutes.markFailed, { params: { id }, body })),
@@ -63,6 +61,17 @@ async function listPayouts({ status }: { status: string }): Promise<void> {
     Status: payout.status,
   }));
   printTable(rows, 'No withdrawals match.');
+}
+
+async function markPaid(id: string, body: { reference: string }): Promise<void> {
+  const payout = await callRoute(officeWalletRoutes.markPaid, { params: { id }, body });
+  // The server accepts a repeat and keeps the first reference, but a new one means a second transfer.
+  if (payout.bankReference !== maskAccountNumber(body.reference.trim(), payout.accountNumber)) {
+    throw new Error(
+      `${payout.reference} was already paid under ${payout.bankReference}. Check that the bank did not pay it twice.`,
+    );
+  }
+  printStatus(payout);
 }
 
 function printStatus(payout: OfficeWithdrawal): void {

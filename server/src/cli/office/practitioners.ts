@@ -10,6 +10,7 @@ import { parseWholeNumber } from '../program';
 import { callRoute, fetchItems } from './client';
 import { downloadFile } from './downloads';
 import { formatUtcTime, printFields, printLine, printTable } from './output';
+import { addRecordCommand } from './record-command';
 
 export function addPractitionerCommands(program: Command): void {
   const group = program.command('practitioners').description('review profiles and manage accounts');
@@ -19,34 +20,28 @@ export function addPractitionerCommands(program: Command): void {
     .option('--status <list>', 'any of draft,pending,approved,rejected,suspended')
     .option('--search <text>', 'part of a name, phone number or registration number')
     .action(listPractitioners);
-  group
-    .command('review <id>')
-    .description('show a profile and download its documents')
-    .action(reviewPractitioner);
-  group
-    .command('approve <id>')
-    .description('approve a profile, or lift a suspension')
+  addRecordCommand(group, 'review', 'show a profile and download its documents').action(
+    reviewPractitioner,
+  );
+  addRecordCommand(group, 'approve', 'approve a profile, or lift a suspension')
     .requiredOption('--revision <number>', 'the revision that review showed', parseWholeNumber)
     .action(async (id: string, body: { revision: number }) =>
       printStatus(await callRoute(reviewRoutes.approve, { params: { id }, body })),
     );
   for (const decision of ['reject', 'suspend'] as const) {
     const route = reviewRoutes[decision];
-    group
-      .command(`${decision} <id>`)
-      .description(route.summary.toLowerCase())
+    addRecordCommand(group, decision, route.summary.toLowerCase())
       .requiredOption('--reason <text>', 'shown to the practitioner')
       .action(async (id: string, body: { reason: string }) =>
         printStatus(await callRoute(route, { params: { id }, body })),
       );
   }
-  group
-    .command('sign-out <id>')
-    .description('end every sign-in, for a lost phone')
-    .action(async (id: string) => {
+  addRecordCommand(group, 'sign-out', 'end every sign-in, for a lost phone').action(
+    async (id: string) => {
       await callRoute(authRoutes.signOutEverywhere, { params: { id } });
       printLine('Signed out on every device.');
-    });
+    },
+  );
 }
 
 async function listPractitioners({ status, search = '' }: { status?: string; search?: string }) {
@@ -90,6 +85,7 @@ async function reviewPractitioner(id: string): Promise<void> {
     Clinic: profile.clinicAddress,
     Bio: profile.bio,
     Photo: profile.photoUrl && (await downloadFile(profile.photoUrl, 'photo')),
+    Signature: profile.signatureUrl && (await downloadFile(profile.signatureUrl, 'signature')),
   });
   const documentRows = profile.documents.map(async ({ kind, fileUrl, uploadedAt }) => ({
     Document: DOCUMENT_KIND_NAMES[kind],

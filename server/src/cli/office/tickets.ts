@@ -5,6 +5,7 @@ import type { Command } from 'commander';
 import { callRoute, fetchItems } from './client';
 import { downloadFile } from './downloads';
 import { formatUtcTime, printFields, printLine, printTable } from './output';
+import { addRecordCommand } from './record-command';
 
 export function addTicketCommands(program: Command): void {
   const group = program.command('tickets').description("answer practitioners' support tickets");
@@ -13,22 +14,19 @@ export function addTicketCommands(program: Command): void {
     .description('list tickets, oldest first')
     .option('--status <list>', 'any of open,answered,closed', 'open')
     .action(listTickets);
-  group
-    .command('show <id>')
-    .description('show a ticket with its replies, and download its screenshot')
-    .action(showTicket);
-  group
-    .command('reply <id> <text>')
-    .description('answer a ticket and notify the practitioner')
+  addRecordCommand(
+    group,
+    'show',
+    'show a ticket with its replies, and download its screenshot',
+  ).action(showTicket);
+  addRecordCommand(group, 'reply', 'answer a ticket and notify the practitioner')
+    .argument('<text>', 'the answer')
     .action(async (id: string, text: string) =>
       printStatus(await callRoute(officeTicketRoutes.reply, { params: { id }, body: { text } })),
     );
-  group
-    .command('close <id>')
-    .description('close a ticket')
-    .action(async (id: string) =>
-      printStatus(await callRoute(officeTicketRoutes.close, { params: { id } })),
-    );
+  addRecordCommand(group, 'close', 'close a ticket').action(async (id: string) =>
+    printStatus(await callRoute(officeTicketRoutes.close, { params: { id } })),
+  );
 }
 
 async function listTickets({ status }: { status: string }): Promise<void> {
