@@ -1,8 +1,5 @@
-/** Saves the file through the browser's downloads. */
+import { downloadBlob } from './browser-download';
+
 export async function shareCsv(csv: string, fileName: string): Promise<void> {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([csv], { type: 'text/csv' }));
-  link.download = fileName;
-  link.click();
-  URL.revokeObjectURL(link.href);
+  downloadBlob(new Blob([csv], { type: 'text/csv' }), fileName);
 }
