@@ -58,6 +58,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   const api = createAuthorizedClient({
     callPublicRoute,
     tokens: credentials,
+    getDeviceTime: services.getDeviceTime,
     signal,
     onTokensChange: (tokens) => void saveCredentials({ ...tokens, practitionerId }),
     onExpired,

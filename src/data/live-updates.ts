@@ -10,7 +10,7 @@ import { subscribeToWallet } from './wallet';
 
 /** Connects the socket and applies its events to the cache. Returns the function that stops it. */
 export function startLiveUpdates(account: Account): () => void {
-  const { socket, clock, queryClient } = account;
+  const { api, socket, clock, queryClient } = account;
 
   socket.addListener('ready', ({ now }) => {
     clock.syncClock(now);
@@ -19,7 +19,11 @@ export function startLiveUpdates(account: Account): () => void {
     // The server does not replay the events of a disconnection, so any query may be stale.
     void refreshQueries(queryClient);
   });
-  socket.addListener('pong', ({ now }) => clock.syncClock(now));
+  socket.addListener('pong', ({ now }) => {
+    clock.syncClock(now);
+    // An image request cannot wait for a refresh. If this one fails, the next pong repeats it.
+    api.getValidAccessToken().catch(() => undefined);
+  });
   socket.addListener('disconnected', () => {
     if (onlineManager.isOnline()) recheckNetwork();
   });

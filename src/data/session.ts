@@ -81,7 +81,8 @@ export function createSession(services: AppServices) {
   async function verifyCode(phone: string, code: string): Promise<void> {
     const body = { phone, code, timeZone: getDeviceTimeZone() };
     const { practitioner, ...tokens } = await callPublicRoute(authRoutes.verifyCode, { body });
-    const credentials = { ...tokens, practitionerId: practitioner.id };
+    const receivedAt = services.getDeviceTime();
+    const credentials = { ...tokens, receivedAt, practitionerId: practitioner.id };
     await saveCredentials(credentials);
     const account = await openAccountWith(credentials);
     account.queryClient.setQueryData(PROFILE_KEY, practitioner);

@@ -1,5 +1,6 @@
-import type { Tokens } from '@loupe/domain/auth/schemas';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { ReceivedTokens } from '@/api/authorized-client';
 
 import { deleteSecret, readSecret, writeSecret } from './secure-storage';
 
@@ -7,7 +8,7 @@ const CREDENTIALS_KEY = 'credentials';
 // The iOS keychain survives a reinstall and AsyncStorage does not, so this marker tells them apart.
 const INSTALL_MARKER_KEY = 'installed';
 
-export type Credentials = Tokens & { practitionerId: string };
+export type Credentials = ReceivedTokens & { practitionerId: string };
 
 export async function loadCredentials(): Promise<Credentials | null> {
   const [installMarker, json] = await Promise.all([

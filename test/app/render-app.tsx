@@ -51,6 +51,7 @@ export async function renderSignedInApp({ practitioner }, services?: object) {
     practitionerId,
     refreshToken,
     accessToken: await practitioner.getToken(),
+    receivedAt: Date.now(),
   });
   renderApp(services);
 }

@@ -68,6 +68,24 @@ test('an expired access token is refreshed once for all requests and the socket'
   expect(refreshRequests).toHaveLength(1);
 });
 
+test('an access token of known age is refreshed before any request is refused', async ({
+  page,
+  practice,
+}) => {
+  await openApp(page, practice, '/bookings');
+  await page.goto(`${practice.server.url}/health`);
+  practice.server.advanceTime(16 * MINUTE_MS);
+  await page.clock.setSystemTime(Date.now() + 16 * MINUTE_MS);
+  await createRequestedBooking(practice);
+  const statuses = new Set();
+  page.on('response', (response) => statuses.add(response.status()));
+
+  await page.goto(`${practice.server.url}/app/bookings`);
+
+  await expect(getPatientCard(page)).toBeVisible();
+  expect(statuses).not.toContain(401);
+});
+
 test('a 5xx on refresh does not sign out', async ({ page, practice }) => {
   await createRequestedBooking(practice);
   await openApp(page, practice, '/bookings');

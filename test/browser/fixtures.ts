@@ -40,6 +40,7 @@ export async function openApp(page: Page, { server, practitioner }: Practice, sc
     practitionerId: practitioner.id,
     accessToken: await practitioner.getToken(),
     refreshToken: practitioner.refreshToken,
+    receivedAt: Date.now(),
   };
   await page.goto(`${server.url}/health`);
   await page.evaluate((json) => {
