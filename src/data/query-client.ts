@@ -55,13 +55,14 @@ export function createQueryClient(showError: (error: Error) => void): QueryClien
 
 /** Refetches the queries under `queryKey`, or all of them, after the server's data changed. */
 export async function refreshQueries(queryClient: QueryClient, queryKey?: QueryKey): Promise<void> {
-  // Invalidation does not restart a query's first fetch, whose reply may predate the change.
-  const firstFetches = queryClient
+  // Invalidation restarts neither a first fetch nor a prefetch, whose reply may predate the change.
+  const unrestartedQueries = queryClient
     .getQueryCache()
     .findAll({ queryKey, fetchStatus: 'fetching' })
-    .filter(({ state }) => state.data === undefined);
-  await queryClient.invalidateQueries({ queryKey });
-  await queryClient.invalidateQueries({ predicate: (query) => firstFetches.includes(query) });
+    .filter((query) => query.state.data === undefined || !query.isActive());
+  const pendingFetches = unrestartedQueries.flatMap(({ promise }) => promise ?? []);
+  await Promise.allSettled([queryClient.invalidateQueries({ queryKey }), ...pendingFetches]);
+  await queryClient.invalidateQueries({ predicate: (query) => unrestartedQueries.includes(query) });
 }
 
 /** Changes a query's cached data, if it has any. */
