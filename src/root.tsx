@@ -3,17 +3,22 @@ import Head from 'expo-router/head';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentProps } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { useStore } from 'zustand';
 
 import { type Session, SessionContext } from '@/data/session';
+import { startLoadingFonts } from '@/lib/fonts';
 
-// The root layout hides the splash screen once the fonts and the stored sign-in have loaded.
+// The root layout hides the splash screen.
 void preventAutoHideAsync();
+startLoadingFonts();
 // Off by default on web, where hidden tabs would otherwise stay in the accessibility tree.
 enableScreens();
 
 type RootProps = { session: Session; routes: ComponentProps<typeof ExpoRoot>['context'] };
 
 export function Root({ session, routes }: RootProps) {
+  // Rendering the router first would delay the restored session's requests.
+  if (useStore(session.store, ({ isRestoring }) => isRestoring)) return null;
   return (
     <SessionContext value={session}>
       <Head.Provider>

@@ -1,9 +1,10 @@
 import { profileRoutes } from '@loupe/domain/profile/routes';
 import { needsSubmission } from '@loupe/domain/profile/rules';
 import type { Practitioner, ProfileUpdate } from '@loupe/domain/profile/schemas';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
+import type { AccountCore } from './account';
 import { useAccount } from './account-context';
 import { clearSavedEdits, loadProfileEdits } from './profile-edits';
 import { refreshQueries } from './query-client';
@@ -12,9 +13,19 @@ export const PROFILE_KEY = ['profile'];
 
 export const ProfileContext = createContext<Practitioner | null>(null);
 
+function createProfileQueryOptions(api: AccountCore['api']) {
+  return queryOptions({
+    queryKey: PROFILE_KEY,
+    queryFn: () => api.callRoute(profileRoutes.get, {}),
+  });
+}
+
+export function prefetchProfile({ api, queryClient }: AccountCore): void {
+  void queryClient.prefetchQuery(createProfileQueryOptions(api));
+}
+
 export function useProfileQuery() {
-  const { api } = useAccount();
-  return useQuery({ queryKey: PROFILE_KEY, queryFn: () => api.callRoute(profileRoutes.get, {}) });
+  return useQuery(createProfileQueryOptions(useAccount().api));
 }
 
 /** The signed-in practitioner. The signed-in layout renders no screen until it has loaded. */

@@ -17,9 +17,11 @@ import { deleteAllTemporaryFiles } from '@/lib/temporary-file';
 import { getDeviceTimeZone } from '@/lib/time-zone';
 
 import { type Account, openAccount } from './account';
+import { prefetchHomeBookings } from './bookings/queries';
 import { recheckNetwork, startNetworkMonitor } from './network';
 import { OFFLINE_CACHE_KEY } from './offline-cache';
-import { PROFILE_KEY } from './profile';
+import { prefetchProfile, PROFILE_KEY } from './profile';
+import { prefetchBalances } from './wallet';
 
 type SessionState = {
   isRestoring: boolean;
@@ -55,7 +57,13 @@ export function createSession(services: AppServices) {
   async function restoreSession(): Promise<void> {
     try {
       const credentials = await loadCredentials();
-      if (credentials) store.setState({ account: await openAccountWith(credentials) });
+      if (!credentials) return;
+      const account = await openAccountWith(credentials);
+      store.setState({ account });
+      // Home mounts only after the profile has loaded, which would put its requests in series.
+      prefetchProfile(account);
+      prefetchHomeBookings(account);
+      prefetchBalances(account);
     } finally {
       store.setState({ isRestoring: false });
     }

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
+import { useRequests } from '@/data/bookings/queries';
 
 const TABS = [
   { routeName: 'index', label: 'Home', icon: 'home' },
@@ -21,9 +22,9 @@ const TABS = [
 const PRELOADED_ROUTE_NAMES = ['bookings', 'wallet'];
 const PRELOAD_DELAY_MS = 500;
 
-type TabBarProps = BottomTabBarProps & { requestCount: number; hasFirstScreenLoaded: boolean };
-
-export function TabBar({ state, navigation, requestCount, hasFirstScreenLoaded }: TabBarProps) {
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const { requests, requestCount } = useRequests();
+  const hasFirstScreenLoaded = requests !== undefined;
   const activeRouteName = state.routes[state.index]?.name;
 
   useEffect(() => {
