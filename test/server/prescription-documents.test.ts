@@ -63,6 +63,14 @@ test('typed markup stays text on both pages', async (t) => {
   assert.match((await openVerifyPage(visit, shared)).body, /&lt;pea size &amp; thin/);
 });
 
+test('a medicine name with more line breaks than a page has lines prints on one line', async (t) => {
+  const visit = await setUpVisit(t);
+
+  const draft = await saveDraft(visit, { medicines: [{ ...LINE, name: 'a\n'.repeat(50) }] });
+
+  assert.match(await readDocument(visit, draft), />(a ){50}0\.05% ointment</);
+});
+
 test("a draft's document is marked and unsigned", async (t) => {
   const visit = await setUpVisit(t);
 

@@ -21,9 +21,9 @@ export function listDosingSteps(line: MedicineLine): DosingStep[] {
   return [{ dose, frequency, durationDays }, ...furtherSteps];
 }
 
-/** "Clobetasol 0.05% ointment". */
+/** "Clobetasol 0.05% ointment". It has no line break, so it always leaves room on a printed page. */
 export function formatProduct({ name, strength, form }: Product): string {
-  return joinTypedParts([name, strength, form]);
+  return joinTypedParts([name, strength, form]).replace(/[\r\n]+/g, ' ');
 }
 
 /** "1 tablet at night for 5 days", or "Thin layer to both hands, twice a day for 14 days". */
