@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { signIn } from '../support/practitioners';
 import { setUpServer } from '../support/test-server';
 import { waitUntil } from '../support/wait';
 
@@ -27,4 +28,13 @@ test("a request is logged by its route pattern, under the reply's request id", a
   const { method, route, status } = JSON.parse(line);
   assert.deepEqual({ method, route, status }, { method: 'GET', route: '/rx/:token', status: 404 });
   assert.doesNotMatch(line, /secret/);
+});
+
+test('a refusal quotes at most 300 characters of the input', async (t) => {
+  const practitioner = await signIn(await setUpServer(t));
+  const body = { ['k'.repeat(5000)]: true };
+
+  const reply = await practitioner.sendRequest('PUT', '/me/notification-settings', body);
+
+  assert.match(reply.body.message, /^Check request\. .{300}\.$/);
 });

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@loupe/domain/time/durations';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@loupe/domain/time/durations';
 import { enqueueSms } from '@loupe/server/outbox/enqueue';
 import { createWebhookSender } from '@loupe/server/outbox/webhook-sender';
 import assert from 'node:assert/strict';
@@ -85,6 +85,21 @@ test('the retry delay doubles up to five minutes', async (t) => {
   }
 
   assert.deepEqual(delays, [1, 2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
+});
+
+test('after 7 days of refusals an SMS is dropped, but a refund is not', async (t) => {
+  const practice = await setUpDelivery(t);
+  const { server, gateway, platform } = practice;
+  gateway.getStatus = platform.getStatus = () => 400;
+  await createDeclinedBooking(practice);
+  const findSms = async () => (await listUndelivered(practice)).find(({ type }) => type === 'sms');
+  await waitUntil(async () => (await findSms()).attemptCount === 1);
+  await waitForRefundAttempt(practice, 1);
+
+  server.advanceTime(7 * DAY_MS);
+
+  await waitUntil(async () => !(await findSms()));
+  assert.match((await waitForRefundAttempt(practice, 2)).lastError, /status 400/);
 });
 
 test('a redirect counts as a failure and is not followed', async (t) => {

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@loupe/domain/time/durations';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@loupe/domain/time/durations';
 
 import type { ServerServices } from '../context';
 import type { Database } from '../db/database';
@@ -10,12 +10,15 @@ export type Destination = (typeof DESTINATIONS)[number];
 
 const MAX_CONCURRENT_DELIVERIES = 8;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
+// A gateway never accepts an SMS to a disconnected number. A platform event has no such limit.
+const MAX_SMS_AGE_MS = 7 * DAY_MS;
 
 type OutboxRow = {
   id: string;
   destination: Destination;
   payloadJson: string;
   attemptCount: number;
+  createdAt: number;
 };
 
 /**
@@ -55,7 +58,7 @@ export class OutboxWorker {
     for (const destination of DESTINATIONS) {
       const deliveries = this.#deliveries[destination];
       const rows = this.#db.getRows<OutboxRow>(
-        `SELECT id, destination, payloadJson, attemptCount FROM outbox
+        `SELECT id, destination, payloadJson, attemptCount, createdAt FROM outbox
          WHERE destination = :destination AND nextAttemptAt <= :now
            AND id NOT IN (SELECT value FROM json_each(:activeIdsJson))
          ORDER BY nextAttemptAt LIMIT +:limit`,
@@ -82,23 +85,29 @@ export class OutboxWorker {
     await Promise.all(DESTINATIONS.flatMap((name) => [...this.#deliveries[name].values()]));
   }
 
-  async #attemptDelivery({ id, destination, payloadJson, attemptCount }: OutboxRow): Promise<void> {
+  async #attemptDelivery(row: OutboxRow): Promise<void> {
+    const { id, destination, payloadJson, attemptCount, createdAt } = row;
     const { sendSms, sendPlatformEvent, getNow, logger } = this.#services;
     try {
       if (destination === 'sms') await sendSms(JSON.parse(payloadJson) as Sms, id);
       else await sendPlatformEvent(JSON.parse(payloadJson) as PlatformEvent, id);
     } catch (error) {
       const lastError = describeError(error);
-      logger.warn({ messageId: id, destination, attemptCount, lastError }, 'delivery failed');
-      const delayMs = Math.min(2 ** attemptCount * SECOND_MS, MAX_RETRY_DELAY_MS);
-      this.#db.runStatement(
-        `UPDATE outbox SET attemptCount = attemptCount + 1, lastError = :lastError,
-           nextAttemptAt = :nextAttemptAt
-         WHERE id = :id`,
-        { id, lastError, nextAttemptAt: getNow() + delayMs },
-      );
-      return;
+      const willRetry = destination === 'platform' || getNow() - createdAt < MAX_SMS_AGE_MS;
+      const fields = { messageId: id, destination, attemptCount, lastError, willRetry };
+      logger.warn(fields, 'delivery failed');
+      if (willRetry) return this.#scheduleRetry(row, lastError);
     }
     this.#db.runStatement('DELETE FROM outbox WHERE id = :id', { id });
+  }
+
+  #scheduleRetry({ id, attemptCount }: OutboxRow, lastError: string): void {
+    const delayMs = Math.min(2 ** attemptCount * SECOND_MS, MAX_RETRY_DELAY_MS);
+    this.#db.runStatement(
+      `UPDATE outbox SET attemptCount = attemptCount + 1, lastError = :lastError,
+         nextAttemptAt = :nextAttemptAt
+       WHERE id = :id`,
+      { id, lastError, nextAttemptAt: this.#services.getNow() + delayMs },
+    );
   }
 }
