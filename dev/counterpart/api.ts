@@ -1,6 +1,7 @@
-import axios from 'axios';
+import { fileRoutes } from '@loupe/domain/files/routes';
 
 import { type CallRoute, createApiClient } from '@/api/client';
+import { RequestError } from '@/api/errors';
 
 import { OFFICE_API_KEY, PLATFORM_API_KEY } from '../credentials';
 
@@ -12,9 +13,27 @@ export const callAsPlatform: CallRoute = (route, request) =>
 export const callAsOffice: CallRoute = (route, request) =>
   callRoute(route, { ...request, accessToken: OFFICE_API_KEY });
 
-/** Opens the file in a new tab. A plain link could not send the bearer key. */
+async function fetchWithToken(path: string, accessToken: string, options?: RequestInit) {
+  const headers = { Authorization: `Bearer ${accessToken}` };
+  const response = await fetch(path, { ...options, headers });
+  if (!response.ok) throw new RequestError(response.status, await response.json());
+  return response;
+}
+
+/** Returns the stored file's `url`. */
+export async function uploadFile(path: string, accessToken: string, file: File): Promise<string> {
+  const body = new FormData();
+  body.append('file', file);
+  const response = await fetchWithToken(path, accessToken, { method: 'POST', body });
+  return fileRoutes.upload.reply.parse(await response.json()).url;
+}
+
+/** Returns an object URL, because a link or an image cannot send a bearer token. */
+export async function downloadFile(url: string, accessToken: string): Promise<string> {
+  const response = await fetchWithToken(url, accessToken);
+  return URL.createObjectURL(await response.blob());
+}
+
 export async function openFileAsOffice(url: string): Promise<void> {
-  const headers = { Authorization: `Bearer ${OFFICE_API_KEY}` };
-  const { data } = await axios.get<Blob>(url, { headers, responseType: 'blob' });
-  window.open(URL.createObjectURL(data));
+  window.open(await downloadFile(url, OFFICE_API_KEY));
 }

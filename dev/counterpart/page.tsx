@@ -7,7 +7,7 @@ import { devRoutes } from '../routes';
 import { callAsOffice, callRoute } from './api';
 import { BookingsPanel } from './bookings-panel';
 import { ClockPanel } from './clock-panel';
-import { MessagesPanel } from './messages-panel';
+import { OutboxPanel } from './outbox-panel';
 import { ProfilesPanel } from './profiles-panel';
 import { RequestPanel } from './request-panel';
 import { TicketsPanel } from './tickets-panel';
@@ -54,7 +54,7 @@ export function CounterpartPage() {
           <ProfilesPanel practitioners={practitioners} />
           <WithdrawalsPanel />
           <TicketsPanel />
-          <MessagesPanel {...state} />
+          <OutboxPanel {...state} />
         </div>
       </div>
     </main>

@@ -7,16 +7,16 @@ import { formatTime } from '@loupe/domain/time/format';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { RequestError } from '@/api/errors';
 import { sendAndAwaitReceipt } from '@/api/message-receipt';
 
+import { downloadFile, uploadFile } from './api';
 import { ActionForm } from './controls';
 import { getPatientConnection } from './patient-connection';
 
 /** The latest messages of a booking, and the patient's composer. */
 export function PatientChat({ booking }: { booking: Booking }) {
   const { id, patientId, chatChannelId, patient } = booking;
-  const { callRoute, socket } = getPatientConnection(patientId);
+  const { callRoute, refreshAccessToken, socket } = getPatientConnection(patientId);
   const [draft, setDraft] = useState('');
   const { data: messages = [] } = useQuery({
     queryKey: ['messages', id],
@@ -30,7 +30,10 @@ export function PatientChat({ booking }: { booking: Booking }) {
   }
 
   const imageSend = useMutation({
-    mutationFn: async (file: File) => sendMessage({ imageUrl: await uploadImage(patientId, file) }),
+    async mutationFn(file: File) {
+      const imageUrl = await uploadFile(fileRoutes.upload.path, await refreshAccessToken(), file);
+      await sendMessage({ imageUrl });
+    },
   });
 
   if (checkOpenChat(booking)) return null;
@@ -76,32 +79,13 @@ export function PatientChat({ booking }: { booking: Booking }) {
 function ChatImage({ patientId, url }: { patientId: string; url: string }) {
   const { data: objectUrl } = useQuery({
     queryKey: ['chat-image', url],
-    queryFn: async () => {
-      const response = await fetchAsPatient(patientId, `${url}?size=thumbnail`);
-      return URL.createObjectURL(await response.blob());
-    },
+    queryFn: async () =>
+      downloadFile(
+        `${url}?size=thumbnail`,
+        await getPatientConnection(patientId).refreshAccessToken(),
+      ),
     staleTime: 'static',
     refetchInterval: false,
   });
   return <img src={objectUrl} alt="Chat photo" width={200} />;
-}
-
-async function uploadImage(patientId: string, file: File): Promise<string> {
-  const body = new FormData();
-  body.append('file', file);
-  const response = await fetchAsPatient(patientId, fileRoutes.upload.path, {
-    method: 'POST',
-    body,
-  });
-  return fileRoutes.upload.reply.parse(await response.json()).url;
-}
-
-async function fetchAsPatient(patientId: string, path: string, options?: RequestInit) {
-  const accessToken = await getPatientConnection(patientId).refreshAccessToken();
-  const response = await fetch(path, {
-    ...options,
-    headers: { Authorization: `Bearer ${accessToken}` },
-  });
-  if (!response.ok) throw new RequestError(response.status, await response.json());
-  return response;
 }

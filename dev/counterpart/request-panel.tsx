@@ -9,11 +9,9 @@ import { formatWeekdayDateAndTime } from '@loupe/domain/time/format';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { RequestError } from '@/api/errors';
-
 import { PLATFORM_API_KEY } from '../credentials';
 import { DEMO_PATIENTS } from '../demo-patients';
-import { callAsPlatform } from './api';
+import { callAsPlatform, uploadFile } from './api';
 import { ActionForm, Panel } from './controls';
 
 type PatientKey = keyof typeof DEMO_PATIENTS;
@@ -30,7 +28,10 @@ export function RequestPanel({ practitioner }: { practitioner: Practitioner }) {
 
   async function requestVisit(getValue: (name: string) => string) {
     await callAsPlatform(patientRoutes.save, { params: { id: patient.id }, body: patient });
-    const photoUrls = await Promise.all(photos.map((photo) => uploadPhoto(patient.id, photo)));
+    const uploadPath = buildPath(fileRoutes.uploadForPatient, { id: patient.id });
+    const photoUrls = await Promise.all(
+      photos.map((photo) => uploadFile(uploadPath, PLATFORM_API_KEY, photo)),
+    );
     const choice = { slotId: getValue('slotId'), concern: getValue('concern') };
     await callAsPlatform(platformBookingRoutes.create, {
       body: { ...choice, patientId: patient.id, feeMinor, photoUrls },
@@ -86,16 +87,4 @@ export function RequestPanel({ practitioner }: { practitioner: Practitioner }) {
       )}
     </Panel>
   );
-}
-
-async function uploadPhoto(patientId: string, photo: File): Promise<string> {
-  const body = new FormData();
-  body.append('file', photo);
-  const response = await fetch(buildPath(fileRoutes.uploadForPatient, { id: patientId }), {
-    method: 'POST',
-    headers: { Authorization: `Bearer ${PLATFORM_API_KEY}` },
-    body,
-  });
-  if (!response.ok) throw new RequestError(response.status, await response.json());
-  return fileRoutes.uploadForPatient.reply.parse(await response.json()).url;
 }

@@ -3,12 +3,11 @@ import type { User } from '@loupe/server/auth/authenticate';
 import { sendMessage } from '@loupe/server/chat/sending';
 import { markMessagesRead } from '@loupe/server/chat/unread';
 import type { Context } from '@loupe/server/context';
-import { prepareImage } from '@loupe/server/files/content';
-import { getFileUrl, storeFile } from '@loupe/server/files/storage';
 import { randomUUID } from 'node:crypto';
 
 import { DEMO_PATIENTS } from '../../demo-patients';
-import { drawSkinPhoto } from './drawings';
+import { drawSkinPhoto, SPOT_COLORS } from './drawings';
+import { storePhoto } from './photos';
 import type { SeedStep } from './seed';
 
 /** Without `text`, the message is a photo. */
@@ -35,7 +34,9 @@ export function createChatSteps(context: Context, practitionerId: string, now: n
   async function sendDemoMessage(patientId: string, from: User['role'], text?: string) {
     const channelId = getLatestBookingId(context, practitionerId, patientId);
     const sender: User = from === 'patient' ? { role: from, id: patientId } : practitioner;
-    const imageUrl = text ? undefined : await uploadPhoto(context, sender);
+    const imageUrl = text
+      ? undefined
+      : await storePhoto(context, sender, await drawSkinPhoto(SPOT_COLORS.red, 36, 4));
     if (sender === practitioner) {
       markMessagesRead(context, practitioner, channelId, Number.MAX_SAFE_INTEGER);
     }
@@ -58,9 +59,4 @@ function getLatestBookingId({ db }: Context, practitionerId: string, patientId: 
   );
   if (!row) throw new Error(`No demo booking has patientId ${patientId}`);
   return row.id;
-}
-
-async function uploadPhoto(context: Context, owner: User): Promise<string> {
-  const image = await prepareImage(await drawSkinPhoto('#B5342C', 36, 4));
-  return getFileUrl(await storeFile(context, owner, image));
 }

@@ -3,6 +3,8 @@ import sharp from 'sharp';
 
 const GOLDEN_ANGLE_RADIANS = 2.39996;
 
+export const SPOT_COLORS = { red: '#B5342C', brown: '#5C3317' };
+
 function renderJpeg(svgContent: string): Promise<Buffer> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900">${svgContent}</svg>`;
   return sharp(Buffer.from(svg)).jpeg().toBuffer();

@@ -1,39 +1,36 @@
 // Invented prescriptions that fill the demo's screens. They are not medical advice.
 import { type Treatment, treatmentSchema } from '@loupe/domain/prescriptions/schemas';
 
-function defineLine(
-  product: string,
-  dose: string,
-  frequency: string,
-  durationDays: number,
-  rest = {},
-) {
-  const [name, strength, form] = product.split('|');
-  return { name, strength, form, dose, frequency, durationDays, ...rest };
-}
-
-const EMOLLIENT = defineLine(
-  'White soft paraffin||ointment',
-  'Generous layer',
-  'three times a day',
-  30,
-);
-const SHAMPOO = defineLine(
-  'Ketoconazole|2%|shampoo',
-  'Enough to lather',
-  'once a week on Sunday',
-  30,
-  {
-    instructions: 'Leave on for 5 minutes, then rinse.',
-  },
-);
+const EMOLLIENT = {
+  name: 'White soft paraffin',
+  strength: '',
+  form: 'ointment',
+  dose: 'Generous layer',
+  frequency: 'three times a day',
+  durationDays: 30,
+};
+const SHAMPOO = {
+  name: 'Ketoconazole',
+  strength: '2%',
+  form: 'shampoo',
+  dose: 'Enough to lather',
+  frequency: 'once a week on Sunday',
+  durationDays: 30,
+  instructions: 'Leave on for 5 minutes, then rinse.',
+};
 
 const HAND_ECZEMA = treatmentSchema.parse({
   diagnosis: 'Hand eczema',
   medicines: [
-    defineLine('Clobetasol|0.05%|ointment', 'Thin layer', 'twice a day', 14, {
+    {
+      name: 'Clobetasol',
+      strength: '0.05%',
+      form: 'ointment',
+      dose: 'Thin layer',
+      frequency: 'twice a day',
+      durationDays: 14,
       site: 'both hands',
-    }),
+    },
     EMOLLIENT,
   ],
   advice: 'Wear cotton-lined gloves for wet work.',
@@ -42,14 +39,33 @@ const HAND_ECZEMA = treatmentSchema.parse({
 const ACNE = treatmentSchema.parse({
   diagnosis: 'Acne vulgaris, moderate',
   medicines: [
-    defineLine('Adapalene|0.1%|gel', 'Pea-sized amount', 'at night', 90, {
+    {
+      name: 'Adapalene',
+      strength: '0.1%',
+      form: 'gel',
+      dose: 'Pea-sized amount',
+      frequency: 'at night',
+      durationDays: 90,
       site: 'the whole face',
-    }),
-    defineLine('Benzoyl peroxide|2.5%|gel', 'Thin layer', 'every morning', 90),
-    defineLine('Doxycycline|100 mg|capsule', '1 capsule', 'once a day', 30, {
+    },
+    {
+      name: 'Benzoyl peroxide',
+      strength: '2.5%',
+      form: 'gel',
+      dose: 'Thin layer',
+      frequency: 'every morning',
+      durationDays: 90,
+    },
+    {
+      name: 'Doxycycline',
+      strength: '100 mg',
+      form: 'capsule',
+      dose: '1 capsule',
+      frequency: 'once a day',
+      durationDays: 30,
       instructions: 'Take after a meal, with a full glass of water.',
       quantity: '30 capsules',
-    }),
+    },
   ],
   advice: 'Use sunscreen every morning. Some dryness is usual in the first two weeks.',
 });
@@ -57,10 +73,16 @@ const ACNE = treatmentSchema.parse({
 const SCALP_PSORIASIS = treatmentSchema.parse({
   diagnosis: 'Scalp psoriasis',
   medicines: [
-    defineLine('Clobetasol|0.05%|lotion', 'Thin layer', 'at night', 14, {
+    {
+      name: 'Clobetasol',
+      strength: '0.05%',
+      form: 'lotion',
+      dose: 'Thin layer',
+      frequency: 'at night',
+      durationDays: 14,
       site: 'the patches',
       furtherSteps: [{ dose: 'thin layer', frequency: 'every other night', durationDays: 14 }],
-    }),
+    },
     SHAMPOO,
   ],
 });
@@ -68,8 +90,22 @@ const SCALP_PSORIASIS = treatmentSchema.parse({
 const RINGWORM = treatmentSchema.parse({
   diagnosis: 'Tinea corporis',
   medicines: [
-    defineLine('Terbinafine|1%|cream', 'Thin layer', 'twice a day', 14),
-    defineLine('Cetirizine|10 mg|tablet', '1 tablet', 'at night', 7),
+    {
+      name: 'Terbinafine',
+      strength: '1%',
+      form: 'cream',
+      dose: 'Thin layer',
+      frequency: 'twice a day',
+      durationDays: 14,
+    },
+    {
+      name: 'Cetirizine',
+      strength: '10 mg',
+      form: 'tablet',
+      dose: '1 tablet',
+      frequency: 'at night',
+      durationDays: 7,
+    },
   ],
   advice: 'Keep the area dry, and do not share towels.',
 });
@@ -82,14 +118,32 @@ const DANDRUFF = treatmentSchema.parse({
 const HAIR_LOSS = treatmentSchema.parse({
   diagnosis: 'Pattern hair loss',
   medicines: [
-    defineLine('Minoxidil|5%|topical solution', '1 mL', 'at night', 90, { site: 'the dry scalp' }),
+    {
+      name: 'Minoxidil',
+      strength: '5%',
+      form: 'topical solution',
+      dose: '1 mL',
+      frequency: 'at night',
+      durationDays: 90,
+      site: 'the dry scalp',
+    },
   ],
   investigations: 'Full blood count, ferritin, thyroid function',
 });
 
 const ATOPIC_ECZEMA = treatmentSchema.parse({
   diagnosis: 'Atopic eczema',
-  medicines: [defineLine('Mometasone|0.1%|cream', '1 fingertip unit', 'at night', 7), EMOLLIENT],
+  medicines: [
+    {
+      name: 'Mometasone',
+      strength: '0.1%',
+      form: 'cream',
+      dose: '1 fingertip unit',
+      frequency: 'at night',
+      durationDays: 7,
+    },
+    EMOLLIENT,
+  ],
 });
 
 const TREATMENTS_BY_CONCERN: [RegExp, Treatment][] = [

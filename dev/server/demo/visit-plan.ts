@@ -5,14 +5,20 @@ import { getMinuteOfDay } from '@loupe/domain/time/format';
 import { resolveLocalTime, toInstant, toLocalDate } from '@loupe/domain/time/zone';
 
 import { DEMO_PATIENTS, type DemoPatient, HISTORY_PATIENTS } from '../../demo-patients';
+import { SPOT_COLORS } from './drawings';
 import { DEMO_TIME_ZONE } from './practitioners';
 
 export const HISTORY_DAYS = 183;
 
 const GRID_MS = 5 * MINUTE_MS;
 const LAST_START_MINUTE = MINUTES_PER_DAY - 20;
-const RED = '#B5342C';
-const BROWN = '#5C3317';
+const STATUS_CYCLE_DAYS = 37;
+const STATUSES_BY_CYCLE_DAY: Record<number, PlannedVisit['status']> = {
+  3: 'declined',
+  5: 'cancelled',
+  7: 'no_show',
+  9: 'expired',
+};
 
 export type PlannedVisit = {
   patient: DemoPatient;
@@ -36,7 +42,7 @@ export function planVisits(now: number): PlannedVisit[] {
       patient: meera,
       startAt: getStartOnDay(now, -26, 10),
       status: 'completed',
-      photos: { count: 2, spotColor: RED, spotCount: 12 },
+      photos: { count: 2, spotColor: SPOT_COLORS.red, spotCount: 12 },
       privateNotes: 'Washes dishes without gloves. Consider a patch test if it comes back.',
     },
     { patient: kabir, startAt: getStartIn(-40), status: 'completed' },
@@ -44,7 +50,7 @@ export function planVisits(now: number): PlannedVisit[] {
       patient: { ...meera, concern: relapse },
       startAt: getStartIn(0),
       status: 'accepted',
-      photos: { count: 3, spotColor: RED, spotCount: 42 },
+      photos: { count: 3, spotColor: SPOT_COLORS.red, spotCount: 42 },
     },
     { patient: joseph, startAt: getStartIn(60), status: 'accepted' },
     {
@@ -52,7 +58,7 @@ export function planVisits(now: number): PlannedVisit[] {
       startAt: getStartIn(120),
       status: 'requested',
       requestedAt: now - 95 * MINUTE_MS,
-      photos: { count: 3, spotColor: BROWN, spotCount: 20 },
+      photos: { count: 3, spotColor: SPOT_COLORS.brown, spotCount: 20 },
     },
     {
       patient: rohan,
@@ -71,13 +77,12 @@ export function planVisits(now: number): PlannedVisit[] {
 
 /** One evening visit on most days, and now and then one that did not take place. */
 function planHistory(now: number): PlannedVisit[] {
-  const otherStatuses = ['declined', 'cancelled', 'no_show', 'expired'] as const;
   const today = toLocalDate(now, DEMO_TIME_ZONE);
   const visits: PlannedVisit[] = [];
   for (let daysAgo = 1; daysAgo <= HISTORY_DAYS; daysAgo += 1) {
     const patient = HISTORY_PATIENTS[daysAgo % HISTORY_PATIENTS.length];
     if (!patient || getWeekday(addCalendarDays(today, -daysAgo)) === 0) continue;
-    const status = otherStatuses[((daysAgo % 37) - 3) / 2] ?? 'completed';
+    const status = STATUSES_BY_CYCLE_DAY[daysAgo % STATUS_CYCLE_DAYS] ?? 'completed';
     visits.push({ patient, startAt: getStartOnDay(now, -daysAgo, 18), status });
   }
   return visits;

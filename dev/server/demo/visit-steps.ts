@@ -10,11 +10,10 @@ import { recordAttendance } from '@loupe/server/bookings/attendance';
 import { applyDueDeadlines } from '@loupe/server/bookings/deadlines';
 import { savePrivateNotes } from '@loupe/server/bookings/private-notes';
 import type { Context } from '@loupe/server/context';
-import { prepareImage } from '@loupe/server/files/content';
-import { getFileUrl, storeFile } from '@loupe/server/files/storage';
 
 import { DEMO_PATIENTS } from '../../demo-patients';
 import { drawSkinPhoto } from './drawings';
+import { storePhoto } from './photos';
 import { shareDemoPrescription } from './prescriptions';
 import { requestVisit } from './scheduling';
 import type { SeedStep } from './seed';
@@ -26,7 +25,7 @@ export async function createVisitSteps(
   practitioner: User,
   visit: PlannedVisit,
 ): Promise<SeedStep[]> {
-  const { startAt, status, requestedAt = startAt - 5 * HOUR_MS } = visit;
+  const { startAt, status, privateNotes, requestedAt = startAt - 5 * HOUR_MS } = visit;
   const photoUrls = await uploadPhotos(context, visit);
   const answeredAt = requestedAt + 8 * MINUTE_MS;
   let id = '';
@@ -44,8 +43,7 @@ export async function createVisitSteps(
     at: startAt + 12 * MINUTE_MS,
     run() {
       completeBooking(context, practitioner, id);
-      if (visit.privateNotes)
-        savePrivateNotes(context, practitioner, id, { text: visit.privateNotes });
+      if (privateNotes) savePrivateNotes(context, practitioner, id, { text: privateNotes });
     },
   };
   const prescribe = {
@@ -81,7 +79,7 @@ function uploadPhotos(context: Context, { patient, photos }: PlannedVisit): Prom
   return Promise.all(
     Array.from({ length: photos.count }, async (_, variant) => {
       const bytes = await drawSkinPhoto(photos.spotColor, photos.spotCount, variant);
-      return getFileUrl(await storeFile(context, owner, await prepareImage(bytes)));
+      return storePhoto(context, owner, bytes);
     }),
   );
 }

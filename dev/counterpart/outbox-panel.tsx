@@ -3,7 +3,7 @@ import type { RouteReply } from '@loupe/domain/api/route';
 import type { devRoutes } from '../routes';
 import { Panel } from './controls';
 
-export function MessagesPanel({
+export function OutboxPanel({
   smsMessages,
   platformEvents,
 }: RouteReply<typeof devRoutes.getState>) {
