@@ -14,8 +14,10 @@ import { startLiveUpdates } from './live-updates';
 import { startOfflineCache } from './offline-cache';
 import { openPrescriptionDrafts, type PrescriptionDrafts } from './prescriptions/drafts';
 import { openPrivateNotes, type PrivateNotes } from './bookings/private-notes';
+import { openProfileEdits, type ProfileEdits } from './profile-edits';
 import { createQueryClient } from './query-client';
 import { type ServerClock, startServerClock } from './server-clock';
+import { openSupportDrafts, type SupportDrafts } from './support-drafts';
 
 /** What an account's stores are built on. */
 export type AccountCore = {
@@ -39,6 +41,8 @@ export type Account = AccountCore & {
   drafts: PrescriptionDrafts;
   chatQueue: ChatQueue;
   privateNotes: PrivateNotes;
+  profileEdits: ProfileEdits;
+  supportDrafts: SupportDrafts;
   close: () => void;
 };
 
@@ -88,6 +92,8 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     drafts: await openPrescriptionDrafts(core),
     chatQueue: await openChatQueue(core),
     privateNotes: await openPrivateNotes(core),
+    profileEdits: await openProfileEdits(core),
+    supportDrafts: await openSupportDrafts(core),
     close() {
       abortController.abort();
       stopLiveUpdates();

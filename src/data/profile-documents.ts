@@ -13,9 +13,9 @@ import { uploadFile } from './uploads';
 
 export function useDocumentUpload(kind: DocumentKind) {
   const account = useAccount();
-  return useUpload(async (file, onProgress) => {
+  return useUpload(async (file, options) => {
     try {
-      await uploadFile(account, profileRoutes.addDocument, file, { fields: { kind }, onProgress });
+      await uploadFile(account, profileRoutes.addDocument, file, { ...options, fields: { kind } });
     } catch (error) {
       void refreshQueries(account.queryClient, PROFILE_KEY);
       throw error;

@@ -1,27 +1,28 @@
-// The server takes only a whole, valid profile, so half-finished work is kept on the device.
 import type { ProfileFormValues } from '@loupe/domain/profile/form';
 
-import type { EncryptedStorage } from '@/lib/encrypted-storage';
+import type { AccountCore } from './account';
+import { openPersistedStore } from './persisted-store';
 
-const STORAGE_KEY = 'profile-edits';
+export type ProfileEdits = Awaited<ReturnType<typeof openProfileEdits>>;
 
-/** Only the edited fields are stored, so restoring them cannot undo a newer change to the others. */
-type ProfileEdits = Partial<ProfileFormValues>;
+/**
+ * The server takes only a whole, valid profile, so half-finished work is kept on the device. Only
+ * the edited fields are stored, so restoring them cannot undo a newer change to the others.
+ */
+export async function openProfileEdits(account: AccountCore) {
+  const { store } = await openPersistedStore<Partial<ProfileFormValues>>(account, {
+    storageKey: 'profile-edits',
+    initialState: {},
+    contentName: 'profile changes',
+  });
 
-export async function loadProfileEdits(storage: EncryptedStorage): Promise<ProfileEdits> {
-  return JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}') as ProfileEdits;
-}
+  /** Clears the edits once `request` has saved them, unless the user typed more meanwhile. */
+  async function clearAfterSave<Reply>(request: Promise<Reply>): Promise<Reply> {
+    const sentJson = JSON.stringify(store.getState());
+    const reply = await request;
+    if (JSON.stringify(store.getState()) === sentJson) store.setState({}, true);
+    return reply;
+  }
 
-export function storeProfileEdits(storage: EncryptedStorage, edits: ProfileEdits): Promise<void> {
-  return storage.setItem(STORAGE_KEY, JSON.stringify(edits));
-}
-
-/** Keeps the stored edits if the user typed more while `savedEdits` was being sent. */
-export async function clearSavedEdits(
-  storage: EncryptedStorage,
-  savedEdits: ProfileEdits,
-): Promise<void> {
-  const storedEdits = await loadProfileEdits(storage);
-  if (JSON.stringify(storedEdits) === JSON.stringify(savedEdits))
-    await storage.removeItem(STORAGE_KEY);
+  return { store, clearAfterSave, countUnsent: () => Object.keys(store.getState()).length };
 }

@@ -6,7 +6,6 @@ import { createContext, use } from 'react';
 
 import type { AccountCore } from './account';
 import { useAccount } from './account-context';
-import { clearSavedEdits, loadProfileEdits } from './profile-edits';
 import { refreshQueries } from './query-client';
 
 export const PROFILE_KEY = ['profile'];
@@ -45,12 +44,12 @@ export function useAcceptTerms() {
 
 /** Saves the profile, and submits it for review if it is a draft or was rejected. */
 export function useSaveProfile() {
-  const { api, queryClient, socket, storage } = useAccount();
+  const { api, queryClient, socket, profileEdits } = useAccount();
   return useMutation({
     async mutationFn(body: ProfileUpdate) {
-      const sentEdits = await loadProfileEdits(storage);
-      const profile = await api.callRoute(profileRoutes.save, { body });
-      await clearSavedEdits(storage, sentEdits);
+      const profile = await profileEdits.clearAfterSave(
+        api.callRoute(profileRoutes.save, { body }),
+      );
       queryClient.setQueryData(PROFILE_KEY, profile);
       // The time zone may have changed, and the reply to a ping carries its offset.
       socket.checkConnection();

@@ -1,20 +1,28 @@
-// People leave a ticket half-written to take its screenshot, so what they typed is kept on the device.
-import type { EncryptedStorage } from '@/lib/encrypted-storage';
-
-const STORAGE_KEY = 'support-drafts';
+import type { AccountCore } from './account';
+import { openPersistedStore } from './persisted-store';
 
 /** A reply's draft has its ticket's id. */
 export const NEW_TICKET_DRAFT_ID = 'new';
 
-type SupportDrafts = Record<string, object | undefined>;
+export type SupportDrafts = Awaited<ReturnType<typeof openSupportDrafts>>;
 
-export async function loadSupportDrafts(storage: EncryptedStorage): Promise<SupportDrafts> {
-  return JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}') as SupportDrafts;
-}
+/** People leave a ticket half-written to take its screenshot, so its text is kept on the device. */
+export async function openSupportDrafts(account: AccountCore) {
+  const { store } = await openPersistedStore<Record<string, object | undefined>>(account, {
+    storageKey: 'support-drafts',
+    initialState: {},
+    contentName: 'message',
+  });
 
-/** Deletes the draft if `values` holds nothing but a category, which cannot be deselected. */
-export async function storeSupportDraft(storage: EncryptedStorage, id: string, values: object) {
-  const hasContent = Object.values({ ...values, category: '' }).some(Boolean);
-  const drafts = { ...(await loadSupportDrafts(storage)), [id]: hasContent ? values : undefined };
-  await storage.setItem(STORAGE_KEY, JSON.stringify(drafts));
+  /** Deletes the draft if `values` holds nothing but a category, which cannot be deselected. */
+  function setDraft(id: string, values: object): void {
+    const hasContent = Object.values({ ...values, category: '' }).some(Boolean);
+    store.setState({ [id]: hasContent ? values : undefined });
+  }
+
+  return {
+    setDraft,
+    getDraft: (id: string) => store.getState()[id],
+    countUnsent: () => Object.values(store.getState()).filter(Boolean).length,
+  };
 }

@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/use-clock';
 
 import { useAccount } from './account-context';
 import { createPagedQueryOptions, refreshQueries } from './query-client';
-import { NEW_TICKET_DRAFT_ID, storeSupportDraft } from './support-drafts';
+import { NEW_TICKET_DRAFT_ID } from './support-drafts';
 
 const TICKET_LIST_KEY = ['tickets', 'list'];
 
@@ -71,11 +71,11 @@ function deriveIdempotencyKey(parts: unknown[]): Promise<string> {
 }
 
 function useTicketMutation<Body>(draftId: string, mutationFn: (body: Body) => Promise<Ticket>) {
-  const { queryClient, storage } = useAccount();
+  const { queryClient, supportDrafts } = useAccount();
   return useMutation({
     mutationFn,
     onSuccess(ticket) {
-      void storeSupportDraft(storage, draftId, {});
+      supportDrafts.setDraft(draftId, {});
       queryClient.setQueryData(getTicketKey(ticket.id), ticket);
       void refreshQueries(queryClient, TICKET_LIST_KEY);
     },

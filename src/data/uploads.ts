@@ -4,17 +4,19 @@ import { RequestError } from '@/api/errors';
 import type { LocalFile, MultipartRequest } from '@/lib/local-file';
 import { postMultipart } from '@/lib/multipart';
 
-import type { Account } from './account';
+import type { AccountCore } from './account';
 import { recheckNetwork } from './network';
 
-type UploadOptions = Partial<Pick<MultipartRequest, 'fields' | 'onProgress'>>;
+export type UploadOptions = Pick<MultipartRequest, 'signal' | 'onProgress'> & {
+  fields?: Record<string, string>;
+};
 
 /** The counterpart of `api.callRoute` for a route that takes a file. */
 export function uploadFile<R extends Route & { isUpload: true }>(
-  { api, services, signal }: Pick<Account, 'api' | 'services' | 'signal'>,
+  { api, services }: AccountCore,
   route: R,
   file: LocalFile,
-  { fields = {}, onProgress }: UploadOptions = {},
+  { signal, onProgress, fields = {} }: UploadOptions,
 ): Promise<RouteReply<R>> {
   return api.runWithAccessToken(async (accessToken) => {
     const url = services.apiUrl + route.path;

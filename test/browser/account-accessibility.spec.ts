@@ -46,8 +46,8 @@ test('the profile is accessible', async ({ page, practice }) => {
   await openApp(page, practice, '/profile');
   const consoleProblems = collectConsoleProblems(page);
 
-  // The open dropdown fails axe, because its library cannot name its modal. The keyboard works.
   await getButton(page, /^Specialization/).press('Enter');
+  await expectAccessibleWith(page.getByRole('dialog', { name: 'Specialization' }));
   await page.getByRole('radio', { name: 'Trichology' }).press('Enter');
   await expect(getButton(page, 'Specialization, Trichology')).toBeVisible();
   await getField(page, 'Registration number').fill('KMC-1');
@@ -56,6 +56,8 @@ test('the profile is accessible', async ({ page, practice }) => {
   await expectAccessibleDialog(page, 'Remove licence.pdf', 'Cancel');
   await expectAccessibleDialog(page, /^Time zone/);
   await expectAccessibleDialog(page, 'Save changes', 'Cancel');
+  await getButton(page, 'Add a qualification').click();
+  await expectAccessibleDialog(page, 'Remove qualification 1', 'Cancel');
   await expectAccessibleDialog(page, 'Discard', 'Keep editing');
 
   expect(consoleProblems).toEqual([]);
@@ -72,6 +74,7 @@ test('availability is accessible', async ({ page, practice }) => {
   await openTab(page, 'Dates');
   await page.getByRole('checkbox', { name: 'Monday 11 January' }).click();
   await expectAccessible(page);
+  await expectAccessibleDialog(page, 'Add hours');
   await expectAccessibleDialog(page, 'Block time', 'Block');
   await expectAccessibleWith(page.getByRole('dialog', { name: 'These bookings still stand' }));
   await getButton(page, 'Close').click();

@@ -1,6 +1,7 @@
 import { createAcceptedBooking, createRequestedBooking } from '../support/bookings';
 import { createApprovedPractitioner, createPendingPractitioner } from '../support/practitioners';
 import { createRule } from '../support/ranges';
+import { expectAccessible } from './accessibility-steps';
 import { addWeeklyHours, fillRange, openPreview } from './availability-steps';
 import { expect, getButton, openApp, openTab, test } from './fixtures';
 import { dropNextReply } from './lost-reply-steps';
@@ -29,6 +30,7 @@ test('acceptance 3: availability is locked, with a pending banner, until approva
   await expect(page.getByRole('heading', { name: 'Availability is locked' })).toBeVisible();
   await expect(page.getByRole('status').filter({ hasText: 'Pending review' })).toBeVisible();
   await expect(getButton(page, /^Add hours/)).toHaveCount(0);
+  await expectAccessible(page);
 });
 
 test('acceptance 4: Monday 10:00–11:10 previews three slots that end at 11:00', async ({
@@ -165,4 +167,18 @@ test('the preview gains a day at midnight', async ({ page, server }) => {
   server.setTime('2027-01-12T00:01:00+05:30');
 
   await expect(page.getByRole('radio', { name: 'Mon 25 Jan: 3 open' })).toBeVisible();
+});
+
+test('a week of the preview is seven full touch targets at 320 wide', async ({
+  page,
+  practice,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, practice, '/availability');
+  await openTab(page, 'Preview');
+
+  const monday = await page.getByRole('radio', { name: 'Mon 11 Jan' }).boundingBox();
+  const sunday = await page.getByRole('radio', { name: 'Sun 17 Jan' }).boundingBox();
+
+  expect(sunday).toMatchObject({ x: 270, y: monday.y, width: 44 });
 });

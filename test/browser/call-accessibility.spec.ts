@@ -1,4 +1,5 @@
 import { sendPatientMessages } from '../support/chat';
+import { sendNotification } from '../support/notifications';
 import { collectConsoleProblems, expectAccessible } from './accessibility-steps';
 import { test } from './call-fixtures';
 import { openCall } from './call-steps';
@@ -25,6 +26,14 @@ test('the call, the chat and their dialogs are accessible', async ({
   await getButton(page, 'Notes and photos').click();
   await checkScreenWith(page.getByRole('dialog'));
   await page.keyboard.press('Escape');
+
+  sendNotification(practice);
+  await checkScreenWith(getButton(page, /^Withdrawal paid/));
+  // The first banner may have timed out during the check.
+  sendNotification(practice, { title: 'Withdrawal failed' });
+  await getButton(page, /^Withdrawal failed/).click();
+  await checkScreenWith(page.getByRole('dialog', { name: 'Leave the call?' }));
+  await getButton(page, 'Stay').click();
 
   await getButton(page, 'Chat').click();
   await checkScreenWith(page.getByText('No messages'));

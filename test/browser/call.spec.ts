@@ -9,7 +9,14 @@ import {
   openCall,
   waitInCall,
 } from './call-steps';
-import { expect, getButton } from './fixtures';
+import { expect, getButton, openApp } from './fixtures';
+
+/** `page.goBack` would wait for a navigation that the app cancels. */
+async function pressBrowserBack(page) {
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
 
 test('the practitioner waits, then both exchange video and audio', async ({
   page,
@@ -76,6 +83,22 @@ test.describe('while waiting for the patient', () => {
     await expect(page.getByText('Waiting for Meera')).toBeVisible();
     expect(await listTrackStates(page)).toEqual(['live', 'live']);
   });
+});
+
+test("the browser's Back button asks before it ends the call", async ({
+  page,
+  practice,
+  booking,
+}) => {
+  await openApp(page, practice, `/bookings/${booking.id}`);
+  await getButton(page, 'Join call').click();
+  await expect(page.getByText('Waiting for Meera')).toBeVisible();
+
+  await pressBrowserBack(page);
+  await getButton(page, 'Leave call').click();
+
+  await expect(page).toHaveURL(`${practice.server.url}/app/bookings/${booking.id}`);
+  await expectCaptureReleased(page);
 });
 
 test('a denied permission does not start the visit, and can be granted later', async ({

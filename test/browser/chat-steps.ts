@@ -4,6 +4,7 @@ import { createAcceptedBooking, type Practice } from '../support/bookings';
 import { sendPatientMessages } from '../support/chat';
 import { createImage } from '../support/uploads';
 import { expect, getButton, openApp } from './fixtures';
+import { chooseFile } from './profile-steps';
 
 /** Opens the chat of a new booking in which the patient has already written `texts`. */
 export async function openChat(page: Page, practice: Practice, texts = ['Hello doctor']) {
@@ -33,10 +34,8 @@ export async function sendText(page: Page, text: string) {
 }
 
 export async function sendPhoto(page: Page, image = createImage()) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Add a photo').click();
   const file = { name: 'palm.jpg', mimeType: 'image/jpeg', buffer: await image.toBuffer() };
-  await (await fileChooser).setFiles(file);
+  await chooseFile(page, 'Add a photo', file);
   await expect(getButton(page, 'Remove photo')).toBeVisible();
   await getButton(page, 'Send').click();
   await expect(getButton(page, 'Remove photo')).toBeHidden();

@@ -1,3 +1,4 @@
+import { expectAccessible } from './accessibility-steps';
 import { expect, getButton, openApp, openTab, test } from './fixtures';
 
 test('an unknown path shows the not-found screen, which leads home', async ({ page, practice }) => {
@@ -12,6 +13,7 @@ test('a screen that crashed on its data recovers with fresh data', async ({ page
   await page.route('**/faqs?*', (route) => route.fulfill({ json: { items: [null] } }));
   await openApp(page, practice, '/help');
   await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await expectAccessible(page);
   await page.unroute('**/faqs?*');
 
   await getButton(page, 'Reload Loupe').click();

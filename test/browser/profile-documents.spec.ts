@@ -2,10 +2,12 @@ import { MAX_FILE_BYTES } from '@loupe/domain/files/rules';
 import { readFileSync } from 'node:fs';
 
 import { PDF_BYTES } from '../support/uploads';
+import { expectAccessible } from './accessibility-steps';
 import { expect, getButton, openApp, test } from './fixtures';
 import { dropNextReply } from './lost-reply-steps';
 import {
   addLicence,
+  chooseFile,
   chooseLicence,
   createImageFile,
   getDocument,
@@ -44,6 +46,23 @@ test('an upload shows its progress, and is retried after a failure', async ({ pa
   await getButton(page, 'Retry upload').click();
 
   await expect(getDocument(page, LICENCE_FILE.name)).toBeVisible();
+});
+
+test('leaving during an upload asks first, then aborts it', async ({ page, practice }) => {
+  await openApp(page, practice, '/profile');
+  await page.route('**/files', () => undefined);
+  const uploadRequest = page.waitForRequest('**/files');
+  await chooseFile(page, 'Add a photo', await createImageFile());
+  const request = await uploadRequest;
+
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('dialog', { name: 'Stop the upload?' })).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, 'Stop and leave').click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await expect.poll(() => request.failure()?.errorText).toBe('net::ERR_ABORTED');
+  expect(await page.getByRole('alert').count()).toBe(0);
 });
 
 test('an image opens in the viewer, and a PDF is downloaded', async ({ page, practice }) => {

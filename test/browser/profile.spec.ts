@@ -72,9 +72,11 @@ test('an incomplete profile says what it lacks and keeps what was typed', async 
 
 test('half-finished work survives a restart', async ({ page, server }) => {
   const practice = await openDraftProfile(page, server);
+  await getField(page, 'Degree').fill('MBBS');
   await getButton(page, 'Add a qualification').click();
   await fillQualification(page, 2, 'MD', '20');
   await getButton(page, 'Remove qualification 1').click();
+  await getButton(page.getByRole('dialog'), 'Remove').click();
   await getField(page, 'Full name').fill('Dr Lee');
   await waitForOfflineCache(page, practice, 'Dr Lee', 'profile-edits');
 
@@ -120,7 +122,7 @@ test('each edit that starts a new review warns first', async ({ page, practice }
   await expect(dialog).toContainText('will go back to review');
   expect(await getStatus()).toBe('approved');
 
-  await getButton(dialog, 'Save and send for review').click();
+  await getButton(dialog, 'Send for review').click();
   await expect.poll(getStatus).toBe('pending');
 });
 

@@ -15,7 +15,7 @@ export default function SettingsRoute() {
   return (
     <StackScreen title="Settings">
       <ScrollBody onRefresh={query.refetch}>
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={['text', 'text']}>
           {(settings) => <NotificationToggles settings={settings} />}
         </QueryView>
         <Heading title="Terms and privacy" />

@@ -1,34 +1,24 @@
 import { formatPhone } from '@loupe/domain/auth/phone';
-import { StyleSheet, View } from 'react-native';
 
+import { ProfileImage } from '@/components/profile/profile-image';
 import { ProfileStatusNotice } from '@/components/profile/profile-status-notice';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { PrivateImage } from '@/components/ui/private-image';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { colors, radii } from '@/constants/theme';
 import { useProfile } from '@/data/profile';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 export function ProfileCard() {
   const { name, specialization, phone, photoUrl } = useProfile();
+  const isTextLarge = useIsTextLarge();
   return (
     <Card>
       <Row gap="lg">
-        <View style={styles.photo}>
-          {photoUrl ? (
-            <PrivateImage
-              url={photoUrl}
-              size="thumbnail"
-              label="Your photo"
-              style={StyleSheet.absoluteFill}
-            />
-          ) : (
-            <Icon name="person" size={28} color="accentDark" />
-          )}
-        </View>
+        {!isTextLarge && <ProfileImage kind="photo" url={photoUrl} />}
         <Column fill>
-          <Text variant="heading">{name || 'Welcome to Loupe'}</Text>
+          <Text variant="heading" numberOfLines={3}>
+            {name || 'Welcome to Loupe'}
+          </Text>
           {specialization ? <Text color="secondaryText">{specialization}</Text> : null}
           <Text variant="small" color="secondaryText">
             {formatPhone(phone)}
@@ -39,15 +29,3 @@ export function ProfileCard() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: {
-    width: 64,
-    height: 64,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.pill,
-    backgroundColor: colors.tint,
-  },
-});

@@ -10,21 +10,21 @@ import { getSignOutWarning } from './sign-out-warning';
 export function SignOutButton() {
   const { signOut } = useSession();
   const account = useAccount();
-  const [warning, setWarning] = useState<string | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Button
         label="Sign out"
         variant="secondary"
         icon="log-out-outline"
-        onPress={() => void getSignOutWarning(account).then(setWarning)}
+        onPress={() => setIsConfirming(true)}
       />
-      {warning && (
+      {isConfirming && (
         <Dialog
           title="Sign out?"
-          message={warning}
+          message={getSignOutWarning(account)}
           confirmButton={{ label: 'Sign out', variant: 'danger', onPress: () => void signOut() }}
-          onCancel={() => setWarning(null)}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </>

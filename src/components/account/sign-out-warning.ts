@@ -1,19 +1,15 @@
 import { formatCount } from '@loupe/domain/text/plural';
 
 import type { Account } from '@/data/account';
-import { loadProfileEdits } from '@/data/profile-edits';
-import { loadSupportDrafts } from '@/data/support-drafts';
 
 /** Names whatever exists only on this device, because sign-out deletes it. */
-export async function getSignOutWarning(account: Account): Promise<string> {
-  const profileEdits = await loadProfileEdits(account.storage);
-  const supportDrafts = await loadSupportDrafts(account.storage);
+export function getSignOutWarning(account: Account): string {
   const unsentLines = [
     { count: account.drafts.countUnsent(), noun: 'prescription draft' },
     { count: account.chatQueue.countUnsent(), noun: 'chat message' },
     { count: account.privateNotes.countUnsent(), noun: 'private note' },
-    { count: Object.keys(profileEdits).length, noun: 'profile change' },
-    { count: Object.keys(supportDrafts).length, noun: 'support message' },
+    { count: account.profileEdits.countUnsent(), noun: 'profile change' },
+    { count: account.supportDrafts.countUnsent(), noun: 'support message' },
   ]
     .filter(({ count }) => count > 0)
     .map(({ count, noun }) => `• ${formatCount(count, noun)}`);

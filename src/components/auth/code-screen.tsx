@@ -15,10 +15,13 @@ import { useSession } from '@/data/session';
 import { CodeInput } from './code-input';
 import { ResendButton } from './resend-button';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function CodeScreen({ phone, resendAt }: { phone: string; resendAt: number }) {
   const { requestCode, verifyCode } = useSession();
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
+  const phoneText = formatPhone(phone).replaceAll(' ', NO_BREAK_SPACE);
 
   const resend = useMutation({
     mutationFn: () => requestCode(phone),
@@ -49,7 +52,7 @@ export function CodeScreen({ phone, resendAt }: { phone: string; resendAt: numbe
   return (
     <BrandScreen
       title="Enter your code"
-      message={`We sent it to ${formatPhone(phone)}.\nIt works for 5 minutes.`}
+      message={`We sent it to ${phoneText}.\nIt works for 5 minutes.`}
       footer={
         <Button
           label="Sign in"

@@ -25,6 +25,7 @@ export function ConsentScreen() {
     <BrandScreen
       title="Terms and privacy"
       message="The main points are below. Please read both documents before you agree."
+      hasBottomBar
       footer={
         <>
           <Checkbox

@@ -13,12 +13,14 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { Column, Row } from '@/components/ui/stack';
 import { useSession, useSessionState } from '@/data/session';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 const DEFAULT_CALLING_CODE = '+91';
 
 export function PhoneScreen() {
   const { requestCode } = useSession();
   const { hasExpired } = useSessionState();
+  const isTextLarge = useIsTextLarge();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(phoneFormSchema),
     defaultValues: { callingCode: DEFAULT_CALLING_CODE, phone: '' },
@@ -41,9 +43,11 @@ export function PhoneScreen() {
         />
       }
     >
-      {hasExpired && <Notice title="Your sign-in has ended" body="Sign in again to continue." />}
-      <Row align="flex-start">
-        <Column style={styles.callingCode}>
+      {hasExpired && (
+        <Notice tone="caution" title="Your sign-in has ended" body="Sign in again to continue." />
+      )}
+      <Row wrap align="flex-start">
+        <Column style={isTextLarge ? styles.fullWidth : styles.callingCode}>
           <FormTextField
             control={control}
             name="callingCode"
@@ -70,5 +74,6 @@ export function PhoneScreen() {
 }
 
 const styles = StyleSheet.create({
-  callingCode: { width: 96 },
+  callingCode: { width: 104 },
+  fullWidth: { width: '100%' },
 });

@@ -2,7 +2,8 @@ import { SECOND_MS } from '@loupe/domain/time/durations';
 import { formatDuration } from '@loupe/domain/time/format';
 
 import { TextButton } from '@/components/ui/text-button';
-import { useSecondsUntil } from '@/hooks/use-seconds-until';
+
+import { useSecondsUntil } from './use-seconds-until';
 
 type ResendButtonProps = { resendAt: number; isSending: boolean; onPress: () => void };
 

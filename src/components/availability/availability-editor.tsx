@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { PinnedSection } from '@/components/ui/pinned-section';
 import { QueryView } from '@/components/ui/query-view';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { spacing } from '@/constants/theme';
 import { useAvailability } from '@/data/availability';
 
 import { DateOverrides } from './date-overrides';
@@ -25,11 +24,11 @@ export function AvailabilityEditor() {
   const [segment, setSegment] = useState<Segment>('weekly');
   return (
     <>
-      <View style={styles.segments}>
+      <PinnedSection>
         <SegmentedControl segments={SEGMENTS} value={segment} onChange={setSegment} />
-      </View>
+      </PinnedSection>
       <ScrollBody key={segment} onRefresh={query.refetch}>
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={['text', 'text', 'text']}>
           {(availability) => (
             <>
               <ScheduleWarnings warnings={availability.warnings} />
@@ -43,7 +42,3 @@ export function AvailabilityEditor() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-});

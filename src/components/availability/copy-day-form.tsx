@@ -2,13 +2,11 @@ import { copyRules } from '@loupe/domain/availability/edits';
 import type { Availability } from '@loupe/domain/availability/schemas';
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { Checkbox } from '@/components/ui/checkbox';
-import { ErrorNotice } from '@/components/ui/error-notice';
 import { Column } from '@/components/ui/stack';
 import { useSaveSchedule } from '@/data/availability';
-import { useOfflineRefusal } from '@/data/network';
 
+import { SaveScheduleButton } from './save-schedule-button';
 import { DAYS } from './weekdays';
 
 const NO_DAY_SELECTED = { code: 'no_day_selected', message: 'Choose at least one day.' };
@@ -17,7 +15,6 @@ type CopyDayFormProps = { availability: Availability; sourceWeekday: number; onS
 
 export function CopyDayForm({ availability, sourceWeekday, onSaved }: CopyDayFormProps) {
   const save = useSaveSchedule(availability);
-  const offlineRefusal = useOfflineRefusal('change your hours');
   const [targetWeekdays, setTargetWeekdays] = useState<number[]>([]);
 
   function toggleWeekday(weekday: number, isChecked: boolean) {
@@ -42,11 +39,10 @@ export function CopyDayForm({ availability, sourceWeekday, onSaved }: CopyDayFor
           />
         ))}
       </Column>
-      <ErrorNotice error={save.error} />
-      <Button
+      <SaveScheduleButton
+        save={save}
         label="Copy hours"
-        refusal={offlineRefusal ?? (targetWeekdays.length === 0 ? NO_DAY_SELECTED : null)}
-        isLoading={save.isPending}
+        refusal={targetWeekdays.length === 0 ? NO_DAY_SELECTED : null}
         onPress={copyHours}
       />
     </>

@@ -4,8 +4,7 @@ import { addCalendarDays } from '@loupe/domain/time/calendar';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { type DateRange, DateRangeCalendar } from '@/components/ui/date-calendar';
+import { CalendarCard, type DateRange, DateRangeCalendar } from '@/components/ui/date-calendar';
 import type { DateMarker } from '@/components/ui/date-calendar-parts';
 import { Sheet } from '@/components/ui/sheet';
 import { Row } from '@/components/ui/stack';
@@ -39,7 +38,7 @@ export function DateOverrides({ availability }: { availability: Availability }) 
 
   return (
     <>
-      <Card>
+      <CalendarCard>
         <DateRangeCalendar
           value={dates}
           onChange={setDates}
@@ -67,7 +66,7 @@ export function DateOverrides({ availability }: { availability: Availability }) 
             onPress={() => setOpenFormKind('block')}
           />
         </Row>
-      </Card>
+      </CalendarCard>
       <OverrideList availability={availability} />
       {dates && openFormKind && (
         <Sheet

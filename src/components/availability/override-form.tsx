@@ -11,14 +11,12 @@ import { getWeekday } from '@loupe/domain/time/calendar';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/button';
 import { Checkbox } from '@/components/ui/checkbox';
 import type { DateRange } from '@/components/ui/date-calendar';
-import { ErrorNotice } from '@/components/ui/error-notice';
 import { useSaveSchedule } from '@/data/availability';
-import { useOfflineRefusal } from '@/data/network';
 
 import { RangeFields } from './range-fields';
+import { SaveScheduleButton } from './save-schedule-button';
 
 type OverrideFormProps = {
   availability: Availability;
@@ -30,7 +28,6 @@ type OverrideFormProps = {
 export function OverrideForm({ availability, kind, dates, onSaved }: OverrideFormProps) {
   const isBlock = kind === 'block';
   const save = useSaveSchedule(availability);
-  const offlineRefusal = useOfflineRefusal('change your hours');
   const [isAllDay, setIsAllDay] = useState(isBlock);
   const weekdayRules = availability.rules.filter(
     ({ weekday }) => weekday === getWeekday(dates.from),
@@ -49,11 +46,9 @@ export function OverrideForm({ availability, kind, dates, onSaved }: OverrideFor
     <>
       {isBlock && <Checkbox label="All day" isChecked={isAllDay} onChange={setIsAllDay} />}
       {!isAllDay && <RangeFields control={control} showsSlots={!isBlock} />}
-      <ErrorNotice error={save.error} />
-      <Button
+      <SaveScheduleButton
+        save={save}
         label={isBlock ? 'Block' : 'Save hours'}
-        refusal={offlineRefusal}
-        isLoading={save.isPending}
         onPress={() => (isAllDay ? saveRange(ALL_DAY) : void handleSubmit(saveRange)())}
       />
     </>

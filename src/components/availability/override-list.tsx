@@ -8,16 +8,15 @@ import type { Availability } from '@loupe/domain/availability/schemas';
 import { useState } from 'react';
 
 import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
-import { ErrorNotice } from '@/components/ui/error-notice';
 import { Heading } from '@/components/ui/heading';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useSaveSchedule } from '@/data/availability';
-import { useOfflineRefusal } from '@/data/network';
+
+import { SaveScheduleButton } from './save-schedule-button';
 
 const KINDS = {
   block: {
@@ -54,7 +53,7 @@ export function OverrideList({ availability }: { availability: Availability }) {
               key={JSON.stringify(period)}
               leading={<Avatar {...KINDS[period.kind].avatar} />}
               title={formatPeriodDates(period)}
-              subtitle={`${KINDS[period.kind].name} · ${formatMinuteRange(period)}`}
+              subtitle={`${formatMinuteRange(period)} · ${KINDS[period.kind].name}`}
               trailing={
                 <IconButton
                   icon="trash-outline"
@@ -86,17 +85,15 @@ type RemovalSheetProps = {
 
 function RemovalSheet({ availability, period, onClose }: RemovalSheetProps) {
   const save = useSaveSchedule(availability);
-  const offlineRefusal = useOfflineRefusal('change your hours');
   const { removalTitle, removalEffect } = KINDS[period.kind];
   const overrides = removePeriod(availability.overrides, period);
   return (
     <Sheet title={removalTitle} subtitle={describePeriod(period)} onClose={onClose}>
       <Text>{removalEffect}</Text>
-      <ErrorNotice error={save.error} />
-      <Button
+      <SaveScheduleButton
+        save={save}
         label="Remove"
-        refusal={offlineRefusal}
-        isLoading={save.isPending}
+        variant="danger"
         onPress={() => save.mutate({ overrides }, { onSuccess: onClose })}
       />
     </Sheet>

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { colors, radii, spacing, tones } from '@/constants/theme';
+import { colors, radii, sizes, spacing, tones } from '@/constants/theme';
 
-import { countSlots, summarizeSlots } from './slot-grid';
+import { countSlots, summarizeSlots } from './slot-counts';
 
 // Seven columns must fit at any text size. The selected day's details below them scale freely.
 const MAX_FONT_SCALE = 1.2;
@@ -55,6 +55,7 @@ export function PreviewDay({ date, slots, isSelected, onPress }: PreviewDayProps
 const styles = StyleSheet.create({
   day: {
     width: '14.28%',
+    minWidth: sizes.touchTarget,
     alignItems: 'center',
     paddingVertical: spacing.sm,
     borderRadius: radii.field,

@@ -2,11 +2,13 @@ import { describeSlots } from '@loupe/domain/availability/format';
 import type { MinuteRange } from '@loupe/domain/availability/schemas';
 import { MINUTES_PER_DAY } from '@loupe/domain/time/durations';
 import { type Control, useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { FieldError } from '@/components/ui/field';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useProfile } from '@/data/profile';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 import { TimeField } from './time-field';
 
@@ -18,6 +20,7 @@ type RangeFieldsProps = {
 
 export function RangeFields({ control, showsSlots }: RangeFieldsProps) {
   const { slotMinutes } = useProfile();
+  const isTextLarge = useIsTextLarge();
   const start = useController({ control, name: 'startMin', rules: { deps: 'endMin' } });
   const end = useController({ control, name: 'endMin' });
   const range = { startMin: start.field.value, endMin: end.field.value };
@@ -25,8 +28,8 @@ export function RangeFields({ control, showsSlots }: RangeFieldsProps) {
 
   return (
     <>
-      <Row align="flex-start">
-        <Column fill>
+      <Row wrap align="flex-start">
+        <Column fill={!isTextLarge} style={isTextLarge && styles.fullWidth}>
           <TimeField label="From" value={range.startMin} onChange={start.field.onChange} />
         </Column>
         <Column fill>
@@ -47,3 +50,7 @@ export function RangeFields({ control, showsSlots }: RangeFieldsProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
+});

@@ -12,9 +12,10 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { useSaveSchedule } from '@/data/availability';
-import { useOfflineRefusal } from '@/data/network';
+import { useIsOnline } from '@/data/network';
 
 import { RangeFields } from './range-fields';
+import { SaveScheduleButton } from './save-schedule-button';
 
 type RuleFormProps = {
   availability: Availability;
@@ -27,7 +28,7 @@ type RuleFormProps = {
 export function RuleForm({ availability, weekday, rule, onSaved }: RuleFormProps) {
   const save = useSaveSchedule(availability);
   const removal = useSaveSchedule(availability);
-  const offlineRefusal = useOfflineRefusal('change your hours');
+  const isOnline = useIsOnline();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(minuteRangeSchema),
     defaultValues:
@@ -49,19 +50,18 @@ export function RuleForm({ availability, weekday, rule, onSaved }: RuleFormProps
   return (
     <>
       <RangeFields control={control} showsSlots />
-      <ErrorNotice error={save.error ?? removal.error} />
-      <Button
+      <SaveScheduleButton
+        save={save}
         label="Save hours"
-        refusal={offlineRefusal}
         disabled={removal.isPending}
-        isLoading={save.isPending}
         onPress={() => void handleSubmit(saveRange)()}
       />
+      <ErrorNotice error={removal.error} />
       {rule && (
         <Button
           label="Remove these hours"
           variant="secondary"
-          disabled={offlineRefusal !== null || save.isPending}
+          disabled={!isOnline || save.isPending}
           isLoading={removal.isPending}
           onPress={() => removal.mutate({ rules: otherRules }, { onSuccess: onSaved })}
         />

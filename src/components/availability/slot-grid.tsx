@@ -1,9 +1,10 @@
-import { type Slot, slotSchema } from '@loupe/domain/availability/schemas';
+import type { Slot } from '@loupe/domain/availability/schemas';
 import { formatTimeRange } from '@loupe/domain/time/format';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing, type Tone, tones } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 const STATES: Record<Slot['state'], { label: string; tone: Tone }> = {
   open: { label: 'Open', tone: 'good' },
@@ -11,19 +12,6 @@ const STATES: Record<Slot['state'], { label: string; tone: Tone }> = {
   booked: { label: 'Booked', tone: 'accent' },
   blocked: { label: 'Blocked', tone: 'neutral' },
 };
-
-export function countSlots(slots: Slot[], state: Slot['state']): number {
-  return slots.filter((slot) => slot.state === state).length;
-}
-
-/** "12 open, 3 booked". */
-export function summarizeSlots(slots: Slot[]): string {
-  if (slots.length === 0) return 'No slots';
-  return slotSchema.shape.state.options
-    .filter((state) => countSlots(slots, state) > 0)
-    .map((state) => `${countSlots(slots, state)} ${state}`)
-    .join(', ');
-}
 
 export function SlotGrid({ slots }: { slots: Slot[] }) {
   if (slots.length === 0) {
@@ -41,13 +29,14 @@ export function SlotGrid({ slots }: { slots: Slot[] }) {
 function SlotTile({ slot: { start, end, state } }: { slot: Slot }) {
   const { label, tone } = STATES[state];
   const { text, fill } = tones[tone];
+  const isTextLarge = useIsTextLarge();
   const time = formatTimeRange(start, end);
   return (
     <View
       role="listitem"
       aria-label={`${time}, ${label}`}
       accessible
-      style={[styles.tile, { backgroundColor: colors[fill] }]}
+      style={[styles.tile, isTextLarge && styles.fullWidth, { backgroundColor: colors[fill] }]}
     >
       <Text variant="small" weight="semibold" style={state === 'blocked' && styles.blocked}>
         {time}
@@ -69,8 +58,9 @@ const styles = StyleSheet.create({
   tile: {
     width: '48.8%',
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
     borderRadius: radii.field,
   },
+  fullWidth: { width: '100%' },
   blocked: { textDecorationLine: 'line-through' },
 });

@@ -5,15 +5,16 @@ import { formatDayAndMonth, getWeekdayName } from '@loupe/domain/time/format';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
+import { CalendarCard } from '@/components/ui/date-calendar';
 import { Heading } from '@/components/ui/heading';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
+import { sizes } from '@/constants/theme';
 import { useClock } from '@/hooks/use-clock';
 
 import { PreviewDay } from './preview-day';
-import { SlotGrid, summarizeSlots } from './slot-grid';
+import { summarizeSlots } from './slot-counts';
+import { SlotGrid } from './slot-grid';
 
 export function SlotPreview({ availability }: { availability: Availability }) {
   const { today, minuteStart } = useClock(({ today, now }) => ({
@@ -36,7 +37,7 @@ export function SlotPreview({ availability }: { availability: Availability }) {
 
   return (
     <>
-      <Card style={styles.card}>
+      <CalendarCard>
         <View role="radiogroup" aria-label="The next 14 days" style={styles.days}>
           {days.map((day) => (
             <PreviewDay
@@ -50,7 +51,7 @@ export function SlotPreview({ availability }: { availability: Availability }) {
         <Text variant="caption" color="secondaryText" align="center">
           Open slots in the next 14 days
         </Text>
-      </Card>
+      </CalendarCard>
       {selectedDay && (
         <>
           <Column>
@@ -74,6 +75,12 @@ function hasSlotPassed({ state, start, end }: Slot, now: number): boolean {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.sm },
-  days: { flexDirection: 'row', flexWrap: 'wrap' },
+  // On a narrow phone, seven touch targets need the card's padding too.
+  days: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: 7 * sizes.touchTarget,
+  },
 });

@@ -6,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
+import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Column, Row } from '@/components/ui/stack';
 import { colors, spacing } from '@/constants/theme';
 import type { Call } from '@/data/call/call';
@@ -14,7 +16,6 @@ import { CallControls } from './call-controls';
 import { CallHeader } from './call-header';
 import { CallPlaceholder } from './call-placeholder';
 import { LocalPreview, RemoteVideo } from './call-video';
-import { HangUpGuard } from './hang-up-guard';
 import { VisitSheet } from './visit-sheet';
 
 type ActiveCallProps = { booking: BookingDetail; call: Call; onHangUp: () => void };
@@ -29,21 +30,28 @@ export function ActiveCall({ booking, call, onHangUp }: ActiveCallProps) {
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <Stack.Screen options={{ gestureEnabled: false }} />
       {isFocused && <StatusBar style="light" />}
-      <HangUpGuard bookingId={booking.id} call={call} />
-      <RemoteVideo state={state} />
-      <Column fill gap="md" style={styles.overlay}>
-        <Row align="flex-start" gap="md">
-          <CallHeader booking={booking} state={state} onOpenVisit={() => setIsSheetOpen(true)} />
-          <LocalPreview state={state} />
-        </Row>
-        <Column fill>
-          <CallPlaceholder booking={booking} state={state} />
-        </Column>
-        <CallControls call={call} onHangUp={onHangUp} />
-      </Column>
-      {isFocused && isSheetOpen && (
-        <VisitSheet booking={booking} onClose={() => setIsSheetOpen(false)} />
+      {state.status.phase !== 'idle' && (
+        <LeaveGuard
+          screenPath={`/bookings/${booking.id}/call`}
+          title="Leave the call?"
+          message="You can rejoin until 15 minutes after the visit ends."
+          confirmLabel="Leave call"
+        />
       )}
+      <RemoteVideo state={state} />
+      <FontScaleLimit>
+        <Column fill gap="md" style={styles.overlay}>
+          <Row align="flex-start" gap="md">
+            <CallHeader booking={booking} state={state} onOpenVisit={() => setIsSheetOpen(true)} />
+            <LocalPreview state={state} />
+          </Row>
+          <Column fill>
+            <CallPlaceholder booking={booking} state={state} />
+          </Column>
+          <CallControls call={call} onHangUp={onHangUp} />
+        </Column>
+      </FontScaleLimit>
+      {isSheetOpen && <VisitSheet booking={booking} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }

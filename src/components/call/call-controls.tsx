@@ -76,20 +76,14 @@ function ControlButton(props: ControlButtonProps) {
     >
       <View
         style={[
-          styles.disc,
+          styles.circle,
           { backgroundColor: colors[palette.fill] },
           icon === 'call' && styles.handsetDown,
         ]}
       >
         <Icon name={icon} size={24} color={palette.icon} />
       </View>
-      <Text
-        variant="caption"
-        weight="medium"
-        color="inverseText"
-        align="center"
-        maxFontSizeMultiplier={1.3}
-      >
+      <Text variant="caption" weight="medium" color="inverseText" align="center">
         {label}
       </Text>
     </Touchable>
@@ -105,7 +99,7 @@ const styles = StyleSheet.create({
   },
   button: { flex: 1, alignItems: 'center', gap: spacing.xs },
   disabled: { opacity: 0.4 },
-  disc: {
+  circle: {
     width: sizes.control,
     height: sizes.control,
     alignItems: 'center',

@@ -25,13 +25,7 @@ export function CallHeader({ booking, state, onOpenVisit }: CallHeaderProps) {
   return (
     <Column fill gap="sm" style={styles.header}>
       <Column style={styles.title}>
-        <Text
-          role="heading"
-          variant="subheading"
-          color="inverseText"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
-        >
+        <Text role="heading" variant="subheading" color="inverseText" numberOfLines={2}>
           {formatPatient(patient)}
         </Text>
         {isConnected && <ElapsedTime origin={state.elapsedTimeOrigin} />}

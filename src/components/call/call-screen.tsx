@@ -4,12 +4,12 @@ import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { useProfile } from '@/data/profile';
-import { useCall } from '@/hooks/use-call';
 import { useClock } from '@/hooks/use-clock';
 import { navigateBack } from '@/lib/navigation';
 
 import { ActiveCall } from './active-call';
 import { InterruptedCall } from './interrupted-call';
+import { useCall } from './use-call';
 import { useCallBanners } from './use-call-banners';
 
 export function CallScreen({ booking }: { booking: BookingDetail }) {

@@ -84,17 +84,16 @@ export function InterruptedCall({ booking, status, onRejoin, onPrescribe }: Inte
       footer={canJoin ? rejoinButtons : <Button label="Close" onPress={navigateBack} />}
     >
       <ScrollBody>
-        <EmptyState {...getExplanation(status)}>
-          {canJoin && <MessageButton booking={booking} />}
-          {onPrescribe && (
-            <Button
-              label="Write prescription"
-              variant="secondary"
-              icon="document-text-outline"
-              onPress={onPrescribe}
-            />
-          )}
-        </EmptyState>
+        <EmptyState {...getExplanation(status)} />
+        {canJoin && <MessageButton booking={booking} />}
+        {onPrescribe && (
+          <Button
+            label="Write prescription"
+            variant="secondary"
+            icon="document-text-outline"
+            onPress={onPrescribe}
+          />
+        )}
       </ScrollBody>
     </StackScreen>
   );

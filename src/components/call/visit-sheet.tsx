@@ -6,6 +6,7 @@ import { AllergyTag } from '@/components/bookings/booking-tags';
 import { PrivateNotesField } from '@/components/bookings/private-notes';
 import { PhotoGrid } from '@/components/photos/photo-grid';
 import { Sheet } from '@/components/ui/sheet';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 
 /** What the patient sent, and the private notes, without leaving the call. */
@@ -19,7 +20,9 @@ export function VisitSheet({ booking, onClose }: { booking: BookingDetail; onClo
     >
       <Text>{concern}</Text>
       <PhotoGrid urls={photoUrls} />
-      <AllergyTag patient={patient} />
+      <Row>
+        <AllergyTag patient={patient} />
+      </Row>
       <PrivateNotesField booking={booking} />
     </Sheet>
   );

@@ -1,8 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, radii, shadows, spacing } from '@/constants/theme';
 
@@ -19,12 +17,10 @@ type BubbleProps = PropsWithChildren<{
   text: string | undefined;
   /** The time, the delivery state or both. */
   status: string;
-  statusIcon?: IconName;
 }>;
 
 /** One message. `children` is its image, if it has one. */
-export function Bubble({ variant, text, status, statusIcon, children }: BubbleProps) {
-  const statusColor = variant === 'failed' ? 'bad' : 'secondaryText';
+export function Bubble({ variant, text, status, children }: BubbleProps) {
   return (
     <View role="article" style={[styles.bubble, styles[variant]]}>
       {children}
@@ -33,18 +29,25 @@ export function Bubble({ variant, text, status, statusIcon, children }: BubblePr
           {text}
         </Text>
       ) : null}
-      <Row gap="xs" justify="flex-end" style={styles.status}>
-        <Text variant="caption" color={statusColor} style={styles.statusText}>
-          {status}
-        </Text>
-        {statusIcon && <Icon name={statusIcon} size={14} color={statusColor} />}
-      </Row>
+      <Text
+        variant="caption"
+        color={variant === 'failed' ? 'bad' : 'secondaryText'}
+        align="right"
+        style={styles.text}
+      >
+        {status}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bubble: { maxWidth: '86%', padding: spacing.xs, borderRadius: radii.field },
+  bubble: {
+    maxWidth: '86%',
+    marginVertical: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.field,
+  },
   incoming: {
     alignSelf: 'flex-start',
     borderBottomLeftRadius: spacing.xs,
@@ -62,6 +65,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.badFill,
   },
   text: { paddingTop: spacing.xs, paddingHorizontal: spacing.sm },
-  status: { paddingTop: spacing.xs, paddingHorizontal: spacing.sm },
-  statusText: { flexShrink: 1 },
 });

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { fieldStyles } from '@/components/ui/field';
+import { useMaxFontScale } from '@/components/ui/font-scale-limit';
 import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
 
 const BORDER_WIDTH = 1;
@@ -10,6 +12,7 @@ const { lineHeight } = typography.body;
 /** One line high, and grows with its text before it scrolls. */
 export function ComposerInput(props: Pick<TextInputProps, 'value' | 'onChangeText'>) {
   const [isFocused, setIsFocused] = useState(false);
+  const maxFontScale = useMaxFontScale();
   return (
     <TextInput
       multiline
@@ -17,9 +20,10 @@ export function ComposerInput(props: Pick<TextInputProps, 'value' | 'onChangeTex
       placeholder="Message"
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.accent}
+      maxFontSizeMultiplier={maxFontScale}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
-      style={[styles.input, isFocused && styles.focused]}
+      style={[fieldStyles.frame, styles.input, isFocused && fieldStyles.focused]}
       {...props}
     />
   );
@@ -33,16 +37,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     maxHeight: sizes.touchTarget + MAX_EXTRA_LINE_COUNT * lineHeight,
     paddingVertical: (sizes.touchTarget - lineHeight) / 2 - BORDER_WIDTH,
-    paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.outline,
-    backgroundColor: colors.field,
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
     // A phone's multiline input grows by itself. A browser's textarea needs this property.
     ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
-  focused: { borderColor: colors.accent },
 });

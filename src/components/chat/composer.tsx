@@ -1,29 +1,24 @@
 import type { Booking } from '@loupe/domain/bookings/schemas';
 import { messageTextSchema } from '@loupe/domain/chat/schemas';
 import { useMutation } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { FieldError } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
-import { Notice } from '@/components/ui/notice';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { colors, radii, sizes } from '@/constants/theme';
+import { Row } from '@/components/ui/stack';
 import { useAccount } from '@/data/account-context';
 import { useChatDraft } from '@/data/chat/queue';
 import { pickImage } from '@/lib/image-picker';
 import type { LocalFile } from '@/lib/local-file';
 import { deleteTemporaryFile } from '@/lib/temporary-file';
 
+import { ChosenPhoto } from './chosen-photo';
 import { ComposerInput } from './composer-input';
 
-export function Composer({ booking: { chatChannelId, patient } }: { booking: Booking }) {
+export function Composer({ booking }: { booking: Booking }) {
+  const { chatChannelId } = booking;
   const { enqueueText, enqueueImage } = useAccount().chatQueue;
   const [draft, setDraft] = useChatDraft(chatChannelId);
-  // A chosen photo waits for Send, because one sent to the wrong patient cannot be taken back.
   const [image, setImage] = useState<LocalFile | null>(null);
   useEffect(() => (image ? () => deleteTemporaryFile(image) : undefined), [image]);
 
@@ -52,53 +47,19 @@ export function Composer({ booking: { chatChannelId, patient } }: { booking: Boo
 
   return (
     <>
-      {errorMessage && <Notice tone="bad" title={errorMessage} />}
-      {image && (
-        <Row gap="md">
-          <Image
-            source={image.uri}
-            cachePolicy="none"
-            accessibilityLabel="Chosen photo"
-            style={styles.preview}
-          />
-          <Column fill>
-            <Text variant="small" color="secondaryText" numberOfLines={2}>
-              Ready to send to {patient.firstName}
-            </Text>
-          </Column>
-          <IconButton
-            icon="close"
-            label="Remove photo"
-            variant="plain"
-            onPress={() => setImage(null)}
-          />
-        </Row>
-      )}
+      <FieldError message={errorMessage} />
+      {image && <ChosenPhoto booking={booking} uri={image.uri} onRemove={() => setImage(null)} />}
       <Row align="flex-end">
         <IconButton icon="image-outline" label="Add a photo" onPress={() => imagePick.mutate()} />
         <ComposerInput value={draft} onChangeText={setDraft} />
-        <Touchable
-          aria-label="Send"
+        <IconButton
+          icon="arrow-up"
+          label="Send"
+          variant="primary"
           disabled={!canSend}
           onPress={() => (image ? imageSend.mutate(image) : sendText())}
-          style={[styles.sendButton, !canSend && styles.disabled]}
-        >
-          <Icon name="arrow-up" size={22} color={canSend ? 'inverseText' : 'secondaryText'} />
-        </Touchable>
+        />
       </Row>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: { width: 88, height: 88, borderRadius: radii.field },
-  sendButton: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-  },
-  disabled: { backgroundColor: colors.divider },
-});

@@ -9,7 +9,7 @@ import { Bubble, BUBBLE_IMAGE_STYLE } from './bubble';
 
 type MessageBubbleProps = { message: Message; onOpenImage: (url: string) => void };
 
-/** A message that the server holds. It is memoized because every new message rebuilds the rows. */
+/** A message that the server holds. It is memoized because scrolling renders every mounted row. */
 export const MessageBubble = memo(function MessageBubble(props: MessageBubbleProps) {
   const { from, text, imageUrl, createdAt } = props.message;
   const isOwn = from === 'practitioner';
@@ -19,7 +19,6 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
       variant={isOwn ? 'outgoing' : 'incoming'}
       text={text}
       status={isOwn ? `Sent ${time}` : time}
-      statusIcon={isOwn ? 'checkmark' : undefined}
     >
       {imageUrl ? (
         <Touchable aria-label="Open photo" onPress={() => props.onOpenImage(imageUrl)}>

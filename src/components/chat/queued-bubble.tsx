@@ -24,7 +24,7 @@ export function QueuedBubble({ message, canRetry }: QueuedBubbleProps) {
     const status = isOnline ? 'Sending' : 'Sends when you reconnect';
     return (
       <Column>
-        <Bubble variant="outgoing" text={text} status={status} statusIcon="time-outline">
+        <Bubble variant="outgoing" text={text} status={status}>
           {image}
         </Bubble>
         {image && !imageUrl && (
@@ -37,8 +37,8 @@ export function QueuedBubble({ message, canRetry }: QueuedBubbleProps) {
   }
 
   return (
-    <Column gap="xs">
-      <Bubble variant="failed" text={text} status="Not sent" statusIcon="alert-circle">
+    <Column>
+      <Bubble variant="failed" text={text} status="Not sent">
         {image}
       </Bubble>
       <Text variant="caption" color="bad" align="right">

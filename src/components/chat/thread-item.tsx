@@ -1,5 +1,5 @@
 import { formatRelativeDay } from '@loupe/domain/time/format';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
@@ -22,18 +22,22 @@ export function ThreadItem({ row, canSend, onOpenImage }: ThreadItemProps) {
     case 'queued':
       return <QueuedBubble message={row.message} canRetry={canSend} />;
     case 'prescription':
-      return <PrescriptionLine prescription={row.prescription} sharedAt={row.at} />;
+      return (
+        <View style={styles.notice}>
+          <PrescriptionLine prescription={row.prescription} sharedAt={row.at} />
+        </View>
+      );
   }
 }
 
 function DayLabel({ date }: { date: string }) {
   return (
-    <Row justify="center" style={styles.day}>
+    <Row justify="center" style={styles.notice}>
       <Tag label={formatRelativeDay(date, useToday())} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  day: { paddingVertical: spacing.xs },
+  notice: { paddingVertical: spacing.sm },
 });

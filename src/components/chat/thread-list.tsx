@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { KeyboardSpacer } from '@/components/ui/keyboard';
-import { spacing } from '@/constants/theme';
+import { radii, shadows, spacing } from '@/constants/theme';
 import { useMarkRead, useUnreadCount } from '@/data/chat/unread';
 import { useIsAppActive } from '@/hooks/use-is-app-active';
 
@@ -14,7 +14,9 @@ import type { ThreadRow } from './thread-rows';
 /** Within this many points of the bottom, the list follows new messages. */
 const BOTTOM_THRESHOLD = 80;
 const POSITION_OPTIONS = { minIndexForVisible: 0, autoscrollToTopThreshold: BOTTOM_THRESHOLD };
-const MOUNTED_SCREEN_COUNT = 7;
+const MOUNTED_SCREEN_COUNT = 5;
+// The default of 10 takes several frames to mount on a slow phone.
+const ROWS_PER_BATCH = 3;
 
 type ThreadListProps = {
   bookingId: string;
@@ -55,7 +57,7 @@ export function ThreadList(props: ThreadListProps) {
           aria-label="Messages"
           inverted
           data={rows}
-          renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+          renderItem={({ item }) => renderRow(item)}
           ListHeaderComponent={bottomContent}
           ListFooterComponent={topContent}
           onEndReached={onTopReached}
@@ -64,6 +66,7 @@ export function ThreadList(props: ThreadListProps) {
           }
           scrollEventThrottle={50}
           windowSize={MOUNTED_SCREEN_COUNT}
+          maxToRenderPerBatch={ROWS_PER_BATCH}
           maintainVisibleContentPosition={POSITION_OPTIONS}
           // Android's default of true stops text selection in rows, and can blank an inverted list.
           removeClippedSubviews={false}
@@ -89,6 +92,11 @@ export function ThreadList(props: ThreadListProps) {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   content: { paddingVertical: spacing.sm, paddingHorizontal: spacing.gutter },
-  row: { paddingVertical: spacing.xs },
-  latestButton: { position: 'absolute', alignSelf: 'center', bottom: spacing.md },
+  latestButton: {
+    position: 'absolute',
+    alignSelf: 'center',
+    bottom: spacing.md,
+    borderRadius: radii.pill,
+    boxShadow: shadows.raised,
+  },
 });

@@ -16,7 +16,7 @@ import { ThreadList } from './thread-list';
 import { buildThreadRows } from './thread-rows';
 
 export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: boolean }) {
-  const { id, chatChannelId, patient, prescriptions } = booking;
+  const { id, chatChannelId, prescriptions } = booking;
   const query = useMessages(booking);
   const { data: messages, hasNextPage: hasOlderMessages } = query;
   const queuedMessages = useQueuedMessages(chatChannelId);
@@ -35,7 +35,7 @@ export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: 
 
   if (rows.length === 0) {
     const message = canSend
-      ? `Ask ${patient.firstName} a question, or request a photo. Only the two of you see this chat.`
+      ? 'Ask a question, or request a photo. Only you and the patient see this chat.'
       : 'Nothing has been written in this chat.';
     return (
       <ScrollBody onRefresh={query.refetch}>

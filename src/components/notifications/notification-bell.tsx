@@ -1,12 +1,9 @@
-import { MAX_UNREAD_COUNT } from '@loupe/domain/notifications/schemas';
 import { router } from 'expo-router';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { useUnreadSummary } from '@/data/notifications';
 
-export function formatUnreadCount(count: number): string {
-  return count < MAX_UNREAD_COUNT ? `${count} unread` : `${MAX_UNREAD_COUNT} or more unread`;
-}
+import { formatUnreadCount } from './unread-count';
 
 export function NotificationBell() {
   const unreadCount = useUnreadSummary().data?.count ?? 0;

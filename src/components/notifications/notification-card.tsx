@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useAccount } from '@/data/account-context';
 import { markNotificationRead } from '@/data/notifications';
 import { useToday } from '@/hooks/use-clock';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { openPath } from '@/lib/navigation';
 
 const TYPE_ICONS: Record<Notification['type'], IconName> = {
@@ -22,6 +23,7 @@ const TYPE_ICONS: Record<Notification['type'], IconName> = {
 export function NotificationCard({ notification }: { notification: Notification }) {
   const { id, type, title, body, targetRoute, read, createdAt } = notification;
   const account = useAccount();
+  const isTextLarge = useIsTextLarge();
   const timeText = formatDayAndTime(createdAt, useToday());
 
   function openTarget() {
@@ -36,7 +38,7 @@ export function NotificationCard({ notification }: { notification: Notification 
     >
       <Card>
         <Row gap="md" align="flex-start">
-          <Avatar icon={TYPE_ICONS[type]} tone={read ? 'neutral' : 'accent'} />
+          {!isTextLarge && <Avatar icon={TYPE_ICONS[type]} tone={read ? 'neutral' : 'accent'} />}
           <Column gap="xs" fill>
             <Row>
               <Column fill>

@@ -13,11 +13,11 @@ import { PermissionNotice } from './permission-notice';
 type SettingName = keyof NotificationSettings;
 
 const LABELS: Record<SettingName, { title: string; subtitle: string }> = {
-  requestSms: { title: 'Text me new requests', subtitle: 'At most one every 15 minutes' },
-  visitReminders: { title: 'Visit reminders', subtitle: 'On your phone, 10 minutes before' },
-  bookingAlerts: { title: 'Bookings', subtitle: 'Requests, changes and arrivals' },
-  messageAlerts: { title: 'Messages', subtitle: 'New chat messages from patients' },
-  payoutAlerts: { title: 'Payouts', subtitle: 'Withdrawals and refunded visits' },
+  requestSms: { title: 'Text me new requests', subtitle: 'At most one in 15 minutes' },
+  visitReminders: { title: 'Visit reminders', subtitle: '10 minutes before each visit' },
+  bookingAlerts: { title: 'Bookings', subtitle: 'Requests, changes, arrivals' },
+  messageAlerts: { title: 'Messages', subtitle: 'Chats with patients' },
+  payoutAlerts: { title: 'Payouts', subtitle: 'Withdrawals and refunds' },
 };
 
 export function NotificationToggles({ settings }: { settings: NotificationSettings }) {

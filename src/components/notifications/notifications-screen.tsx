@@ -8,8 +8,8 @@ import { StackScreen } from '@/components/ui/stack-screen';
 import { useOfflineRefusal } from '@/data/network';
 import { useMarkAllRead, useNotifications, useUnreadSummary } from '@/data/notifications';
 
-import { formatUnreadCount } from './notification-bell';
 import { NotificationCard } from './notification-card';
+import { formatUnreadCount } from './unread-count';
 
 export function NotificationsScreen() {
   const query = useNotifications();

@@ -1,16 +1,14 @@
-import { Card } from '@/components/ui/card';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Heading } from '@/components/ui/heading';
 
 import { ImageField } from './image-field';
+import { SectionCard } from './section-card';
 import { SpecializationField } from './specialization-field';
 import type { ProfileControlProps } from './use-profile-form';
 
 export function AboutSection({ control }: ProfileControlProps) {
   return (
-    <Card>
-      <Heading title="About you" variant="subheading" />
-      <ImageField control={control} name="photoUrl" />
+    <SectionCard title="About you" description="What patients see when they choose you.">
+      <ImageField control={control} kind="photo" />
       <FormTextField
         control={control}
         name="name"
@@ -24,7 +22,7 @@ export function AboutSection({ control }: ProfileControlProps) {
         control={control}
         name="languages"
         label="Languages"
-        hint="Separate them with commas, like English, Hindi."
+        hint="With commas, like English, Hindi."
         autoCapitalize="words"
       />
       <FormTextField
@@ -34,6 +32,6 @@ export function AboutSection({ control }: ProfileControlProps) {
         hint="Optional. Tell patients what you treat."
         multiline
       />
-    </Card>
+    </SectionCard>
   );
 }

@@ -1,29 +1,31 @@
 import { getCurrencySymbol } from '@loupe/domain/money/format';
 import { parseMoney } from '@loupe/domain/money/parse';
 import { SLOT_LENGTHS } from '@loupe/domain/profile/schemas';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
-import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
-import { Field } from '@/components/ui/field';
+import { FormChipField } from '@/components/ui/form-chip-field';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Heading } from '@/components/ui/heading';
-import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useProfile } from '@/data/profile';
 import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
+import { SectionCard } from './section-card';
 import { TimeZoneField } from './time-zone-field';
 import type { ProfileControlProps } from './use-profile-form';
 
 export function ConsultationSection({ control }: ProfileControlProps) {
   return (
-    <Card>
-      <Heading title="Consultations" variant="subheading" />
+    <SectionCard title="Consultations" description="A change applies to new requests only.">
       <FeeField control={control} />
-      <DurationField control={control} />
+      <FormChipField
+        control={control}
+        name="slotMinutes"
+        label="Duration"
+        options={SLOT_LENGTHS}
+        formatOption={(minutes) => `${minutes} min`}
+      />
       <TimeZoneField control={control} />
-    </Card>
+    </SectionCard>
   );
 }
 
@@ -44,23 +46,5 @@ function FeeField({ control }: ProfileControlProps) {
       leading={<Text color="secondaryText">{getCurrencySymbol(currency)}</Text>}
       inputMode="decimal"
     />
-  );
-}
-
-function DurationField({ control }: ProfileControlProps) {
-  const { field } = useController({ control, name: 'slotMinutes' });
-  return (
-    <Field label="Duration">
-      <Row wrap role="radiogroup" aria-label="Duration">
-        {SLOT_LENGTHS.map((minutes) => (
-          <Chip
-            key={minutes}
-            label={`${minutes} min`}
-            isSelected={field.value === minutes}
-            onPress={() => field.onChange(minutes)}
-          />
-        ))}
-      </Row>
-    </Field>
   );
 }

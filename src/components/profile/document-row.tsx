@@ -14,6 +14,7 @@ import { spacing } from '@/constants/theme';
 import { useOfflineRefusal } from '@/data/network';
 import { useProfile } from '@/data/profile';
 import { useOpenPdf, useRemoveDocument } from '@/data/profile-documents';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 import { REVIEW_WARNING } from './review-warning';
 
@@ -24,6 +25,7 @@ export function DocumentRow({ document }: DocumentProps) {
   const openPdf = useOpenPdf(document);
   const [overlay, setOverlay] = useState<'viewer' | 'removal' | null>(null);
   const closeOverlay = () => setOverlay(null);
+  const isTextLarge = useIsTextLarge();
   const isImage = contentType.startsWith('image/');
   const caption = openPdf.isPending ? 'Opening…' : `Added ${formatDate(uploadedAt)}`;
 
@@ -35,7 +37,7 @@ export function DocumentRow({ document }: DocumentProps) {
         onPress={() => (isImage ? setOverlay('viewer') : openPdf.mutate())}
         style={styles.file}
       >
-        <Avatar icon={isImage ? 'image-outline' : 'document-text-outline'} />
+        {!isTextLarge && <Avatar icon={isImage ? 'image-outline' : 'document-text-outline'} />}
         <Column fill>
           <Text variant="small" weight="semibold" numberOfLines={2}>
             {fileName}
@@ -65,7 +67,7 @@ function RemovalDialog({ document, onClose }: DocumentProps & { onClose: () => v
   return (
     <Dialog
       title="Remove this document?"
-      message={status === 'approved' ? `${effect} ${REVIEW_WARNING}` : effect}
+      message={status === 'approved' ? `${effect}\n\n${REVIEW_WARNING}` : effect}
       confirmButton={{
         label: 'Remove',
         variant: 'danger',

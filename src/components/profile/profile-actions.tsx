@@ -74,7 +74,7 @@ export function ProfileActions({ form, hasEdits, onDiscard }: ProfileActionsProp
           title="Change your registration number?"
           message={REVIEW_WARNING}
           confirmButton={{
-            label: 'Save and send for review',
+            label: 'Send for review',
             onPress: () => saveProfile(updateToConfirm),
           }}
           onCancel={() => setUpdateToConfirm(null)}

@@ -1,5 +1,6 @@
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { StackScreen } from '@/components/ui/stack-screen';
+import { UploadGuard } from '@/components/uploads/upload-guard';
 import { useProfile } from '@/data/profile';
 
 import { AboutSection } from './about-section';
@@ -14,15 +15,14 @@ import { useProfileForm } from './use-profile-form';
 export function ProfileScreen() {
   const { status } = useProfile();
   const { form, hasEdits, discardEdits } = useProfileForm();
-  const { control, formState } = form;
-  const title = status === 'draft' ? 'Profile setup' : 'Edit profile';
+  const { control } = form;
 
-  if (formState.isLoading) return <StackScreen title={title} />;
   return (
     <StackScreen
-      title={title}
+      title={status === 'draft' ? 'Profile setup' : 'Edit profile'}
       footer={<ProfileActions form={form} hasEdits={hasEdits} onDiscard={discardEdits} />}
     >
+      <UploadGuard screenPath="/profile" />
       <ScrollBody>
         <ProfileStatusNotice />
         <AboutSection control={control} />

@@ -48,7 +48,7 @@ function describeStatus(profile: Practitioner): ComponentProps<typeof Notice> {
       return {
         tone: 'bad',
         title: 'Your account is suspended',
-        body: `${profile.suspensionReason}\nPatients can't book you. Visits that you accepted still stand.`,
+        body: `Patients can't book you. Visits that you accepted still stand.\nReason: ${profile.suspensionReason}`,
       };
   }
 }

@@ -1,15 +1,16 @@
 import { SPECIALIZATIONS } from '@loupe/domain/profile/schemas';
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
-import { Dropdown } from 'react-native-element-dropdown';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
-import { Field } from '@/components/ui/field';
+import { Field, fieldStyles } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
-import { pickerStyles } from '@/components/ui/picker-field';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { colors, radii, shadows, sizes, spacing, typography } from '@/constants/theme';
+import { colors, maxFontScales, radii, sizes, spacing, typography } from '@/constants/theme';
 
+import { DropdownHeader } from './dropdown-header';
 import type { ProfileControlProps } from './use-profile-form';
 import { VoiceOverPicker } from './voice-over-picker';
 
@@ -21,6 +22,7 @@ const OPTIONS: Option[] = SPECIALIZATIONS.map((name) => ({ name }));
 
 export function SpecializationField({ control }: ProfileControlProps) {
   const { field, fieldState } = useController({ control, name: 'specialization' });
+  const dropdownRef = useRef<IDropdownRef>(null);
   return (
     <Field label={LABEL} error={fieldState.error?.message}>
       <VoiceOverPicker
@@ -30,6 +32,7 @@ export function SpecializationField({ control }: ProfileControlProps) {
         onChange={field.onChange}
       >
         <Dropdown
+          ref={dropdownRef}
           data={OPTIONS}
           labelField="name"
           valueField="name"
@@ -41,16 +44,22 @@ export function SpecializationField({ control }: ProfileControlProps) {
           mode="modal"
           backgroundColor={colors.scrim}
           autoScroll={false}
+          // The search slot is the only place for content that stays above the options.
+          search
+          renderInputSearch={() => (
+            <DropdownHeader title={LABEL} onClose={() => dropdownRef.current?.close()} />
+          )}
           renderItem={renderOption}
           renderRightIcon={() => <Icon name="chevron-down" color="secondaryText" />}
           // The library's own wrappers take no role, so the elements inside them carry one.
           selectedTextProps={{
+            maxFontSizeMultiplier: maxFontScales.default,
             role: 'button',
             'aria-label': `${LABEL}, ${field.value || PLACEHOLDER}`,
           }}
           flatListProps={{ role: 'radiogroup', accessibilityLabel: LABEL }}
           activeColor={colors.tint}
-          style={[pickerStyles.frame, fieldState.invalid && pickerStyles.invalid]}
+          style={[fieldStyles.frame, fieldState.invalid && fieldStyles.invalid]}
           containerStyle={styles.menu}
           selectedTextStyle={styles.value}
           placeholderStyle={[styles.value, styles.placeholder]}
@@ -75,10 +84,16 @@ const styles = StyleSheet.create({
   value: { ...typography.body, paddingVertical: spacing.md, color: colors.text },
   placeholder: { color: colors.secondaryText },
   menu: {
+    width: '88%',
+    maxWidth: 360,
     overflow: 'hidden',
-    borderRadius: radii.field,
-    borderColor: colors.outline,
-    boxShadow: shadows.raised,
+    paddingVertical: spacing.md,
+    borderRadius: radii.sheet,
+    borderWidth: 0,
   },
-  option: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  option: {
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
 });

@@ -6,10 +6,10 @@ import { useController } from 'react-hook-form';
 import { ListRow } from '@/components/ui/list-row';
 import { PickerField } from '@/components/ui/picker-field';
 import { QueryView } from '@/components/ui/query-view';
+import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
 import { useTimeZones } from '@/data/profile';
 import { getDeviceTimeZone } from '@/lib/time-zone';
 
@@ -52,17 +52,11 @@ function TimeZoneSearch({ onSelect }: SelectionProps) {
   const deviceOption = { id: getDeviceTimeZone(), name: "This phone's time zone" };
   return (
     <>
-      <TextField
-        label="Search by city or zone"
-        value={searchText}
-        onChangeText={setSearchText}
-        autoCorrect={false}
-        inputMode="search"
-      />
+      <SearchField label="Search by city or zone" value={searchText} onChangeText={setSearchText} />
       {searchText.trim() === '' ? (
         <TimeZoneList options={[deviceOption]} onSelect={onSelect} />
       ) : (
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={['field', 'field']}>
           {({ timeZones }) => (
             <TimeZoneList options={searchTimeZones(timeZones, searchText)} onSelect={onSelect} />
           )}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Avatar } from '@/components/ui/avatar';
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { TONE_ICONS } from '@/components/ui/notice';
@@ -47,13 +48,15 @@ export function BannerHost() {
       style={[styles.banner, { top: insets.top + spacing.sm }]}
     >
       <Column fill>
-        <ListRow
-          title={title}
-          subtitle={body}
-          leading={<Avatar icon={TONE_ICONS[tone]} tone={tone} />}
-          trailing={false}
-          onPress={targetRoute ? () => openTarget(targetRoute) : undefined}
-        />
+        <FontScaleLimit>
+          <ListRow
+            title={title}
+            subtitle={body}
+            leading={<Avatar icon={TONE_ICONS[tone]} tone={tone} />}
+            trailing={false}
+            onPress={targetRoute ? () => openTarget(targetRoute) : undefined}
+          />
+        </FontScaleLimit>{' '}
       </Column>
       <IconButton icon="close" label="Dismiss" variant="plain" onPress={hideBanner} />
     </SlideInView>

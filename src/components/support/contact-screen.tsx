@@ -1,34 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { TICKET_CATEGORIES, ticketInputSchema } from '@loupe/domain/support/schemas';
 import { Redirect } from 'expo-router';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
 import { ErrorNotice } from '@/components/ui/error-notice';
-import { Field } from '@/components/ui/field';
+import { FormChipField } from '@/components/ui/form-chip-field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { Row } from '@/components/ui/stack';
 import { StackScreen } from '@/components/ui/stack-screen';
+import { UploadGuard } from '@/components/uploads/upload-guard';
 import { useOfflineRefusal } from '@/data/network';
 import { useCreateTicket } from '@/data/support';
 import { NEW_TICKET_DRAFT_ID } from '@/data/support-drafts';
 import { useUploadRefusal } from '@/data/upload-mutations';
 
 import { ScreenshotField } from './screenshot-field';
-import { useSupportDraft } from './use-support-draft';
+import { useSupportForm } from './use-support-form';
+
+const BLANK_TICKET = { category: '', subject: '', message: '', attachmentUrl: null };
 
 export function ContactScreen() {
   const createTicket = useCreateTicket();
   const uploadRefusal = useUploadRefusal();
   const offlineRefusal = useOfflineRefusal('send this');
-  const { control, handleSubmit, reset, subscribe } = useForm({
-    resolver: zodResolver(ticketInputSchema),
-    defaultValues: { category: '', subject: '', message: '', attachmentUrl: null },
-  });
-  useSupportDraft(NEW_TICKET_DRAFT_ID, { reset, subscribe });
+  const { control, handleSubmit } = useSupportForm(
+    NEW_TICKET_DRAFT_ID,
+    zodResolver(ticketInputSchema),
+    BLANK_TICKET,
+  );
   const submitForm = handleSubmit((values) => createTicket.mutate(values));
 
   if (createTicket.data) return <Redirect href={`/help/tickets/${createTicket.data.id}`} />;
@@ -47,24 +48,13 @@ export function ContactScreen() {
         </>
       }
     >
+      <UploadGuard screenPath="/help/contact" />
       <ScrollBody>
-        <Controller
+        <FormChipField
           control={control}
           name="category"
-          render={({ field, fieldState }) => (
-            <Field label="Category" error={fieldState.error?.message}>
-              <Row wrap role="radiogroup" aria-label="Category">
-                {TICKET_CATEGORIES.map((category) => (
-                  <Chip
-                    key={category}
-                    label={category}
-                    isSelected={field.value === category}
-                    onPress={() => field.onChange(category)}
-                  />
-                ))}
-              </Row>
-            </Field>
-          )}
+          label="Category"
+          options={TICKET_CATEGORIES}
         />
         <FormTextField
           control={control}

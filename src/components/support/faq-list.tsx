@@ -5,31 +5,28 @@ import { Fragment, useState } from 'react';
 import { ListCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Heading } from '@/components/ui/heading';
-import { Icon } from '@/components/ui/icon';
 import { QueryView } from '@/components/ui/query-view';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { TextField } from '@/components/ui/text-field';
+import { SearchField } from '@/components/ui/search-field';
 import { useFaqs } from '@/data/support';
 
 import { FaqItem } from './faq-item';
 
-const MAX_QUERY_LENGTH = 200;
+const MAX_SEARCH_LENGTH = 200;
 
 export function FaqList() {
   const query = useFaqs();
   const [searchText, setSearchText] = useState('');
   return (
     <ScrollBody onRefresh={query.refetch}>
-      <TextField
+      <SearchField
         label="Search questions"
-        placeholder="Commission, no-show, offline…"
-        inputMode="search"
-        maxLength={MAX_QUERY_LENGTH}
-        leading={<Icon name="search" color="secondaryText" />}
+        placeholder="Fees, calls…"
+        maxLength={MAX_SEARCH_LENGTH}
         value={searchText}
         onChangeText={setSearchText}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={['text', 'text']}>
         {(faqs) => <FaqTopics faqs={searchFaqs(faqs, searchText)} />}
       </QueryView>
     </ScrollBody>

@@ -1,12 +1,11 @@
+import { PhotoGrid } from '@/components/photos/photo-grid';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { TextButton } from '@/components/ui/text-button';
-import { UploadStatus } from '@/components/ui/upload-status';
+import { UploadStatus } from '@/components/uploads/upload-status';
 import { useOfflineRefusal } from '@/data/network';
 import { useImageUpload } from '@/data/upload-mutations';
 import { pickImage } from '@/lib/image-picker';
-
-import { Screenshot } from './screenshot';
 
 type ScreenshotFieldProps = { url?: string | null; onChange: (url: string | null) => void };
 
@@ -16,7 +15,7 @@ export function ScreenshotField({ url, onChange }: ScreenshotFieldProps) {
   if (url) {
     return (
       <Field label="Screenshot">
-        <Screenshot url={url} />
+        <PhotoGrid urls={[url]} />
         <TextButton label="Remove screenshot" icon="trash-outline" onPress={() => onChange(null)} />
       </Field>
     );

@@ -11,8 +11,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { useTickets } from '@/data/support';
 import { useToday } from '@/hooks/use-clock';
 
+import { SENDER_NAMES } from './sender-names';
 import { TicketStatusTag } from './ticket-status-tag';
-import { SENDER_NAMES } from './ticket-thread';
 
 export function TicketList() {
   const query = useTickets();
@@ -20,6 +20,7 @@ export function TicketList() {
     <PagedList
       query={query}
       data={query.data}
+      skeleton={['text', 'text']}
       renderItem={({ item }) => <TicketCard ticket={item} />}
       emptyState={
         <EmptyState
@@ -38,21 +39,21 @@ function TicketCard({ ticket }: { ticket: Ticket }) {
   return (
     <Touchable onPress={() => router.navigate(`/help/tickets/${ticket.id}`)}>
       <Card>
-        <Row align="flex-start">
-          <Column fill>
-            <Text variant="subheading" numberOfLines={2}>
-              {ticket.subject}
-            </Text>
-            <Text variant="small" color="secondaryText">
-              {ticket.category} · {formatDayAndTime(ticket.createdAt, today)}
-            </Text>
-          </Column>
+        <Column gap="xs">
+          <Text variant="subheading" numberOfLines={2}>
+            {ticket.subject}
+          </Text>
+          <Text numberOfLines={2}>
+            {lastReply && <Text weight="semibold">{SENDER_NAMES[lastReply.from]}: </Text>}
+            {lastReply?.text ?? ticket.message}
+          </Text>
+        </Column>
+        <Row wrap justify="space-between">
           <TicketStatusTag status={ticket.status} />
+          <Text variant="small" color="secondaryText">
+            {formatDayAndTime(ticket.createdAt, today)}
+          </Text>
         </Row>
-        <Text numberOfLines={3}>
-          {lastReply && <Text weight="semibold">{SENDER_NAMES[lastReply.from]}: </Text>}
-          {lastReply?.text ?? ticket.message}
-        </Text>
       </Card>
     </Touchable>
   );

@@ -3,6 +3,7 @@ import { formatDayAndTime } from '@loupe/domain/time/format';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PhotoGrid } from '@/components/photos/photo-grid';
 import { Card } from '@/components/ui/card';
 import { Heading } from '@/components/ui/heading';
 import { Notice } from '@/components/ui/notice';
@@ -11,16 +12,14 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { useToday } from '@/hooks/use-clock';
 
-import { Screenshot } from './screenshot';
-
-export const SENDER_NAMES = { practitioner: 'You', support: 'Loupe support' };
+import { SENDER_NAMES } from './sender-names';
 
 export function TicketThread({ ticket }: { ticket: Ticket }) {
   return (
     <>
       <Heading title={ticket.subject} />
       <MessageCard from="practitioner" text={ticket.message} at={ticket.createdAt}>
-        {ticket.attachmentUrl && <Screenshot url={ticket.attachmentUrl} />}
+        {ticket.attachmentUrl && <PhotoGrid urls={[ticket.attachmentUrl]} />}
       </MessageCard>
       {ticket.replies.map((reply, index) => (
         <MessageCard key={index} {...reply} />

@@ -25,8 +25,6 @@ export function PickerField({ valueText, icon, onPress, ...fieldProps }: PickerF
   );
 }
 
-export { fieldStyles as pickerStyles };
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   value: { flex: 1 },

@@ -15,7 +15,7 @@ export type CallOptions = {
 };
 
 /** The phases in which the camera is open, or is being opened. */
-export type ActiveStatus = {
+type ActiveStatus = {
   phase: 'starting' | 'connecting' | 'waiting' | 'connected' | 'reconnecting';
 };
 

@@ -52,7 +52,7 @@ export function startChatDelivery(account: AccountCore, chatStore: ChatStore): v
     const { channelId, clientId, text } = message;
     let { imageUrl } = message;
     if (text === undefined && imageUrl === undefined) {
-      imageUrl = await uploadQueuedImage({ ...account, signal }, clientId);
+      imageUrl = await uploadQueuedImage(account, clientId, signal);
       if (signal.aborted) return;
       updateMessage(clientId, { imageUrl });
     }

@@ -6,7 +6,7 @@ import { type InfiniteData, type QueryClient, useInfiniteQuery } from '@tanstack
 import { useEffect } from 'react';
 
 import { useAccount } from '../account-context';
-import { createPagedQueryOptions, refreshQueries } from '../query-client';
+import { createPagedQueryOptions, dropLaterPages, refreshQueries } from '../query-client';
 
 const PAGE_SIZE = 50;
 
@@ -21,7 +21,10 @@ function getHistoryKey(channelId: string) {
 /** The messages that the server holds, newest first. */
 export function useMessages({ id, chatChannelId }: Booking) {
   const { api, queryClient } = useAccount();
-  useEffect(() => () => dropOlderPages(queryClient, chatChannelId), [queryClient, chatChannelId]);
+  useEffect(
+    () => () => dropLaterPages(queryClient, getHistoryKey(chatChannelId)),
+    [queryClient, chatChannelId],
+  );
   return useInfiniteQuery({
     ...createPagedQueryOptions(getHistoryKey(chatChannelId), (cursor) =>
       api.callRoute(chatRoutes.listMessages, {
@@ -31,15 +34,6 @@ export function useMessages({ id, chatChannelId }: Booking) {
     ),
     refetchOnMount: 'always',
   });
-}
-
-/** A refetch reads every cached page in turn, so a thread that is not on screen keeps only one. */
-function dropOlderPages(queryClient: QueryClient, channelId: string): void {
-  queryClient.setQueryData<History>(
-    getHistoryKey(channelId),
-    (history) =>
-      history && { pages: history.pages.slice(0, 1), pageParams: history.pageParams.slice(0, 1) },
-  );
 }
 
 /** Adds a message from the socket to its cached thread, or refetches if that would leave a gap. */

@@ -17,13 +17,17 @@ const IMAGE_MISSING: Refusal = {
 };
 
 /** Returns the uploaded file's `url`. */
-export async function uploadQueuedImage(account: AccountCore, clientId: string): Promise<string> {
+export async function uploadQueuedImage(
+  account: AccountCore,
+  clientId: string,
+  signal: AbortSignal,
+): Promise<string> {
   const base64 = await account.storage.getBlobAsBase64(clientId);
   if (base64 === null) throw new RequestError(undefined, IMAGE_MISSING);
 
   const file = createTemporaryFile('photo', base64);
   try {
-    const { url } = await uploadFile(account, fileRoutes.upload, file);
+    const { url } = await uploadFile(account, fileRoutes.upload, file, { signal });
     return url;
   } finally {
     deleteTemporaryFile(file);

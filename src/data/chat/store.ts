@@ -1,9 +1,7 @@
 import type { OutgoingMessage } from '@loupe/domain/chat/schemas';
-import { createStore } from 'zustand';
 
 import type { AccountCore } from '../account';
-
-const STORAGE_KEY = 'chat';
+import { openPersistedStore } from '../persisted-store';
 
 /**
  * A message that has no receipt yet. Without `text` it is an image: its bytes are the blob named
@@ -24,20 +22,11 @@ type ChatState = {
 export type ChatStore = Awaited<ReturnType<typeof openChatStore>>;
 
 /** Everything that the practitioner wrote and the server does not have. It survives a restart. */
-export async function openChatStore({ storage, banners }: AccountCore) {
-  const storedJson = await storage.getItem(STORAGE_KEY);
-  const store = createStore<ChatState>(() =>
-    storedJson ? (JSON.parse(storedJson) as ChatState) : { queue: [], drafts: {} },
-  );
-
-  store.subscribe((state) => {
-    storage.setItem(STORAGE_KEY, JSON.stringify(state)).catch(() =>
-      banners.showBanner({
-        tone: 'bad',
-        title: "Your message couldn't be saved on this phone",
-        body: 'Keep Loupe open until it is sent.',
-      }),
-    );
+export async function openChatStore(account: AccountCore) {
+  const { store } = await openPersistedStore<ChatState>(account, {
+    storageKey: 'chat',
+    initialState: { queue: [], drafts: {} },
+    contentName: 'message',
   });
 
   function updateQueue(update: (queue: QueuedMessage[]) => QueuedMessage[]): void {
@@ -57,7 +46,7 @@ export async function openChatStore({ storage, banners }: AccountCore) {
       ),
     removeMessage: ({ clientId, text }: QueuedMessage) => {
       updateQueue((queue) => queue.filter((message) => message.clientId !== clientId));
-      if (text === undefined) void storage.removeBlob(clientId);
+      if (text === undefined) void account.storage.removeBlob(clientId);
     },
   };
 }

@@ -14,9 +14,11 @@ export default function AvailabilityRoute() {
     <TabScreen
       title="Availability"
       subtitle={
-        <Text variant="small" color="secondaryText">
-          {slotMinutes}-minute visits · {formatTimeZone(timeZone)} time
-        </Text>
+        !refusal && (
+          <Text variant="small" color="secondaryText">
+            {slotMinutes}-minute visits · {formatTimeZone(timeZone)} time
+          </Text>
+        )
       }
     >
       {refusal ? <AvailabilityLock refusal={refusal} /> : <AvailabilityEditor />}

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { isTransientError } from '@/api/errors';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
 import { colors, radii } from '@/constants/theme';
 import type { Upload } from '@/data/upload-mutations';
-
-import { ErrorNotice } from './error-notice';
-import { Column } from './stack';
-import { Text } from './text';
-import { TextButton } from './text-button';
 
 /** The progress or the failure of an upload. Renders nothing otherwise. */
 export function UploadStatus({ upload }: { upload: Upload }) {

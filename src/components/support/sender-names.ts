@@ -1,0 +1,1 @@
+export const SENDER_NAMES = { practitioner: 'You', support: 'Loupe support' };
