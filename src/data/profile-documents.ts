@@ -37,8 +37,8 @@ export function useOpenPdf({ fileUrl, kind }: CredentialDocument) {
   const { api, services } = useAccount();
   return useMutation({
     async mutationFn() {
-      // A native download reports no HTTP status to retry on, so it starts with a new token.
-      const accessToken = await api.refreshAccessToken(api.getAccessToken());
+      // A native download reports no HTTP status to retry on, so its token must be valid.
+      const accessToken = await api.getValidAccessToken();
       const headers = { Authorization: `Bearer ${accessToken}` };
       await openRemotePdf(services.apiUrl + fileUrl, headers, `${kind}.pdf`);
     },

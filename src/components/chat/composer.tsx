@@ -55,7 +55,6 @@ export function Composer({ booking }: { booking: Booking }) {
         <IconButton
           icon="arrow-up"
           label="Send"
-          variant="primary"
           disabled={!canSend}
           onPress={() => (image ? imageSend.mutate(image) : sendText())}
         />
