@@ -1,16 +1,17 @@
 import Sqlite from 'better-sqlite3';
-import { existsSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { existsSync, fdatasyncSync } from 'node:fs';
+import { open, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { DATABASE_FILE_NAME, FILES_DIRECTORY_NAME, syncPath } from '../data-directory';
+import { DATABASE_FILE_NAME, FILES_DIRECTORY_NAME } from '../data-directory';
 import { getStoredFileName } from '../files/storage';
 import { copyFileDurably, fillEmptyDirectory, hashFile, MANIFEST_FILE_NAME } from './directory';
+
+const PAGES_PER_STEP = 1000;
 
 /** Copies one consistent state of `dataDirectory`, which a running server may be writing to. */
 export async function createBackup(dataDirectory: string, backupDirectory: string): Promise<void> {
   const databasePath = path.join(dataDirectory, DATABASE_FILE_NAME);
-  const snapshotPath = path.join(backupDirectory, DATABASE_FILE_NAME);
   if (!existsSync(databasePath)) throw new Error(`DATA_DIR has no database at ${databasePath}.`);
 
   async function copyUpload(name: string): Promise<void> {
@@ -18,47 +19,47 @@ export async function createBackup(dataDirectory: string, backupDirectory: strin
     if (!existsSync(targetPath)) await copyFileDurably(path.join(dataDirectory, name), targetPath);
   }
 
+  const db = new Sqlite(databasePath);
   await fillEmptyDirectory(backupDirectory, async () => {
     // An upload never changes but can be deleted. Copying before the snapshot saves those that
     // are deleted after it, and copying again adds those that arrived in between.
-    for (const name of listUploads(databasePath)) {
+    for (const name of listUploads(db)) {
       if (existsSync(path.join(dataDirectory, name))) await copyUpload(name);
     }
-    writeSnapshot(databasePath, snapshotPath);
-    await syncPath(snapshotPath);
-    const uploadNames = listUploads(snapshotPath);
+
+    // Outside a read transaction, SQLite would restart the copy whenever the server writes.
+    db.exec('BEGIN');
+    const uploadNames = listUploads(db);
     for (const name of uploadNames) await copyUpload(name);
-    await writeManifest(backupDirectory, [DATABASE_FILE_NAME, ...uploadNames]);
-  });
-}
-
-function runAndClose<Result>(db: Sqlite.Database, operation: (db: Sqlite.Database) => Result) {
-  try {
-    return operation(db);
-  } finally {
-    db.close();
-  }
-}
-
-function writeSnapshot(databasePath: string, snapshotPath: string): void {
-  runAndClose(new Sqlite(databasePath, { fileMustExist: true }), (db) => {
-    // Unlike SQLite's backup API, VACUUM INTO does not restart when another process writes.
-    db.prepare('VACUUM INTO ?').run(snapshotPath);
+    await copyDatabase(db, path.join(backupDirectory, DATABASE_FILE_NAME));
+    db.exec('COMMIT');
     // The WAL grew during that long read. A checkpoint of it in the server would stall requests.
     db.pragma('wal_checkpoint(PASSIVE)');
-  });
+
+    await writeManifest(backupDirectory, [DATABASE_FILE_NAME, ...uploadNames]);
+  }).finally(() => db.close());
 }
 
-/** The paths, relative to DATA_DIR, of the uploads that a database refers to. */
-function listUploads(databasePath: string): string[] {
-  const rows = runAndClose(new Sqlite(databasePath, { readonly: true }), (db) =>
-    db.prepare<[], { id: string; contentType: string }>('SELECT id, contentType FROM files').all(),
-  );
-  return rows.flatMap(({ id, contentType }) => {
-    const names = [getStoredFileName(id, 'full')];
-    if (contentType.startsWith('image/')) names.push(getStoredFileName(id, 'thumbnail'));
-    return names.map((name) => `${FILES_DIRECTORY_NAME}/${name}`);
-  });
+/** Flushes after each step, because the server's commits wait behind unflushed data on its disk. */
+async function copyDatabase(db: Sqlite.Database, targetPath: string): Promise<void> {
+  const target = await open(targetPath, 'wx');
+  function flushStep(): number {
+    fdatasyncSync(target.fd);
+    return PAGES_PER_STEP;
+  }
+  await db.backup(targetPath, { progress: flushStep }).finally(() => target.close());
+}
+
+/** The paths, relative to DATA_DIR, of the uploads that `db` refers to. */
+function listUploads(db: Sqlite.Database): string[] {
+  return db
+    .prepare<[], { id: string; contentType: string }>('SELECT id, contentType FROM files')
+    .all()
+    .flatMap(({ id, contentType }) => {
+      const names = [getStoredFileName(id, 'full')];
+      if (contentType.startsWith('image/')) names.push(getStoredFileName(id, 'thumbnail'));
+      return names.map((name) => `${FILES_DIRECTORY_NAME}/${name}`);
+    });
 }
 
 async function writeManifest(backupDirectory: string, names: string[]): Promise<void> {
