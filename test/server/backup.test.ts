@@ -1,8 +1,11 @@
 import { MINUTE_MS } from '@loupe/domain/time/durations';
+import { createBackup } from '@loupe/server/backup/create';
+import { Database } from '@loupe/server/db/database';
 import assert from 'node:assert/strict';
 import { cpSync, readdirSync, rmSync, truncateSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import { setUpBuiltServer } from '../support/built-server';
 import { createApprovedPractitioner, signIn } from '../support/practitioners';
@@ -66,6 +69,17 @@ test('a backup of a running server', async (t) => {
     assert.equal(items[0].accountNumber, BANK_ACCOUNT.accountNumber);
   });
 
+  await t.test('keeps a withdrawal that may have been paid since out of a new export', async () => {
+    const reply = await restoredServer.office.sendRequest('POST', '/office/payout-batches');
+    const { items } = await restoredServer.office.get('/office/payout-batches');
+
+    assert.equal(reply.status, 409);
+    assert.deepEqual(
+      items.map(({ processingCount }) => processingCount),
+      [1],
+    );
+  });
+
   await t.test('revives no sign-in', async () => {
     const { refreshToken } = practitioner;
     const reply = await restoredServer.anonymous.sendRequest('POST', '/auth/refresh', {
@@ -93,4 +107,30 @@ test('a backup of a running server', async (t) => {
     rmSync(path.join(partialDirectory, 'manifest.json'));
     assert.match((await restoreBackup(partialDirectory)).output, /incomplete/);
   });
+});
+
+test('a backup holds one state, although a write follows each of its steps', async () => {
+  const [dataDirectory, backupDirectory] = [createTemporaryDirectory(), createTemporaryDirectory()];
+  const db = new Database(path.join(dataDirectory, 'loupe.db'));
+  // The padding puts the two counters several steps apart in the file.
+  db.runStatement('CREATE TABLE first_counter AS SELECT 0 AS value');
+  db.runStatement('CREATE TABLE padding AS SELECT zeroblob(10e6)');
+  db.runStatement('CREATE TABLE last_counter AS SELECT 0 AS value');
+
+  let isFinished = false;
+  const backup = createBackup(dataDirectory, backupDirectory).finally(() => (isFinished = true));
+  while (!isFinished) {
+    db.runTransaction(() => {
+      db.runStatement('UPDATE first_counter SET value = value + 1');
+      db.runStatement('UPDATE last_counter SET value = value + 1');
+    });
+    await yieldToEventLoop();
+  }
+  await backup;
+
+  const copy = new Database(path.join(backupDirectory, 'loupe.db'));
+  assert.deepEqual(
+    copy.getRow('SELECT value FROM last_counter'),
+    copy.getRow('SELECT value FROM first_counter'),
+  );
 });

@@ -3,6 +3,7 @@ import { readFile, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 
+import { generateReference } from '../crypto';
 import { DATABASE_FILE_NAME } from '../data-directory';
 import { copyFileDurably, fillEmptyDirectory, hashFile, MANIFEST_FILE_NAME } from './directory';
 
@@ -28,7 +29,12 @@ export async function restoreBackup(backupDirectory: string, dataDirectory: stri
     const databasePath = path.join(dataDirectory, DATABASE_FILE_NAME);
     const partialPath = `${databasePath}.partial`;
     await restoreFile(DATABASE_FILE_NAME, partialPath);
-    deleteSessions(partialPath);
+    const db = new Sqlite(partialPath);
+    deleteSessions(db);
+    holdRequestedWithdrawals(db);
+    // Unlike `close`, this throws if the WAL cannot be merged into the file that is renamed.
+    db.pragma('journal_mode = DELETE');
+    db.close();
     await rename(partialPath, databasePath);
   });
 }
@@ -43,6 +49,20 @@ async function readManifest(backupDirectory: string): Promise<Record<string, str
 }
 
 /** A lost phone that was signed out after the backup would otherwise be signed in again. */
-function deleteSessions(databasePath: string): void {
-  new Sqlite(databasePath).exec('DELETE FROM access_tokens; DELETE FROM sessions').close();
+function deleteSessions(db: Sqlite.Database): void {
+  db.exec('DELETE FROM access_tokens; DELETE FROM sessions');
+}
+
+/** The bank may have paid these since the backup. In a batch, no new export can include them. */
+function holdRequestedWithdrawals(db: Sqlite.Database): void {
+  if (!db.prepare("SELECT 1 FROM withdrawals WHERE status = 'requested'").get()) return;
+  const params = { batchId: generateReference('B'), now: Date.now() };
+  for (const sql of [
+    'INSERT INTO payout_batches (id, createdAt) VALUES (:batchId, :now)',
+    `INSERT INTO payout_batch_items (withdrawalId, batchId)
+     SELECT id, :batchId FROM withdrawals WHERE status = 'requested' ORDER BY sequence`,
+    "UPDATE withdrawals SET status = 'processing', processingAt = :now WHERE status = 'requested'",
+  ]) {
+    db.prepare(sql).run(params);
+  }
 }
