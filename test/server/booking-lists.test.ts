@@ -11,7 +11,8 @@ import {
   setUpPractice,
 } from '../support/bookings';
 import { createApprovedPractitioner } from '../support/practitioners';
-import { listBookingIds, sendAction, sharePrescription } from './booking-steps';
+import { sharePrescription } from '../support/prescriptions';
+import { listBookingIds, sendAction } from './booking-steps';
 
 test('requests are listed soonest to expire first', async (t) => {
   const practice = await setUpPractice(t);
@@ -71,7 +72,7 @@ test('search finds the diagnosis of the shared prescription', async (t) => {
   const booking = await createCompletedBooking(practice);
   await createCompletedBooking(practice);
 
-  await sharePrescription(practice, booking);
+  await sharePrescription({ ...practice, booking });
 
   assert.deepEqual(await listBookingIds(practice, { q: 'eczema' }), [booking.id]);
 });
@@ -115,7 +116,7 @@ test('a prescription is due until one is shared, and again when it is voided', a
   const listDueIds = () => listBookingIds(practice, { prescription: 'due' });
   assert.deepEqual(await listDueIds(), [booking.id]);
 
-  const { id } = await sharePrescription(practice, booking);
+  const { id } = await sharePrescription({ ...practice, booking });
   assert.deepEqual(await listDueIds(), []);
 
   await practice.practitioner.post(`/prescriptions/${id}/void`, { reason: 'Wrong patient' });

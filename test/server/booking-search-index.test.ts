@@ -15,7 +15,8 @@ import { test } from 'node:test';
 
 import { createRequestedBooking, PATIENT, setUpPractice } from '../support/bookings';
 import { PROFILE } from '../support/practitioners';
-import { listBookingIds, sharePrescription } from './booking-steps';
+import { sharePrescription } from '../support/prescriptions';
+import { listBookingIds } from './booking-steps';
 
 const BOOKING_COUNT = 400;
 const LEFT_OPEN_INDEX = 3;
@@ -125,7 +126,7 @@ test('a search of a long history', async (t) => {
   });
 
   await t.test('finds a diagnosis that was shared late', async () => {
-    await sharePrescription(practice, history[2]);
+    await sharePrescription({ ...practice, booking: history[2] });
 
     assert.deepEqual(await listBookingIds(practice, { q: 'eczema' }), [history[2].id]);
   });

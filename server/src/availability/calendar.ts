@@ -28,7 +28,7 @@ export function readCalendar(context: Context, practitioner: PractitionerRow): C
   const now = context.getNow();
   const bookings = context.db.getRows<OccupyingBooking>(
     `SELECT id, patientId, startAt, endAt, endedAt,
-       iif(status = 'requested', 'held', 'booked') AS state
+       IIF(status = 'requested', 'held', 'booked') AS state
      FROM bookings
      WHERE practitionerId = :id AND isOccupying AND startAt > :earliestStartAt AND endAt > :now`,
     { id: practitioner.id, now, earliestStartAt: now - MAX_SLOT_LENGTH_MS },

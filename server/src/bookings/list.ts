@@ -14,7 +14,7 @@ import { resolveLocalTime } from '@loupe/domain/time/zone';
 
 import type { Context } from '../context';
 import { buildPage, getPageParams } from '../db/paging';
-import { getPractitionerRow } from '../profile/practitioners';
+import { getPractitionerStatus, getStatusAndTimeZone } from '../profile/practitioners';
 import { type BookingRow, buildBookingSelect, toBooking } from './rows';
 import { listSearchRanges, type StartRange } from './search-index';
 
@@ -43,15 +43,15 @@ const SEARCH_SOURCES = {
   bookings: 'bookings CROSS JOIN booking_search USING (practitionerId, startAt, id)',
 };
 // Testing the first term directly rejects most rows without running the subquery.
-const HAS_EVERY_TERM = `instr(searchText, :firstTerm)
-  AND NOT EXISTS (SELECT 1 FROM json_each(:termsJson) WHERE NOT instr(searchText, value))`;
+const HAS_EVERY_TERM = `INSTR(searchText, :firstTerm)
+  AND NOT EXISTS (SELECT 1 FROM json_each(:termsJson) WHERE NOT INSTR(searchText, value))`;
 
 export function listBookings(
   context: Context,
   practitionerId: string,
   query: BookingQuery,
 ): Page<Booking> {
-  const { status, timeZone } = getPractitionerRow(context, practitionerId);
+  const { status, timeZone } = getStatusAndTimeZone(context, practitionerId);
   const { column, order } = SORTS[getListOrder(query)];
   const statuses = query.status ?? bookingStatusSchema.options;
   const terms = splitSearchTerms(query.q ?? '');
@@ -111,16 +111,16 @@ function buildListSelect(query: BookingQuery, statuses: BookingStatus[], isSearc
 }
 
 export function countBookings(context: Context, practitionerId: string): BookingCounts {
-  const { status } = getPractitionerRow(context, practitionerId);
+  const status = getPractitionerStatus(context, practitionerId);
   const accessCutoff = getAccessCutoff(status, context.getNow());
   // The index does not hold `endedAt`, so the cutoff is tested only when there is one.
   const accessCondition = accessCutoff > 0 ? 'endedAt > :accessCutoff' : 'TRUE';
   const countWhere = (condition: string) =>
-    context.db.getRow<{ rowCount: number }>(
-      `SELECT count(*) AS rowCount FROM bookings
+    context.db.getNumber(
+      `SELECT COUNT(*) FROM bookings
        WHERE practitionerId = :practitionerId AND ${condition}`,
       { practitionerId, accessCutoff },
-    )?.rowCount ?? 0;
+    );
   return {
     requestCount: countWhere(IS_REQUESTED),
     prescriptionDueCount: countWhere(`${IS_PRESCRIPTION_DUE} AND ${accessCondition}`),

@@ -8,7 +8,7 @@ import {
 
 import type { Context } from '../context';
 import { generateReference } from '../crypto';
-import { buildPage, getPageParams } from '../db/paging';
+import { buildPage, getPageParams, getSequenceKey } from '../db/paging';
 import { createConflictError, createNotFoundError } from '../http/refusals';
 import { getPayout } from './payouts';
 import { publishWithdrawal } from './withdrawals';
@@ -88,12 +88,7 @@ export function listOpenPayoutBatches(context: Context, query: PageQuery): Page<
      GROUP BY batch.id ORDER BY batch.sequence LIMIT +:limit`,
     getPageParams(query, 'ascending'),
   );
-  return buildPage(
-    rows,
-    query,
-    (row) => [row.sequence, row.id],
-    (row) => toPayoutBatch(context, row),
-  );
+  return buildPage(rows, query, getSequenceKey, (row) => toPayoutBatch(context, row));
 }
 
 function toPayoutBatch({ config }: Context, row: BatchRow): PayoutBatch {
