@@ -8,6 +8,7 @@ export const BAD_TEXTS = [
   '\0',
   'a\0b',
   '\r\nX-Injected: 1',
+  'a\n'.repeat(20),
   '__proto__',
   'constructor',
   "' OR 1=1 --",
