@@ -64,7 +64,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 
 
 export const radii = { field: 16, card: 24, sheet: 28, pill: 999 } as const;
 
-export const sizes = { touchTarget: 44, control: 52, column: 480 } as const;
+export const sizes = { touchTarget: 44, control: 52, minScreenWidth: 320, column: 480 } as const;
 
 export const shadows = {
   card: '0 2px 10px rgba(122, 74, 38, 0.08)',

@@ -79,6 +79,10 @@ export function subscribeToWallet({ socket, clock, queryClient }: AccountCore): 
   socket.addListener('booking.updated', ({ status }) => {
     if (status === 'completed') refreshWallet();
   });
+  // A refund of a locked visit sends this notification but no `booking.updated`.
+  socket.addListener('notification.new', ({ type }) => {
+    if (type === 'payout') refreshWallet();
+  });
   clock.store.subscribe(({ now }) => {
     const balances = queryClient.getQueryState<Wallet>(BALANCES_KEY);
     // `isInvalidated` stays set until a refetch succeeds, so later ticks do not restart it.

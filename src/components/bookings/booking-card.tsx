@@ -9,20 +9,23 @@ import { NotSentTag } from '@/components/chat/not-sent-tag';
 import { UnreadTag } from '@/components/chat/unread-tag';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
+import { SplitRow } from '@/components/ui/split-row';
 import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useToday } from '@/hooks/use-clock';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
 import { StatusTag } from './booking-tags';
 
 /** Opens the booking. `children` are the buttons under it. */
 export function BookingCard({ booking, children }: PropsWithChildren<{ booking: Booking }>) {
-  const { id, patient, photoUrls, earlierVisitCount } = booking;
+  const { id, patient, feeMinor, photoUrls, earlierVisitCount } = booking;
   const today = useToday();
   const formatAmount = useMoneyFormatter();
+  const isTextLarge = useIsTextLarge();
   const outcome = describeOutcome(booking);
   const diagnosis = booking.prescriptionSummary?.diagnosis;
 
@@ -31,14 +34,11 @@ export function BookingCard({ booking, children }: PropsWithChildren<{ booking: 
       <Touchable onPress={() => router.navigate(`/bookings/${id}`)}>
         <Column gap="md">
           <Row gap="md">
-            <Avatar name={patient.firstName} />
+            {!isTextLarge && <Avatar name={patient.firstName} />}
             <Column fill>
-              <Row align="flex-start">
-                <Column fill>
-                  <Text variant="subheading">{formatPatient(patient)}</Text>
-                </Column>
-                <Text variant="subheading">{formatAmount(booking.feeMinor)}</Text>
-              </Row>
+              <SplitRow trailing={<Text variant="subheading">{formatAmount(feeMinor)}</Text>}>
+                <Text variant="subheading">{formatPatient(patient)}</Text>
+              </SplitRow>
               <Text variant="small" color="secondaryText">
                 {formatSlot(booking, today)}
               </Text>
@@ -52,7 +52,9 @@ export function BookingCard({ booking, children }: PropsWithChildren<{ booking: 
           )}
           <Row wrap>
             <StatusTag booking={booking} />
-            {diagnosis ? <Tag label={diagnosis} icon="document-text-outline" /> : null}
+            {diagnosis ? (
+              <Tag label={diagnosis} icon="document-text-outline" numberOfLines={1} />
+            ) : null}
             {photoUrls.length > 0 && (
               <Tag label={formatCount(photoUrls.length, 'photo')} icon="image-outline" />
             )}

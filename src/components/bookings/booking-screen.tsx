@@ -1,6 +1,7 @@
 import { formatSlot } from '@loupe/domain/bookings/format';
 import { checkCancel } from '@loupe/domain/bookings/rules';
 import type { Booking } from '@loupe/domain/bookings/schemas';
+import { checkOpenChat } from '@loupe/domain/chat/rules';
 import { formatPatient } from '@loupe/domain/patients/format';
 import { useState } from 'react';
 
@@ -13,7 +14,6 @@ import { useBooking, useListedBooking } from '@/data/bookings/queries';
 import { useClock, useToday } from '@/hooks/use-clock';
 import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
-import { FallbackScreen, isVisitLocked } from './booking-loader';
 import { BookingMenu } from './booking-menu';
 import { CancelDaySheet } from './cancel-day-sheet';
 import { CancelSheet } from './cancel-sheet';
@@ -22,6 +22,7 @@ import { ConcernCard } from './concern-card';
 import { DeadlineNotice } from './deadline-notice';
 import { DeclineSheet } from './decline-sheet';
 import { EarlierVisits } from './earlier-visits';
+import { FallbackScreen, isVisitLocked } from './fallback-screen';
 import { OutcomeNotice } from './outcome-notice';
 import { PrivateNotesCard } from './private-notes';
 import { RequestActions } from './request-actions';
@@ -34,7 +35,9 @@ export function BookingScreen({ id }: { id: string }) {
   const query = useBooking(id);
   const listedBooking = useListedBooking(id);
   const booking = query.data ?? listedBooking;
-  if (!booking || isVisitLocked(query)) return <FallbackScreen title="Booking" query={query} />;
+  if (!booking || isVisitLocked(query)) {
+    return <FallbackScreen title="Booking" query={query} skeleton={['text', 'field', 'text']} />;
+  }
   return <LoadedBookingScreen booking={booking} query={query} />;
 }
 
@@ -47,6 +50,15 @@ function LoadedBookingScreen({ booking, query }: LoadedBookingScreenProps) {
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = () => setOverlay(null);
   const confirmCompletion = () => setOverlay('complete');
+
+  function renderFooter() {
+    if (booking.status === 'requested') {
+      return <RequestActions booking={booking} onDecline={() => setOverlay('decline')} />;
+    }
+    // A request that ended without being accepted has no chat, and nothing else to do.
+    if (checkOpenChat(booking)) return null;
+    return <MainVisitActions booking={booking} onComplete={confirmCompletion} />;
+  }
 
   return (
     <StackScreen
@@ -61,20 +73,14 @@ function LoadedBookingScreen({ booking, query }: LoadedBookingScreenProps) {
           />
         )
       }
-      footer={
-        booking.status === 'requested' ? (
-          <RequestActions booking={booking} onDecline={() => setOverlay('decline')} />
-        ) : (
-          <MainVisitActions booking={booking} onComplete={confirmCompletion} />
-        )
-      }
+      footer={renderFooter()}
     >
       <ScrollBody onRefresh={query.refetch}>
         <OutcomeNotice booking={booking} />
         <DeadlineNotice booking={booking} />
         <ConcernCard booking={booking} />
         <OtherVisitActions booking={booking} onComplete={confirmCompletion} />
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={['text', 'text']}>
           {(detail) => (
             <>
               <PrescriptionList booking={detail} />

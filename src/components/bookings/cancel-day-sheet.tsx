@@ -1,14 +1,15 @@
 import { isStillToBeHeld } from '@loupe/domain/bookings/lifecycle';
 import type { Booking } from '@loupe/domain/bookings/schemas';
+import { isolateName } from '@loupe/domain/patients/format';
 import { formatCount } from '@loupe/domain/text/plural';
 import { formatTime } from '@loupe/domain/time/format';
 import { StyleSheet } from 'react-native';
 
 import { QueryView } from '@/components/ui/query-view';
 import { ReasonSheet } from '@/components/ui/reason-sheet';
-import { Row } from '@/components/ui/stack';
-import { Tag } from '@/components/ui/tag';
+import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { colors, radii, spacing } from '@/constants/theme';
 import { useAccount } from '@/data/account-context';
 import { useCancelRestOfDay } from '@/data/bookings/actions';
 import { useOpenBookings } from '@/data/bookings/queries';
@@ -16,7 +17,7 @@ import { useOfflineRefusal } from '@/data/network';
 import { useClock, useToday } from '@/hooks/use-clock';
 
 const COMMON_REASONS = ['I have an emergency', 'I am unwell'];
-const NOT_LOADED = { code: 'not_loaded', message: "Today's bookings have not loaded yet." };
+const NOT_LOADED_REFUSAL = { code: 'not_loaded', message: "Today's bookings have not loaded yet." };
 
 export function CancelDaySheet({ onClose }: { onClose: () => void }) {
   const { banners } = useAccount();
@@ -43,7 +44,7 @@ export function CancelDaySheet({ onClose }: { onClose: () => void }) {
           ? `Cancel ${formatCount(bookings.length, 'booking')}`
           : 'Block the rest of today'
       }
-      refusal={offlineRefusal ?? (query.data ? null : NOT_LOADED)}
+      refusal={offlineRefusal ?? (query.data ? null : NOT_LOADED_REFUSAL)}
       mutation={cancelDay}
       onSubmit={(reason) =>
         cancelDay.mutate(
@@ -53,7 +54,9 @@ export function CancelDaySheet({ onClose }: { onClose: () => void }) {
       }
       onClose={onClose}
     >
-      <QueryView query={query}>{() => <AffectedBookings bookings={bookings} />}</QueryView>
+      <QueryView query={query} skeleton={['field']}>
+        {() => <AffectedBookings bookings={bookings} />}
+      </QueryView>
     </ReasonSheet>
   );
 }
@@ -61,19 +64,23 @@ export function CancelDaySheet({ onClose }: { onClose: () => void }) {
 function AffectedBookings({ bookings }: { bookings: Booking[] }) {
   if (bookings.length === 0) return <Text>No patient is affected.</Text>;
   return (
-    <Row wrap gap="xs" role="list" aria-label="Affected patients">
-      {bookings.map(({ id, patient, slot, status }) => {
-        const suffix = status === 'requested' ? ' (request)' : '';
-        return (
-          <Row key={id} role="listitem" style={styles.item}>
-            <Tag label={`${patient.firstName}, ${formatTime(slot.start)}${suffix}`} tone="bad" />
-          </Row>
-        );
-      })}
-    </Row>
+    <Column gap="xs" role="list" aria-label="Affected patients" style={styles.list}>
+      {bookings.map(({ id, patient, slot, status }) => (
+        <Row key={id} role="listitem" accessible justify="space-between">
+          <Text variant="small" weight="semibold" color="bad" numberOfLines={2} style={styles.name}>
+            {isolateName(patient.firstName)}
+            {status === 'requested' && ' (request)'}
+          </Text>
+          <Text variant="small" color="bad">
+            {formatTime(slot.start)}
+          </Text>
+        </Row>
+      ))}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { maxWidth: '100%' },
+  list: { padding: spacing.md, borderRadius: radii.field, backgroundColor: colors.badFill },
+  name: { flexShrink: 1 },
 });

@@ -1,4 +1,6 @@
+import { FOLLOW_UP_PERIOD_MS } from '@loupe/domain/bookings/lifecycle';
 import type { Booking } from '@loupe/domain/bookings/schemas';
+import { formatDuration } from '@loupe/domain/time/format';
 import { router } from 'expo-router';
 
 import { Dialog } from '@/components/ui/dialog';
@@ -8,7 +10,7 @@ import { useOfflineRefusal } from '@/data/network';
 const QUESTIONS = {
   met: {
     title: 'Mark this visit complete?',
-    message: 'Your earning is added to your wallet, and chat stays open for 7 days.',
+    message: `Your earning is added to your wallet, and chat stays open for ${formatDuration(FOLLOW_UP_PERIOD_MS)}.`,
     confirmLabel: 'Mark complete',
     cancelLabel: 'Not yet',
   },

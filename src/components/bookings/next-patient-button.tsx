@@ -1,17 +1,16 @@
 import { findNextVisit } from '@loupe/domain/bookings/next-step';
+import { formatShortName } from '@loupe/domain/patients/format';
 import { getInstantDate } from '@loupe/domain/time/calendar';
 import { HOUR_MS } from '@loupe/domain/time/durations';
 import { formatTime } from '@loupe/domain/time/format';
 import { router } from 'expo-router';
 
-import { Button, type ButtonProps } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { useUpcomingVisits } from '@/data/bookings/queries';
 import { useClock } from '@/hooks/use-clock';
 
-type NextPatientButtonProps = Pick<ButtonProps, 'fill'> & { afterBookingId: string };
-
 /** Leads from a finished visit to today's next one, or to Home when there is none. */
-export function NextPatientButton({ afterBookingId, fill }: NextPatientButtonProps) {
+export function NextPatientButton({ afterBookingId }: { afterBookingId: string }) {
   const { data: visits = [] } = useUpcomingVisits();
   const nextVisit = useClock(({ now, today }) => {
     const isTodayOrSoon = (start: string) =>
@@ -29,7 +28,7 @@ export function NextPatientButton({ afterBookingId, fill }: NextPatientButtonPro
   }
 
   const label = nextVisit
-    ? `Next: ${nextVisit.patient.firstName}, ${formatTime(nextVisit.slot.start)}`
+    ? `Next: ${formatShortName(nextVisit.patient)}, ${formatTime(nextVisit.slot.start)}`
     : 'Back to Home';
-  return <Button label={label} fill={fill} onPress={openNextScreen} />;
+  return <Button label={label} fill onPress={openNextScreen} />;
 }

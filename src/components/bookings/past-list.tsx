@@ -1,5 +1,7 @@
+import { FOLLOW_UP_PERIOD_MS } from '@loupe/domain/bookings/lifecycle';
 import { MAX_SEARCH_LENGTH } from '@loupe/domain/bookings/routes';
 import type { Booking } from '@loupe/domain/bookings/schemas';
+import { formatDuration } from '@loupe/domain/time/format';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -114,7 +116,7 @@ function LimitedHistoryNotice() {
     <View style={styles.notice}>
       <Notice
         icon="lock-closed"
-        title="Showing the last 7 days only"
+        title={`Showing the last ${formatDuration(FOLLOW_UP_PERIOD_MS)} only`}
         body="Older visits are kept, and return when your profile is live."
       />
     </View>

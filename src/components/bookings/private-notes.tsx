@@ -3,9 +3,11 @@ import { useStore } from 'zustand';
 
 import { Card } from '@/components/ui/card';
 import { Heading } from '@/components/ui/heading';
+import { type SaveStatus, SaveStatusTag } from '@/components/ui/save-status-tag';
 import { Tag } from '@/components/ui/tag';
 import { TextField } from '@/components/ui/text-field';
 import { useAccount } from '@/data/account-context';
+import type { UnsavedEdit } from '@/data/bookings/private-notes';
 import { useIsOnline } from '@/data/network';
 
 type PrivateNotesProps = { booking: BookingDetail };
@@ -19,14 +21,22 @@ export function PrivateNotesCard({ booking }: PrivateNotesProps) {
 }
 
 export function PrivateNotesField({ booking }: PrivateNotesProps) {
-  const { editNotes } = useAccount().privateNotes;
-  const edit = useUnsavedEdit(booking.id);
+  const { store, editNotes } = useAccount().privateNotes;
+  const edit = useStore(store, (edits) => edits[booking.id]);
+  const isOnline = useIsOnline();
+  const isBlank = !edit && !booking.privateNotes;
   return (
     <>
       <Heading
         title="Private notes"
         variant="subheading"
-        trailing={<SaveStateTag booking={booking} />}
+        trailing={
+          isBlank ? (
+            <Tag label="Only you" icon="lock-closed" />
+          ) : (
+            <SaveStatusTag status={getSaveStatus(edit, isOnline)} />
+          )
+        }
       />
       <TextField
         label="Shown to you at this patient's next visit"
@@ -40,16 +50,8 @@ export function PrivateNotesField({ booking }: PrivateNotesProps) {
   );
 }
 
-function SaveStateTag({ booking }: PrivateNotesProps) {
-  const isOnline = useIsOnline();
-  const edit = useUnsavedEdit(booking.id);
-  if (edit?.errorMessage) return <Tag label="Not saved" tone="bad" icon="alert-circle" />;
-  if (edit && !isOnline) return <Tag label="Saved on this phone" tone="caution" />;
-  if (edit) return <Tag label="Saving…" />;
-  if (booking.privateNotes) return <Tag label="Saved" tone="good" icon="checkmark" />;
-  return <Tag label="Only you" icon="lock-closed" />;
-}
-
-function useUnsavedEdit(bookingId: string) {
-  return useStore(useAccount().privateNotes.store, (edits) => edits[bookingId]);
+function getSaveStatus(edit: UnsavedEdit | undefined, isOnline: boolean): SaveStatus {
+  if (!edit) return 'saved';
+  if (edit.errorMessage) return 'refused';
+  return isOnline ? 'saving' : 'local';
 }

@@ -1,10 +1,12 @@
 import type { Booking } from '@loupe/domain/bookings/schemas';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { Column } from '@/components/ui/stack';
+import { TextButton } from '@/components/ui/text-button';
 import { useRequests } from '@/data/bookings/queries';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
@@ -40,8 +42,10 @@ export function RequestList() {
           <EmptyState
             icon="people-outline"
             title="No requests to answer"
-            message="When a patient books one of your slots, the request appears here for up to 2 hours."
-          />
+            message="When a patient books one of your slots, it appears here with the time left to answer."
+          >
+            <TextButton label="Check your hours" onPress={() => router.navigate('/availability')} />
+          </EmptyState>
         }
       />
       <AcceptingNotice />

@@ -38,7 +38,7 @@ export function MainVisitActions(props: VisitActionsProps) {
 
   return (
     <>
-      <RefusalNote refusal={mainButton?.refusal ?? buttons.chat.refusal} />
+      <RefusalNote refusal={mainButton?.refusal} />
       <Row wrap>
         <Button
           {...toButtonProps(buttons.chat)}
@@ -46,7 +46,7 @@ export function MainVisitActions(props: VisitActionsProps) {
           fill={!mainButton && !isDoneToday}
         />
         {mainButton && <Button {...toButtonProps(mainButton)} fill />}
-        {isDoneToday && <NextPatientButton afterBookingId={id} fill />}
+        {isDoneToday && <NextPatientButton afterBookingId={id} />}
       </Row>
     </>
   );

@@ -5,11 +5,11 @@ import { NotificationBell } from '@/components/notifications/notification-bell';
 import { ProfileStatusNotice } from '@/components/profile/profile-status-notice';
 import { SetupChecklist } from '@/components/profile/setup-checklist';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { Row } from '@/components/ui/stack';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/data/account-context';
+import { useIsOnline } from '@/data/network';
 import { useProfile } from '@/data/profile';
 import { refreshQueries } from '@/data/query-client';
 import { useClock, useToday } from '@/hooks/use-clock';
@@ -24,22 +24,23 @@ export function HomeScreen() {
   const { name, status } = useProfile();
   const today = useToday();
   const greeting = useClock(({ minuteOfDay }) => formatGreeting(name, minuteOfDay));
+  const isOnline = useIsOnline();
   const isApproved = status === 'approved';
   const refreshAll = () => refreshQueries(queryClient);
   const subtitle = (
-    <Row wrap>
+    <>
       <Text variant="small" color="secondaryText">
         {getWeekdayName(today)} {Number(today.slice(-2))} {getMonthName(today)}
       </Text>
-      {isApproved && <Tag label="Live" tone="good" />}
-    </Row>
+      {isApproved && isOnline && <Tag label="Live" tone="good" />}
+    </>
   );
 
   return (
     <TabScreen title={greeting} subtitle={subtitle} actions={<NotificationBell />}>
       <ScrollBody onRefresh={refreshAll}>
         {!isApproved && <ProfileStatusNotice />}
-        <NextVisitCard />
+        <NextVisitCard showsSkeleton={isApproved} />
         {(isApproved || status === 'suspended') && <SummaryTiles />}
         <TodayVisits showsEmptyState={isApproved} onRetry={refreshAll} />
         <OpenTasks />

@@ -1,12 +1,14 @@
 import { findNextVisit } from '@loupe/domain/bookings/next-step';
 import { checkJoin } from '@loupe/domain/bookings/rules';
 import type { Booking } from '@loupe/domain/bookings/schemas';
+import { isolateName } from '@loupe/domain/patients/format';
 import { getInstantDate } from '@loupe/domain/time/calendar';
 import { formatDayAndTime, formatDuration, formatTime } from '@loupe/domain/time/format';
 import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/card';
+import { Skeleton } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -17,9 +19,10 @@ import type { ClockReading } from '@/data/server-clock';
 import { useClock } from '@/hooks/use-clock';
 
 /** Renders nothing when no visit is upcoming. */
-export function NextVisitCard() {
-  const { data: visits = [] } = useUpcomingVisits();
+export function NextVisitCard({ showsSkeleton }: { showsSkeleton: boolean }) {
+  const { data: visits = [], isLoading } = useUpcomingVisits();
   const visit = useClock(({ now }) => findNextVisit(visits, now));
+  if (isLoading && showsSkeleton) return <Skeleton layout={['hero']} />;
   return visit ? <VisitHero visit={visit} /> : null;
 }
 
@@ -42,7 +45,7 @@ function VisitHero({ visit }: { visit: Booking }) {
           </Row>
           <Column>
             <Text variant="title" color="inverseText" numberOfLines={2}>
-              {patient.firstName}, {patient.age}
+              {isolateName(patient.firstName)}, {patient.age}
             </Text>
             <Text color="inverseText" numberOfLines={1}>
               {visit.concern}

@@ -1,7 +1,9 @@
+import type { Booking } from '@loupe/domain/bookings/schemas';
 import { formatDuration } from '@loupe/domain/time/format';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { AmountText } from '@/components/ui/amount-text';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -13,57 +15,61 @@ import { useClock } from '@/hooks/use-clock';
 import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
 export function SummaryTiles() {
-  const { requests, requestCount } = useRequests();
-  const { data: wallet } = useWallet();
-  const formatAmount = useMoneyFormatter();
-  const timeLeft = useClock(({ now }) => {
-    // Offline, a request stays in the cached list after it has expired.
-    const request = requests?.find(({ expiresAt }) => Date.parse(expiresAt) > now);
-    return request && formatDuration(Date.parse(request.expiresAt) - now);
-  });
-
   return (
     <Row wrap gap="md" align="stretch">
-      <Tile
-        label="Requests"
-        value={requests && String(requestCount)}
-        note={timeLeft ? `One expires in ${timeLeft}` : requests && 'None to answer'}
-        noteColor={timeLeft ? 'caution' : undefined}
-        path="/bookings?segment=requests"
-      />
-      <Tile
-        label="Available"
-        value={wallet && formatAmount(wallet.availableMinor)}
-        note={wallet && `${formatAmount(wallet.pendingMinor)} pending`}
-        path="/wallet"
-      />
+      <RequestsTile />
+      <BalanceTile />
     </Row>
   );
 }
 
-/** `value` and `note` are undefined until they have loaded. */
-type TileProps = {
-  label: string;
-  value?: string;
-  note?: string;
-  noteColor?: ColorName;
-  path: string;
-};
+function RequestsTile() {
+  const { query, requests, requestCount } = useRequests();
+  const content = useClock(({ now }) => requests && describeRequests(requests, requestCount, now));
+  return (
+    <Tile
+      label="Requests"
+      path="/bookings?segment=requests"
+      {...(content ?? getPlaceholder(query))}
+    />
+  );
+}
 
-function Tile({
-  label,
-  value = '–',
-  note = 'Not loaded yet',
-  noteColor = 'secondaryText',
-  path,
-}: TileProps) {
+function describeRequests(requests: Booking[], requestCount: number, now: number): TileContent {
+  // Offline, a request stays in the cached list after it has expired.
+  const expiredCount = requests.filter(({ expiresAt }) => Date.parse(expiresAt) <= now).length;
+  const value = String(requestCount - expiredCount);
+  const nextToExpire = requests.find(({ expiresAt }) => Date.parse(expiresAt) > now);
+  if (!nextToExpire) return { value, note: 'None to answer' };
+  const timeLeft = formatDuration(Date.parse(nextToExpire.expiresAt) - now);
+  return { value, note: `One expires in ${timeLeft}`, noteColor: 'caution' };
+}
+
+function BalanceTile() {
+  const query = useWallet();
+  const formatAmount = useMoneyFormatter();
+  const content = query.data && {
+    value: formatAmount(query.data.availableMinor),
+    note: `${formatAmount(query.data.pendingMinor)} pending`,
+  };
+  return <Tile label="Available" path="/wallet" {...(content ?? getPlaceholder(query))} />;
+}
+
+function getPlaceholder({ isLoading }: { isLoading: boolean }): TileContent {
+  return { value: '–', note: isLoading ? 'Loading…' : 'Not loaded' };
+}
+
+type TileContent = { value: string; note: string; noteColor?: ColorName };
+type TileProps = TileContent & { label: string; path: string };
+
+function Tile({ label, value, note, noteColor = 'secondaryText', path }: TileProps) {
   return (
     <Touchable onPress={() => router.navigate(path)} style={styles.tile}>
       <Card style={styles.card}>
         <Text variant="small" color="secondaryText">
           {label}
         </Text>
-        <Text variant="title">{value}</Text>
+        <AmountText>{value}</AmountText>
         <Row>
           <Text variant="caption" color={noteColor} style={styles.note}>
             {note}
@@ -75,7 +81,7 @@ function Tile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '45%' },
+  tile: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   card: { flexGrow: 1, gap: 0 },
   // The note wraps rather than widening its tile, so only a large amount stacks the tiles.
   note: { flex: 1, width: 0 },

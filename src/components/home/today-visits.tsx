@@ -55,7 +55,7 @@ export function TodayVisits({ showsEmptyState, onRetry }: TodayVisitsProps) {
         </ListCard>
       )}
       {/* The finished visits load separately, and alone they would pass for the whole day. */}
-      <QueryView query={{ data, error, isPaused, refetch: onRetry }}>
+      <QueryView query={{ data, error, isPaused, refetch: onRetry }} skeleton={['list']}>
         {() => visits.length === 0 && <NoVisits />}
       </QueryView>
     </Column>

@@ -1,4 +1,5 @@
 import type { Booking } from '@loupe/domain/bookings/schemas';
+import { isolateName } from '@loupe/domain/patients/format';
 import { getInstantDate } from '@loupe/domain/time/calendar';
 import { formatDayAndTime, formatTime } from '@loupe/domain/time/format';
 import { router } from 'expo-router';
@@ -15,6 +16,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 import { useUnreadCount } from '@/data/chat/unread';
 import { useClock, useToday } from '@/hooks/use-clock';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 const OUTCOME_TAGS: Partial<Record<Booking['status'], TagProps>> = {
   completed: { label: 'Done', tone: 'good', icon: 'checkmark' },
@@ -25,6 +27,7 @@ export function VisitRow({ visit }: { visit: Booking }) {
   const { id, patient, slot, status } = visit;
   const today = useToday();
   const unreadCount = useUnreadCount(id);
+  const isTextLarge = useIsTextLarge();
   const tag = useClock(({ now }) => getAttentionTag(visit, now)) ?? OUTCOME_TAGS[status];
   const time =
     getInstantDate(slot.start) === today
@@ -34,11 +37,11 @@ export function VisitRow({ visit }: { visit: Booking }) {
   return (
     <Touchable onPress={() => router.navigate(`/bookings/${id}`)}>
       <Row gap="md" style={styles.row}>
-        <Avatar name={patient.firstName} />
+        {!isTextLarge && <Avatar name={patient.firstName} />}
         <Column fill>
           <Row wrap gap="xs">
             <Text variant="subheading" numberOfLines={2} style={styles.name}>
-              {patient.firstName}, {patient.age}
+              {isolateName(patient.firstName)}, {patient.age}
             </Text>
             {tag && <Tag {...tag} />}
             {unreadCount > 0 && (
@@ -58,5 +61,5 @@ export function VisitRow({ visit }: { visit: Booking }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  name: { flexGrow: 1, maxWidth: '100%' },
+  name: { flexGrow: 1 },
 });

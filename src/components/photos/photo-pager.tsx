@@ -61,7 +61,7 @@ export function PhotoPager(props: PhotoPagerProps) {
           tapOnEdgeToItem={false}
         />
       </Column>
-      <Row gap="xs" justify="center" style={styles.controls}>
+      <Row justify="center" style={styles.controls}>
         {urls.length > 1 && (
           <>
             <IconButton
@@ -96,5 +96,5 @@ export function PhotoPager(props: PhotoPagerProps) {
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden' },
   position: { minWidth: sizes.control },
-  controls: { minHeight: sizes.touchTarget, marginVertical: spacing.md },
+  controls: { gap: 0, minHeight: sizes.touchTarget, marginVertical: spacing.md },
 });

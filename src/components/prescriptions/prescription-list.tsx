@@ -36,7 +36,7 @@ export function PrescriptionList({ booking }: { booking: BookingPrescriptions })
                 key={prescription.id}
                 title={getTitle(prescription)}
                 subtitle={`${summarizeContent(prescription)}\n${formatDayAndTime(prescription.sharedAt, today)}`}
-                trailing={<StateTag state={prescription.state} />}
+                detail={<StateTag state={prescription.state} />}
                 onPress={() => router.push(`/prescriptions/${prescription.id}`)}
               />
             ),
@@ -52,7 +52,7 @@ function DraftRow({ bookingId }: { bookingId: string }) {
     <ListRow
       title={title}
       subtitle={summary}
-      trailing={<StateTag state="draft" />}
+      detail={<StateTag state="draft" />}
       onPress={() => router.push(`/bookings/${bookingId}/prescription`)}
     />
   );

@@ -2,6 +2,7 @@ import type { Refusal } from '@loupe/domain/api/refusal';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type ColorName, colors, radii, sizes, spacing } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 import { Icon, type IconName } from './icon';
 import { RefusalNote } from './refusal-note';
@@ -44,6 +45,7 @@ export type ButtonProps = {
 
 export function Button(props: ButtonProps) {
   const { label, variant = 'primary', size = 'regular', icon, isLoading = false, refusal } = props;
+  const isTextLarge = useIsTextLarge();
   const isDisabled = Boolean(props.disabled || refusal);
   const palette: Palette = isDisabled ? DISABLED_PALETTE : PALETTES[variant];
   const surface = {
@@ -59,11 +61,11 @@ export function Button(props: ButtonProps) {
         aria-busy={isLoading}
         disabled={isDisabled || isLoading}
         onPress={() => props.onPress()}
-        style={[styles.button, styles[size], surface]}
+        style={[styles.button, styles[size], props.fill && styles.stretched, surface]}
         pressedStyle={{ backgroundColor: colors[palette.pressedFill] }}
       >
         {isLoading && <ActivityIndicator color={colors[palette.text]} aria-hidden />}
-        {icon && !isLoading && <Icon name={icon} color={palette.text} />}
+        {icon && !isLoading && !isTextLarge && <Icon name={icon} color={palette.text} />}
         <Text
           variant={size === 'regular' ? 'subheading' : 'body'}
           weight="semibold"
@@ -87,10 +89,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
     borderWidth: 1,
   },
   regular: { minHeight: sizes.control, paddingHorizontal: spacing.gutter },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  stretched: { paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
 });

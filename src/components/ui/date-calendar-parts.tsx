@@ -101,9 +101,11 @@ export function CalendarDay({ date, onPress }: CalendarDayProps) {
       onPress={() => onPress?.(date)}
       style={[
         styles.day,
-        dateString === today && styles.today,
+        dateString === today && !isSelected && styles.today,
         isSelected && styles.selected,
         isEndpoint && styles.endpoint,
+        isSelected && dateString !== from && styles.joinedLeft,
+        isSelected && dateString !== to && styles.joinedRight,
         isDisabled && styles.disabled,
       ]}
     >
@@ -135,5 +137,7 @@ const styles = StyleSheet.create({
   today: { borderWidth: 1, borderColor: colors.accent },
   selected: { backgroundColor: colors.tint },
   endpoint: { backgroundColor: colors.accent },
+  joinedLeft: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
+  joinedRight: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   disabled: { opacity: 0.3 },
 });

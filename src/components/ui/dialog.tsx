@@ -6,6 +6,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { Button, type ButtonProps } from './button';
 import { Card } from './card';
 import { ModalFrame } from './modal-frame';
+import { Column } from './stack';
 import { Text } from './text';
 
 type DialogProps = {
@@ -25,10 +26,12 @@ export function Dialog(props: DialogProps) {
     <ModalFrame label={title} onClose={onCancel}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
         <Card style={[styles.dialog, safeArea]}>
-          <Text role="heading" aria-level={2} variant="heading">
-            {title}
-          </Text>
-          <Text color="secondaryText">{message}</Text>
+          <Column gap="sm" style={styles.question}>
+            <Text role="heading" aria-level={2} variant="heading">
+              {title}
+            </Text>
+            <Text color="secondaryText">{message}</Text>
+          </Column>
           <Button {...confirmButton} />
           <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
         </Card>
@@ -40,5 +43,6 @@ export function Dialog(props: DialogProps) {
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.scrim },
   centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  question: { paddingBottom: spacing.sm },
   dialog: { width: '100%', maxWidth: 360, padding: spacing.xl, borderRadius: radii.sheet },
 });

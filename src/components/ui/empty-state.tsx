@@ -15,7 +15,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
   return (
     <Column gap="md" style={styles.container}>
       <Avatar icon={icon} />
-      <Column gap="xs">
+      <Column gap="xs" style={styles.texts}>
         <Text role="heading" aria-level={2} variant="heading" align="center">
           {title}
         </Text>
@@ -30,4 +30,5 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', paddingVertical: spacing.xxl, paddingHorizontal: spacing.lg },
+  texts: { alignSelf: 'stretch' },
 });

@@ -6,23 +6,34 @@ import { CountBadge } from './count-badge';
 import { Icon, type IconName } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
 
+const ICON_COLORS = {
+  raised: { enabled: 'text', disabled: 'outline' },
+  plain: { enabled: 'secondaryText', disabled: 'outline' },
+  primary: { enabled: 'inverseText', disabled: 'secondaryText' },
+} as const;
+
 type IconButtonProps = Omit<TouchableProps, 'children'> & {
   icon: IconName;
   label: string;
-  variant?: 'raised' | 'plain';
+  variant?: keyof typeof ICON_COLORS;
   badgeCount?: number;
 };
 
 export function IconButton(props: IconButtonProps) {
   const { icon, label, variant = 'raised', badgeCount = 0, style, ...touchableProps } = props;
-  const enabledColor = variant === 'raised' ? 'text' : 'secondaryText';
+  const state = props.disabled ? 'disabled' : 'enabled';
   return (
     <Touchable
       aria-label={label}
-      style={[styles.button, variant === 'raised' && styles.raised, style]}
+      style={[
+        styles.button,
+        variant === 'raised' && styles.raised,
+        variant === 'primary' && primaryStyles[state],
+        style,
+      ]}
       {...touchableProps}
     >
-      <Icon name={icon} size={22} color={props.disabled ? 'outline' : enabledColor} />
+      <Icon name={icon} size={22} color={ICON_COLORS[variant][state]} />
       <CountBadge count={badgeCount} />
     </Touchable>
   );
@@ -37,4 +48,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   raised: { backgroundColor: colors.card, boxShadow: shadows.card },
+});
+
+const primaryStyles = StyleSheet.create({
+  enabled: { backgroundColor: colors.accent },
+  disabled: { backgroundColor: colors.divider },
 });

@@ -5,13 +5,17 @@ import { sizes, spacing } from '@/constants/theme';
 import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 import { Icon } from './icon';
+import { SplitRow } from './split-row';
 import { Column } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 type ListRowProps = {
   title: string;
+  /** A tag or an amount beside the title. */
+  detail?: ReactNode;
   subtitle?: string;
+  maxSubtitleLines?: number;
   /** Decorative, and left out when large text needs its space. */
   leading?: ReactNode;
   /** Defaults to a chevron on a row that has `onPress`. */
@@ -19,15 +23,17 @@ type ListRowProps = {
   onPress?: () => void;
 };
 
-export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRowProps) {
+export function ListRow(props: ListRowProps) {
+  const { title, detail, subtitle, maxSubtitleLines, leading, trailing, onPress } = props;
   const isTextLarge = useIsTextLarge();
+  const titleText = <Text variant="subheading">{title}</Text>;
   const content = (
     <>
       {!isTextLarge && leading}
       <Column fill>
-        <Text variant="subheading">{title}</Text>
+        {detail ? <SplitRow trailing={detail}>{titleText}</SplitRow> : titleText}
         {subtitle ? (
-          <Text variant="small" color="secondaryText">
+          <Text variant="small" color="secondaryText" numberOfLines={maxSubtitleLines}>
             {subtitle}
           </Text>
         ) : null}

@@ -34,7 +34,13 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps) {
   if (query.error) {
     return (
       <EmptyState icon="alert" title="This didn't load" message={getErrorMessage(query.error)}>
-        <Button label="Retry" variant="secondary" onPress={() => void query.refetch()} />
+        <Button
+          label="Retry"
+          icon="refresh"
+          size="compact"
+          variant="secondary"
+          onPress={() => void query.refetch()}
+        />
       </EmptyState>
     );
   }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
+import { BarFontScaleLimit } from './font-scale-limit';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -13,29 +14,31 @@ type SegmentedControlProps<Value> = {
 
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>) {
   return (
-    <View role="tablist" style={styles.track}>
-      {props.segments.map(({ value, label }) => {
-        const isSelected = value === props.value;
-        return (
-          <Touchable
-            key={value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => props.onChange(value)}
-            style={[styles.segment, isSelected && styles.selected]}
-          >
-            <Text
-              variant="small"
-              weight="semibold"
-              align="center"
-              color={isSelected ? 'inverseText' : 'secondaryText'}
+    <BarFontScaleLimit>
+      <View role="tablist" style={styles.track}>
+        {props.segments.map(({ value, label }) => {
+          const isSelected = value === props.value;
+          return (
+            <Touchable
+              key={value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => props.onChange(value)}
+              style={[styles.segment, isSelected && styles.selected]}
             >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Text
+                variant="small"
+                weight="semibold"
+                align="center"
+                color={isSelected ? 'inverseText' : 'secondaryText'}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </BarFontScaleLimit>
   );
 }
 

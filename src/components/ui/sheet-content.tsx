@@ -12,7 +12,7 @@ import { Column, Row } from './stack';
 import { Text } from './text';
 
 /** The handle, and the strip of backdrop that shows above the tallest sheet. */
-const TOP_CLEARANCE = 48;
+const TOP_CLEARANCE = 32;
 
 export const InsideSheetContext = createContext(false);
 
@@ -43,7 +43,8 @@ export function SheetContent({
   const keyboardHeight = useKeyboardHeight();
   const isKeyboardOpen = keyboardHeight > 0;
   const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE - keyboardHeight;
-  const paddingBottom = spacing.lg + (isKeyboardOpen ? 0 : insets.bottom);
+  const hasFixedFooter = Boolean(footer) && !isKeyboardOpen;
+  const bottomPadding = { paddingBottom: spacing.lg + (isKeyboardOpen ? 0 : insets.bottom) };
 
   function scrollToFocusedInput() {
     if (!isKeyboardOpen || !bodyRef.current) return;
@@ -60,11 +61,11 @@ export function SheetContent({
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={{ gap: spacing.md, maxHeight, paddingBottom }}
+        style={[{ gap: spacing.md, maxHeight }, hasFixedFooter && bottomPadding]}
       >
         <FixedSection>
-          <Row>
-            <Column fill>
+          <Row align="flex-start">
+            <Column fill style={styles.titles}>
               <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
                 {title}
               </Text>
@@ -74,7 +75,13 @@ export function SheetContent({
                 </Text>
               ) : null}
             </Column>
-            <IconButton icon="close" label="Close" variant="plain" onPress={() => onClose()} />
+            <IconButton
+              icon="close"
+              label="Close"
+              variant="plain"
+              onPress={() => onClose()}
+              style={styles.closeButton}
+            />
           </Row>
           {pinned}
         </FixedSection>
@@ -83,12 +90,16 @@ export function SheetContent({
           keyboardShouldPersistTaps="handled"
           onLayout={scrollToFocusedInput}
         >
-          <View ref={bodyRef} collapsable={false} style={[styles.section, styles.body]}>
+          <View
+            ref={bodyRef}
+            collapsable={false}
+            style={[styles.section, !hasFixedFooter && bottomPadding]}
+          >
             {children}
             {isKeyboardOpen && footer}
           </View>
         </ScrollView>
-        {footer && !isKeyboardOpen ? <FixedSection>{footer}</FixedSection> : null}
+        {hasFixedFooter && <FixedSection>{footer}</FixedSection>}
       </View>
     </InsideSheetContext>
   );
@@ -104,5 +115,6 @@ function FixedSection({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md, paddingHorizontal: spacing.gutter },
-  body: { paddingBottom: spacing.xs },
+  titles: { paddingTop: spacing.sm },
+  closeButton: { marginRight: -spacing.sm },
 });

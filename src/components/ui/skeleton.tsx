@@ -12,6 +12,7 @@ const BLOCKS = {
   text: TextBlock,
   field: FieldBlock,
   row: RowBlock,
+  bubbles: BubblesBlock,
 };
 
 /** The shapes of what will load, from the top down. `row` has no card, so it suits a sheet. */
@@ -83,11 +84,27 @@ function TextBlock() {
   );
 }
 
+function BubblesBlock() {
+  return (
+    <>
+      <View style={styles.bubble} />
+      <View style={[styles.bubble, styles.outgoing]} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   shape: { height: 14, borderRadius: radii.pill, backgroundColor: colors.field },
   avatar: { width: sizes.touchTarget, height: sizes.touchTarget },
   field: { height: sizes.control, borderRadius: radii.field },
-  hero: { height: 164, borderRadius: radii.sheet, backgroundColor: colors.chartBar },
+  hero: { height: 184, borderRadius: radii.sheet, backgroundColor: colors.divider },
+  bubble: { width: '70%', height: 72, borderRadius: radii.field, backgroundColor: colors.field },
+  outgoing: {
+    alignSelf: 'flex-end',
+    width: '55%',
+    height: sizes.control,
+    backgroundColor: colors.tint,
+  },
   row: { paddingVertical: spacing.md },
   card: { gap: spacing.sm, paddingTop: spacing.xs },
 });

@@ -6,7 +6,7 @@ import { colors, spacing } from '@/constants/theme';
 import { navigateBack } from '@/lib/navigation';
 
 import { BottomBar } from './bottom-bar';
-import { FontScaleLimit } from './font-scale-limit';
+import { BarFontScaleLimit, FontScaleLimit } from './font-scale-limit';
 import { IconButton } from './icon-button';
 import { KeyboardStickyView } from './keyboard';
 import { OfflineTag } from './offline-tag';
@@ -33,30 +33,25 @@ export function StackScreen({ title, subtitle, actions, footer, children }: Stac
 
   return (
     <View style={[styles.screen, safeArea]}>
-      <FontScaleLimit>
-        <Row gap="md" style={styles.header}>
+      <BarFontScaleLimit>
+        <Row gap="xs" style={styles.header}>
           <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
-          <Column fill>
+          <Column fill style={styles.titles}>
             <Text role="heading" variant="heading" numberOfLines={2}>
               {title}
             </Text>
             <Row wrap gap="xs">
               {subtitle ? (
-                <Text
-                  variant="small"
-                  color="secondaryText"
-                  numberOfLines={2}
-                  style={styles.subtitle}
-                >
+                <Text variant="small" color="secondaryText" numberOfLines={2}>
                   {subtitle}
                 </Text>
               ) : null}
               <OfflineTag />
             </Row>
           </Column>
-          {actions}
+          <Row>{actions}</Row>
         </Row>
-      </FontScaleLimit>
+      </BarFontScaleLimit>
       <Column fill>
         <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
       </Column>
@@ -80,6 +75,6 @@ export function StackScreen({ title, subtitle, actions, footer, children }: Stac
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   header: { paddingTop: spacing.lg, paddingBottom: spacing.sm, paddingHorizontal: spacing.gutter },
-  subtitle: { flexShrink: 1 },
+  titles: { marginLeft: spacing.sm },
   footer: { paddingTop: spacing.md, paddingBottom: spacing.lg, paddingHorizontal: spacing.gutter },
 });

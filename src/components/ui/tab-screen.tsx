@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
-import { FontScaleLimit } from './font-scale-limit';
+import { BarFontScaleLimit } from './font-scale-limit';
 import { OfflineTag } from './offline-tag';
 import { Column, Row } from './stack';
 import { Text } from './text';
@@ -22,20 +22,25 @@ export function TabScreen({ title, subtitle, actions, children }: TabScreenProps
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.corner} />
-      <FontScaleLimit>
+      <BarFontScaleLimit>
         <Row style={styles.header}>
           <Column fill>
             <Row wrap>
-              <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+              <Text role="heading" variant="title">
                 {title}
               </Text>
-              <OfflineTag />
+              {!subtitle && <OfflineTag />}
             </Row>
-            {subtitle}
+            {subtitle ? (
+              <Row wrap>
+                {subtitle}
+                <OfflineTag />
+              </Row>
+            ) : null}
           </Column>
           {actions}
         </Row>
-      </FontScaleLimit>
+      </BarFontScaleLimit>
       {children}
     </View>
   );
@@ -59,5 +64,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
-  title: { flexShrink: 1 },
 });

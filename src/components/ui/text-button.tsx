@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
   },
   label: { flexShrink: 1 },
 });

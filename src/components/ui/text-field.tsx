@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, use, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
 import { colors, sizes, spacing, typography } from '@/constants/theme';
 
@@ -11,6 +11,11 @@ import { Row } from './stack';
 
 export type TextFieldProps = TextInputProps &
   FieldProps & { leading?: ReactNode; trailing?: ReactNode; ref?: Ref<TextInput> };
+
+/** A multiline input grows with its text on a phone. A browser needs this style to do the same. */
+export const GROWING_INPUT_STYLE = Platform.select({
+  web: { fieldSizing: 'content' } as TextStyle,
+});
 
 /** `maxLength` never reaches the native input, which would silently truncate pasted text. */
 function getLengthError(value = '', maxLength = Infinity): string | undefined {
@@ -43,7 +48,11 @@ export function TextField({ maxLength, error: validationError, ...props }: TextF
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accent}
           maxFontSizeMultiplier={maxFontScale}
-          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          style={[
+            styles.input,
+            inputProps.multiline && [styles.multiline, GROWING_INPUT_STYLE],
+            style,
+          ]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -73,5 +82,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, paddingVertical: spacing.lg, textAlignVertical: 'top' },
 });

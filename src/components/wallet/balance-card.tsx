@@ -2,6 +2,7 @@ import type { Wallet } from '@loupe/domain/wallet/schemas';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { AmountText } from '@/components/ui/amount-text';
 import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -18,12 +19,6 @@ import { useWithdrawRefusal } from './use-withdraw-refusal';
 // A faster refetch would make the label flicker.
 const UPDATING_LABEL_DELAY_MS = 400;
 
-/** The largest type in which `amount` fits on one line of a 320-point screen. */
-function getAmountVariant(amount: string) {
-  if (amount.length <= 11) return 'display';
-  return amount.length <= 15 ? 'title' : 'heading';
-}
-
 export function BalanceCard({ wallet, onWithdraw }: { wallet: Wallet; onWithdraw: () => void }) {
   const formatAmount = useMoneyFormatter();
   const refusal = useWithdrawRefusal(wallet);
@@ -37,14 +32,9 @@ export function BalanceCard({ wallet, onWithdraw }: { wallet: Wallet; onWithdraw
         <Text variant="small" color="inverseText">
           Available
         </Text>
-        <Text
-          variant={getAmountVariant(available)}
-          color="inverseText"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <AmountText variant="display" color="inverseText">
           {available}
-        </Text>
+        </AmountText>
       </Column>
       <UpdatingLabel />
       <Row wrap gap="lg">
@@ -59,17 +49,17 @@ export function BalanceCard({ wallet, onWithdraw }: { wallet: Wallet; onWithdraw
             </Text>
             <Icon name="chevron-forward" size={13} color="inverseText" />
           </Row>
-          <Text variant="subheading" color="inverseText">
+          <AmountText variant="subheading" color="inverseText">
             {pending}
-          </Text>
+          </AmountText>
         </Touchable>
         <Column role="group" accessible aria-label={`Lifetime ${lifetime}`} style={styles.figure}>
           <Text variant="caption" color="inverseText">
             Lifetime
           </Text>
-          <Text variant="subheading" color="inverseText">
+          <AmountText variant="subheading" color="inverseText">
             {lifetime}
-          </Text>
+          </AmountText>
         </Column>
         <Button
           label="Withdraw"

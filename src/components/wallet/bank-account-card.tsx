@@ -1,15 +1,18 @@
+import { isolateName } from '@loupe/domain/patients/format';
 import { checkRemoveBankAccount } from '@loupe/domain/wallet/rules';
 import type { BankAccount } from '@loupe/domain/wallet/schemas';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
+import { ListRow } from '@/components/ui/list-row';
 import { RefusalNote } from '@/components/ui/refusal-note';
-import { Column, Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
-import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
+import { spacing } from '@/constants/theme';
 import { useRemoveBankAccount } from '@/data/bank-accounts';
 import { useOfflineRefusal } from '@/data/network';
 import { useProfile } from '@/data/profile';
@@ -29,16 +32,12 @@ export function BankAccountCard({ account }: { account: BankAccount }) {
   const closeDialog = () => setIsConfirming(false);
 
   return (
-    <Card>
-      <Row gap="md">
-        <Avatar icon="business" />
-        <Column fill>
-          <Text variant="subheading">Account {maskedNumber}</Text>
-          <Text variant="small" color="secondaryText">
-            {holderName} · {bankCode}
-          </Text>
-        </Column>
-      </Row>
+    <Card style={styles.card}>
+      <ListRow
+        title={`Account ${maskedNumber}`}
+        subtitle={`${isolateName(holderName)} · ${bankCode}`}
+        leading={<Avatar icon="business" />}
+      />
       <Row wrap justify="space-between">
         <Tag label={formatVerification(verified)} tone={verified ? 'good' : 'neutral'} />
         <TextButton
@@ -52,10 +51,11 @@ export function BankAccountCard({ account }: { account: BankAccount }) {
       {isConfirming && (
         <Dialog
           title={`Remove account ${maskedNumber}?`}
-          message="Past withdrawals to it stay in your history. To use it again, you would add it again."
+          message="Past withdrawals to it stay in your history. You can add it again later."
           confirmButton={{
             label: 'Remove account',
             variant: 'danger',
+            refusal,
             isLoading: remove.isPending,
             onPress: () => remove.mutate(undefined, { onSettled: closeDialog }),
           }}
@@ -65,3 +65,7 @@ export function BankAccountCard({ account }: { account: BankAccount }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

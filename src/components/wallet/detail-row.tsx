@@ -8,11 +8,7 @@ type DetailRowProps = { label: string; value: string; isTotal?: boolean };
 export function DetailRow({ label, value, isTotal = false }: DetailRowProps) {
   return (
     <Row wrap align="flex-start" style={styles.row}>
-      <Text
-        color={isTotal ? 'text' : 'secondaryText'}
-        weight={isTotal ? 'semibold' : 'regular'}
-        style={styles.label}
-      >
+      <Text color={isTotal ? 'text' : 'secondaryText'} weight={isTotal ? 'semibold' : 'regular'}>
         {label}
       </Text>
       <Text selectable weight={isTotal ? 'bold' : 'medium'} align="right" style={styles.value}>
@@ -24,6 +20,5 @@ export function DetailRow({ label, value, isTotal = false }: DetailRowProps) {
 
 const styles = StyleSheet.create({
   row: { rowGap: 0 },
-  label: { maxWidth: '100%' },
-  value: { flexGrow: 1, maxWidth: '100%' },
+  value: { flexGrow: 1 },
 });

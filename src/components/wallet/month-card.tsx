@@ -2,6 +2,7 @@ import { formatCount } from '@loupe/domain/text/plural';
 import { addMonths, formatMonth, getChartLastMonth, getMonth } from '@loupe/domain/wallet/periods';
 import type { MonthSummary } from '@loupe/domain/wallet/schemas';
 import { sumEarnings } from '@loupe/domain/wallet/totals';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
@@ -28,9 +29,9 @@ export function MonthCard({ month, onSelect }: MonthCardProps) {
   const summary = summaries.find((item) => item.month === month);
 
   function describeMonth(): string {
-    if (!summary) return isLoading ? 'Loading…' : 'Not loaded yet';
+    if (!summary) return isLoading ? 'Loading…' : 'Not loaded';
     if (summary.visitCount === 0 && summary.refundsMinor === 0) return 'No visits';
-    const deductions = summary.refundsMinor === 0 ? 'commission' : 'commission and refunds';
+    const deductions = summary.refundsMinor === 0 ? 'commission' : 'deductions';
     const visits = formatCount(summary.visitCount, 'visit');
     return `${visits} · ${formatAmount(sumEarnings(summary))} after ${deductions}`;
   }
@@ -60,11 +61,11 @@ export function MonthCard({ month, onSelect }: MonthCardProps) {
 function MonthTotals(totals: Partial<MonthSummary>) {
   const { feesMinor, commissionMinor, refundsMinor, withdrawalsMinor, returnsMinor } = totals;
   return (
-    <Row wrap gap="md" justify="space-between">
+    <Row wrap gap="md">
       <Total label="Fees" amountMinor={feesMinor} />
       <Total label="Commission" amountMinor={commissionMinor} />
       {refundsMinor ? <Total label="Refunds" amountMinor={refundsMinor} /> : null}
-      <Total label="Payouts" amountMinor={withdrawalsMinor} />
+      <Total label="Withdrawn" amountMinor={withdrawalsMinor} />
       {returnsMinor ? <Total label="Returned" amountMinor={returnsMinor} /> : null}
     </Row>
   );
@@ -74,7 +75,7 @@ function Total({ label, amountMinor }: { label: string; amountMinor: number | un
   const formatAmount = useMoneyFormatter();
   const amount = amountMinor === undefined ? AMOUNT_PLACEHOLDER : formatAmount(amountMinor);
   return (
-    <Column role="group" accessible aria-label={`${label} ${amount}`}>
+    <Column role="group" accessible aria-label={`${label} ${amount}`} style={styles.total}>
       <Text variant="caption" color="secondaryText">
         {label}
       </Text>
@@ -84,3 +85,7 @@ function Total({ label, amountMinor }: { label: string; amountMinor: number | un
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { minWidth: '30%', maxWidth: '100%' },
+});

@@ -16,7 +16,7 @@ export function PendingRow({ transaction: { visit }, onPress }: TransactionRowPr
     <ListRow
       title={formatDayAndTime(visit.releaseAt, today)}
       subtitle={`Visit with ${visit.patientFirstName}`}
-      trailing={<Text weight="semibold">{formatAmount(visit.netMinor)}</Text>}
+      detail={<Text weight="semibold">{formatAmount(visit.netMinor)}</Text>}
       onPress={onPress}
     />
   );

@@ -61,6 +61,7 @@ export function TransactionList({ query, header, emptyState, RowComponent }: Tra
         }
         ListHeaderComponentStyle={styles.header}
         emptyState={emptyState}
+        skeleton={['list']}
         refreshControl={refreshControl}
       />
       {openedTransaction && (

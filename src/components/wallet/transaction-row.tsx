@@ -5,7 +5,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
 import type { IconName } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/stack';
+import { SplitRow } from '@/components/ui/split-row';
+import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing, type Tone } from '@/constants/theme';
@@ -80,26 +81,31 @@ export function TransactionRow({ transaction, onPress }: TransactionRowProps) {
     transaction,
     currency,
   );
+  const amount = (
+    <Text weight="semibold" color={amountMinor > 0 ? 'good' : 'text'}>
+      {formatSignedMoney(amountMinor, currency)}
+    </Text>
+  );
+  const date = (
+    <Text variant="small" color={releaseNote ? 'caution' : 'secondaryText'}>
+      {releaseNote ?? formatRelativeDay(transaction.postedOn, today)}
+    </Text>
+  );
+
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {width / fontScale >= MIN_WIDTH_FOR_ICON && <Avatar icon={icon} tone={tone} />}
       <Column fill>
-        <Row wrap style={styles.line}>
-          <Text variant="subheading" style={styles.label}>
+        <SplitRow trailing={amount}>
+          <Text variant="subheading" numberOfLines={2}>
             {title}
           </Text>
-          <Text weight="semibold" color={amountMinor > 0 ? 'good' : 'text'}>
-            {formatSignedMoney(amountMinor, currency)}
-          </Text>
-        </Row>
-        <Row wrap align="flex-start" style={styles.line}>
-          <Text variant="small" color="secondaryText" style={styles.label}>
+        </SplitRow>
+        <SplitRow trailing={date}>
+          <Text variant="small" color="secondaryText">
             {subtitle}
           </Text>
-          <Text variant="small" color={releaseNote ? 'caution' : 'secondaryText'}>
-            {releaseNote ?? formatRelativeDay(transaction.postedOn, today)}
-          </Text>
-        </Row>
+        </SplitRow>
       </Column>
     </Touchable>
   );
@@ -107,7 +113,4 @@ export function TransactionRow({ transaction, onPress }: TransactionRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  line: { rowGap: 0 },
-  // A figure that needs more than the other half moves to its own line, so it is never split.
-  label: { flexGrow: 1, flexBasis: '50%', minWidth: 0 },
 });

@@ -42,7 +42,7 @@ export function WalletScreen() {
         />
       ) : (
         <ScrollBody onRefresh={query.refetch}>
-          <QueryFallback query={query} />
+          <QueryFallback query={query} skeleton={['hero', 'text', 'list']} />
         </ScrollBody>
       )}
     </TabScreen>

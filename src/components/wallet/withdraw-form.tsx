@@ -8,6 +8,7 @@ import { useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
@@ -59,19 +60,24 @@ export function WithdrawForm({ wallet, draft, onReview }: WithdrawFormProps) {
 
   return (
     <>
-      <FormTextField
-        control={control}
-        name="amountMinor"
-        label="Amount"
-        hint={`${formatAmount(availableMinor)} available`}
-        inputMode="decimal"
-        autoComplete="off"
-        maxFontSizeMultiplier={1.3}
-        style={[styles.amount, availableInput.length > MAX_LARGE_TYPE_LENGTH && styles.longAmount]}
-        leading={<Text variant="heading">{getCurrencySymbol(currency)}</Text>}
-        trailing={<TextButton label="All" onPress={fillAvailableBalance} style={styles.all} />}
-        onSubmitEditing={() => void submitForm()}
-      />
+      <FontScaleLimit>
+        <FormTextField
+          control={control}
+          name="amountMinor"
+          label="Amount"
+          hint={`${formatAmount(availableMinor)} available`}
+          inputMode="decimal"
+          autoComplete="off"
+          placeholder="0"
+          style={[
+            styles.amount,
+            availableInput.length > MAX_LARGE_TYPE_LENGTH && styles.longAmount,
+          ]}
+          leading={<Text variant="heading">{getCurrencySymbol(currency)}</Text>}
+          trailing={<TextButton label="All" onPress={fillAvailableBalance} style={styles.all} />}
+          onSubmitEditing={() => void submitForm()}
+        />
+      </FontScaleLimit>
       <BankAccountPicker selectedId={account?.id} onSelect={selectAccount} />
       <Text variant="small" color="secondaryText">
         Minimum {formatAmount(getMinimumWithdrawal(currency))}. One withdrawal at a time.

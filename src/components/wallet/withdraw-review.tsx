@@ -4,10 +4,13 @@ import type { Wallet } from '@loupe/domain/wallet/schemas';
 import { useState } from 'react';
 
 import { isTransientError } from '@/api/errors';
+import { AmountText } from '@/components/ui/amount-text';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { Notice } from '@/components/ui/notice';
+import { RefusalNote } from '@/components/ui/refusal-note';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useOfflineRefusal } from '@/data/network';
 import { useIsDoubleTapPossible } from '@/hooks/use-is-double-tap-possible';
@@ -49,7 +52,7 @@ export function WithdrawReview(props: WithdrawReviewProps) {
 
   return (
     <>
-      <Text variant="title">{formatExactMoney(draft.amountMinor, wallet.currency)}</Text>
+      <AmountText>{formatExactMoney(draft.amountMinor, wallet.currency)}</AmountText>
       <PayeeDetails payee={draft.account} />
       <Divider />
       {!refusal && (
@@ -73,14 +76,17 @@ export function WithdrawReview(props: WithdrawReviewProps) {
       <Text variant="small" color="secondaryText">
         A withdrawal cannot be cancelled once you confirm it.
       </Text>
-      <Button
-        label="Confirm withdrawal"
-        refusal={refusal}
-        disabled={isDoubleTapPossible}
-        isLoading={isPending}
-        onPress={confirmWithdrawal}
-      />
-      <Button label="Edit" variant="secondary" disabled={isPending} onPress={onEdit} />
+      <RefusalNote refusal={refusal} />
+      <Row wrap>
+        <Button label="Edit" variant="secondary" disabled={isPending} onPress={onEdit} />
+        <Button
+          label="Confirm withdrawal"
+          fill
+          disabled={refusal !== null || isDoubleTapPossible}
+          isLoading={isPending}
+          onPress={confirmWithdrawal}
+        />
+      </Row>
     </>
   );
 }

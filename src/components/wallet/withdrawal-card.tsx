@@ -5,15 +5,16 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/stack';
-import { Tag } from '@/components/ui/tag';
+import { SplitRow } from '@/components/ui/split-row';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii } from '@/constants/theme';
 import { useToday } from '@/hooks/use-clock';
 import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
-import { formatMaskedNumber, getWithdrawalTag } from './labels';
+import { formatMaskedNumber } from './labels';
+import { WithdrawalTag } from './withdrawal-tag';
 
 export function WithdrawalCard({ withdrawal }: { withdrawal: Withdrawal }) {
   const { id, amountMinor, createdAt, processingAt, paidAt, failureReason } = withdrawal;
@@ -22,17 +23,14 @@ export function WithdrawalCard({ withdrawal }: { withdrawal: Withdrawal }) {
   return (
     <Touchable onPress={() => router.navigate(`/wallet/withdrawals/${id}`)}>
       <Card>
-        <Row>
-          <Column fill>
-            <Text variant="subheading">
-              {formatAmount(amountMinor)} to {formatMaskedNumber(withdrawal)}
-            </Text>
-            <Text variant="small" color="secondaryText">
-              {formatDayAndTime(createdAt, today)}
-            </Text>
-          </Column>
-          <Tag {...getWithdrawalTag(withdrawal)} />
-        </Row>
+        <SplitRow trailing={<WithdrawalTag status={withdrawal.status} />}>
+          <Text variant="subheading">
+            {formatAmount(amountMinor)} to {formatMaskedNumber(withdrawal)}
+          </Text>
+          <Text variant="small" color="secondaryText">
+            {formatDayAndTime(createdAt, today)}
+          </Text>
+        </SplitRow>
         {isOpenWithdrawal(withdrawal) && (
           <Row gap="xs" aria-hidden>
             {[createdAt, processingAt, paidAt].map((reachedAt, index) => (

@@ -1,18 +1,18 @@
 import type { Withdrawal, WithdrawalStatus } from '@loupe/domain/wallet/schemas';
 import { router } from 'expo-router';
 
+import { AmountText } from '@/components/ui/amount-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/stack';
-import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
 import { DetailRow } from './detail-row';
-import { getWithdrawalTag } from './labels';
 import { PayeeDetails } from './payee-details';
 import { WithdrawalSteps } from './withdrawal-steps';
+import { WithdrawalTag } from './withdrawal-tag';
 
 const NEXT_STEPS: Record<WithdrawalStatus, string> = {
   requested: "This amount has left your available balance. We'll tell you when it is paid.",
@@ -29,8 +29,8 @@ export function WithdrawalDetails({ withdrawal }: { withdrawal: Withdrawal }) {
     <>
       <Card>
         <Row wrap justify="space-between">
-          <Text variant="title">{formatAmount(amountMinor)}</Text>
-          <Tag {...getWithdrawalTag(withdrawal)} />
+          <AmountText>{formatAmount(amountMinor)}</AmountText>
+          <WithdrawalTag status={status} />
         </Row>
         {failureReason !== null && <Notice tone="bad" title={failureReason} />}
         <Text color="secondaryText">{NEXT_STEPS[status]}</Text>

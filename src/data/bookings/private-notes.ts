@@ -11,7 +11,7 @@ import { applySavedNotes } from './cache';
 const SAVE_DELAY_MS = SECOND_MS;
 const RETRY_DELAY_MS = 5 * SECOND_MS;
 
-type UnsavedEdit = {
+export type UnsavedEdit = {
   text: string;
   /** The server's text when the edit began. */
   baseText: string;

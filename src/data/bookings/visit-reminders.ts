@@ -1,5 +1,6 @@
 import { getJoinWindow } from '@loupe/domain/bookings/lifecycle';
 import type { Booking } from '@loupe/domain/bookings/schemas';
+import { MINUTE_MS } from '@loupe/domain/time/durations';
 import { formatTime } from '@loupe/domain/time/format';
 import { useEffect } from 'react';
 
@@ -36,10 +37,12 @@ export function useVisitReminders(): void {
 }
 
 function createReminder(visit: Booking, now: number): Reminder {
+  const { opensAt } = getJoinWindow(visit);
+  const leadMinutes = (Date.parse(visit.slot.start) - opensAt) / MINUTE_MS;
   return {
     id: visit.id,
-    delayMs: getJoinWindow(visit).opensAt - now,
-    title: 'A visit starts in 10 minutes',
+    delayMs: opensAt - now,
+    title: `A visit starts in ${leadMinutes} minutes`,
     body: `The call for your ${formatTime(visit.slot.start)} visit is open.`,
     targetRoute: `/bookings/${visit.id}`,
   };

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { BookingLoader, FallbackScreen } from '@/components/bookings/booking-loader';
+import { BookingLoader } from '@/components/bookings/booking-loader';
+import { FallbackScreen } from '@/components/bookings/fallback-screen';
 import { SharedPrescriptionScreen } from '@/components/prescriptions/document/shared-prescription-screen';
 import { usePrescription } from '@/data/prescriptions/queries';
 
@@ -8,7 +9,9 @@ export default function PrescriptionRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePrescription(id);
   const prescription = query.data;
-  if (!prescription) return <FallbackScreen title="Prescription" query={query} />;
+  if (!prescription) {
+    return <FallbackScreen title="Prescription" query={query} skeleton={['text', 'text']} />;
+  }
 
   return (
     <BookingLoader id={prescription.bookingId} title="Prescription">

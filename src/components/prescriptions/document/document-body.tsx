@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 
 import { Paragraphs } from '../paragraphs';
 
-/** What the practitioner wrote, without the letterhead and the sign-off. */
+/** What the practitioner wrote, without the letterhead and the signature. */
 export function DocumentBody({ document }: { document: PrescriptionDocument }) {
   const { openingTexts, medicines, closingTexts } = document;
   return (

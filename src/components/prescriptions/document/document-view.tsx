@@ -1,3 +1,4 @@
+import { isolateName } from '@loupe/domain/patients/format';
 import {
   type PrescriptionDocument,
   RESPONSIBILITY_NOTICE,
@@ -11,13 +12,13 @@ import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
 
 import { DocumentBody } from './document-body';
-import { SignOff } from './sign-off';
+import { SignatureBlock } from './signature-block';
 
 /** The printed prescription's words, laid out to be read on a phone. */
 export function DocumentView({ document }: { document: PrescriptionDocument }) {
   const { prescriber, credentials, patientName, patientDetails, date } = document;
   return (
-    <Card role="article" tabIndex={0} aria-label="Prescription document" style={styles.paper}>
+    <Card role="article" tabIndex={0} aria-label="Prescription document" style={styles.page}>
       <Column style={styles.letterhead}>
         <Text variant="heading" color="accentDark">
           {prescriber.name}
@@ -26,16 +27,14 @@ export function DocumentView({ document }: { document: PrescriptionDocument }) {
           {[credentials, prescriber.clinicAddress].filter(Boolean).join('\n')}
         </Text>
       </Column>
-      <Row align="flex-start">
-        <Column fill>
-          <Text>
-            <Text weight="bold">{patientName}</Text>, {patientDetails}
-          </Text>
-        </Column>
+      <Row wrap justify="space-between" style={styles.patient}>
+        <Text>
+          <Text weight="bold">{isolateName(patientName)}</Text>, {patientDetails}
+        </Text>
         <Text>{date}</Text>
       </Row>
       <DocumentBody document={document} />
-      <SignOff document={document} />
+      <SignatureBlock document={document} />
       <Divider />
       <Text variant="caption" color="secondaryText">
         {RESPONSIBILITY_NOTICE}
@@ -45,6 +44,7 @@ export function DocumentView({ document }: { document: PrescriptionDocument }) {
 }
 
 const styles = StyleSheet.create({
-  paper: { borderRadius: radii.field },
+  page: { borderRadius: radii.field },
+  patient: { rowGap: 0 },
   letterhead: { paddingBottom: spacing.md, borderBottomWidth: 2, borderColor: colors.accent },
 });

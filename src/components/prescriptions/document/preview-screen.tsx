@@ -1,4 +1,5 @@
 import type { BookingDetail } from '@loupe/domain/bookings/schemas';
+import { formatShortName } from '@loupe/domain/patients/format';
 import { listPrescriptionWarnings } from '@loupe/domain/prescriptions/line-warnings';
 import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback } from 'react';
@@ -19,8 +20,6 @@ import { useIsDoubleTapPossible } from '@/hooks/use-is-double-tap-possible';
 import { useShareRefusal } from '../use-share-refusal';
 import { DocumentView } from './document-view';
 import { useDraftDocument } from './use-draft-document';
-
-const MAX_BUTTON_NAME_LENGTH = 20;
 
 /** The confirmation before sharing: there is no further dialog. */
 export function PreviewScreen({ booking }: { booking: BookingDetail }) {
@@ -71,11 +70,7 @@ export function PreviewScreen({ booking }: { booking: BookingDetail }) {
         />
         <Button
           fill
-          label={
-            patient.firstName.length > MAX_BUTTON_NAME_LENGTH
-              ? 'Share'
-              : `Share with ${patient.firstName}`
-          }
+          label={`Share with ${formatShortName(patient)}`}
           icon="paper-plane"
           disabled={refusal !== null || isDoubleTapPossible}
           isLoading={share.isPending}

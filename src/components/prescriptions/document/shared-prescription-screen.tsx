@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { PinnedSection } from '@/components/ui/pinned-section';
 import { RefusalNote } from '@/components/ui/refusal-note';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { Column, Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { TextButton } from '@/components/ui/text-button';
 import { useSharePdf } from '@/data/prescriptions/pdf';
@@ -48,15 +48,7 @@ export function SharedPrescriptionScreen(props: SharedPrescriptionScreenProps) {
           isLoading={isPending}
           onPress={sharePdf}
         />
-        {offersNextStep && (
-          <Column fill>
-            {booking.status === 'in_progress' ? (
-              <Button label="Back to the visit" onPress={navigateBack} />
-            ) : (
-              <NextPatientButton afterBookingId={booking.id} />
-            )}
-          </Column>
-        )}
+        {offersNextStep && <NextStepButton booking={booking} />}
       </Row>
     </>
   );
@@ -89,6 +81,11 @@ export function SharedPrescriptionScreen(props: SharedPrescriptionScreenProps) {
       </ScrollBody>
     </StackScreen>
   );
+}
+
+function NextStepButton({ booking }: { booking: BookingDetail }) {
+  if (booking.status !== 'in_progress') return <NextPatientButton afterBookingId={booking.id} />;
+  return <Button label="Back to the visit" fill onPress={navigateBack} />;
 }
 
 function VersionLink({ id, label }: { id: string; label: string }) {

@@ -1,12 +1,14 @@
 import type { BookingDetail } from '@loupe/domain/bookings/schemas';
 import { toDocument } from '@loupe/domain/prescriptions/document/model';
 import { findPrescription } from '@loupe/domain/prescriptions/rules';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Heading } from '@/components/ui/heading';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { colors } from '@/constants/theme';
 import { useAccount } from '@/data/account-context';
 
 import { DocumentBody } from '../document/document-body';
@@ -19,7 +21,7 @@ type ConflictSheetProps = { booking: BookingDetail; onClose: () => void };
 export function ConflictSheet({ booking, onClose }: ConflictSheetProps) {
   const { drafts } = useAccount();
   const localDocument = useDraftDocument(booking);
-  const other =
+  const serverVersion =
     findPrescription(booking.prescriptions, 'draft') ??
     findPrescription(booking.prescriptions, 'current');
 
@@ -39,28 +41,30 @@ export function ConflictSheet({ booking, onClose }: ConflictSheetProps) {
       subtitle="The draft that you don't keep is discarded."
       onClose={onClose}
     >
-      <Card>
+      <Card style={styles.version}>
         <Heading title="On this phone" variant="subheading" />
         <DocumentBody document={localDocument} />
         <Button
-          label={other?.state === 'current' ? 'Keep this as a correction' : 'Keep this version'}
+          label={
+            serverVersion?.state === 'current' ? 'Keep this as a correction' : 'Keep this version'
+          }
           variant="tinted"
           onPress={keepLocalVersion}
         />
       </Card>
-      <Card>
+      <Card style={styles.version}>
         <Heading
           title="On the other device"
           variant="subheading"
-          trailing={other && <StateTag state={other.state} />}
+          trailing={serverVersion && <StateTag state={serverVersion.state} />}
         />
-        {other ? (
-          <DocumentBody document={toDocument(other)} />
+        {serverVersion ? (
+          <DocumentBody document={toDocument(serverVersion)} />
         ) : (
           <Text>It was discarded or voided.</Text>
         )}
         <Button
-          label={other ? 'Keep the other version' : 'Discard it here too'}
+          label={serverVersion ? 'Keep the other version' : 'Discard it here too'}
           variant="tinted"
           onPress={takeServerVersion}
         />
@@ -68,3 +72,7 @@ export function ConflictSheet({ booking, onClose }: ConflictSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  version: { borderWidth: 1, borderColor: colors.outline },
+});

@@ -1,5 +1,5 @@
 import type { BookingDetail } from '@loupe/domain/bookings/schemas';
-import { formatPatient } from '@loupe/domain/patients/format';
+import { formatPatient, formatShortName } from '@loupe/domain/patients/format';
 
 import { Heading } from '@/components/ui/heading';
 import { PinnedSection } from '@/components/ui/pinned-section';
@@ -12,31 +12,31 @@ import { AllergyNotice } from '../allergy-notice';
 import { TreatmentChips } from '../templates/treatment-chips';
 import { useApplyTreatment } from '../templates/use-apply-treatment';
 import { DiscardDraftButton } from './discard-draft-button';
+import { DraftStatus } from './draft-status';
 import { DraftTextField } from './draft-text-field';
 import { EditorFooter } from './editor-footer';
 import { FollowUpField } from './follow-up-field';
 import { MedicineList } from './medicine-list';
-import { SaveStatus } from './save-status';
 
 /** Starts at the height of a single-line input, and wraps so that long text stays readable. */
 const GROWING_INPUT_PROPS = {
   multiline: true,
   submitBehavior: 'blurAndSubmit',
-  style: { minHeight: sizes.touchTarget },
+  style: { minHeight: sizes.control },
 } as const;
 
 /** Each part subscribes to its own field of the draft, so a keystroke renders only that part. */
 export function EditorScreen({ booking }: { booking: BookingDetail }) {
   const { id, patient } = booking;
   const isCorrection = useDraft(id, ({ content }) => content.replacesId !== null);
-  const hint = `${patient.firstName} sees this.`;
+  const hint = `${formatShortName(patient)} sees this.`;
   const { applyTreatment, undo } = useApplyTreatment(id);
 
   return (
     <StackScreen
       title={isCorrection ? 'Correction' : 'Prescription'}
       subtitle={formatPatient(patient)}
-      actions={<SaveStatus bookingId={id} />}
+      actions={<DraftStatus bookingId={id} />}
       footer={<EditorFooter booking={booking} onApplyTemplate={applyTreatment} />}
     >
       <PinnedSection>

@@ -4,6 +4,7 @@ import { formatDate, getWeekdayName } from '@loupe/domain/time/format';
 import { useState } from 'react';
 
 import { Chip } from '@/components/ui/chip';
+import { ChipScroller } from '@/components/ui/chip-scroller';
 import { DateCalendar } from '@/components/ui/date-calendar';
 import { Field } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
@@ -28,7 +29,7 @@ export function FollowUpField({ bookingId }: { bookingId: string }) {
 
   return (
     <Field label="Follow-up" error={checkFollowUpDate(date, today)?.message}>
-      <Row wrap>
+      <ChipScroller role="radiogroup" aria-label="Follow-up">
         {Object.entries(INTERVAL_DAYS).map(([label, dayCount]) => {
           const chipDate = addCalendarDays(today, dayCount);
           return (
@@ -40,12 +41,13 @@ export function FollowUpField({ bookingId }: { bookingId: string }) {
             />
           );
         })}
-        <IconButton
+        <Chip
+          label="Date"
           icon="calendar-outline"
-          label="Choose a follow-up date"
+          aria-label="Choose a follow-up date"
           onPress={() => setIsCalendarOpen(true)}
         />
-      </Row>
+      </ChipScroller>
       {date && (
         <Row>
           <Column fill>

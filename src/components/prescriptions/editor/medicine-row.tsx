@@ -10,6 +10,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 import { Paragraphs } from '../paragraphs';
 
@@ -25,23 +26,28 @@ type MedicineRowProps = {
 /** Memoized, so that typing in one line renders no other. Its callbacks must be stable. */
 export const MedicineRow = memo(function MedicineRow(props: MedicineRowProps) {
   const { line, index, duplicateWarning, areActionsOpen, onEdit, onShowActions } = props;
+  const isTextLarge = useIsTextLarge();
   const product = formatProduct(line) || 'Unnamed medicine';
   const warnings = [...listLineWarnings(line), ...(duplicateWarning ? [duplicateWarning] : [])];
 
   return (
-    <Row gap="xs" align="flex-start">
+    <View>
       <Touchable
         accessibilityHint="Edits this medicine"
         onPress={() => onEdit(index)}
         style={styles.summary}
       >
-        <View style={styles.number}>
-          <Text variant="caption" weight="bold" color="accentDark">
-            {index + 1}
-          </Text>
-        </View>
+        {!isTextLarge && (
+          <View style={styles.number}>
+            <Text variant="caption" weight="bold" color="accentDark">
+              {index + 1}
+            </Text>
+          </View>
+        )}
         <Column fill gap="xs">
-          <Text variant="subheading">{product}</Text>
+          <Text variant="subheading" style={styles.product}>
+            {product}
+          </Text>
           <Column>
             <Paragraphs texts={listDirections(line)} variant="small" color="secondaryText" />
           </Column>
@@ -60,13 +66,12 @@ export const MedicineRow = memo(function MedicineRow(props: MedicineRowProps) {
         onPress={() => onShowActions(areActionsOpen ? null : index)}
         style={styles.actionsButton}
       />
-    </Row>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   summary: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.md,
@@ -80,5 +85,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.tint,
   },
-  actionsButton: { marginTop: -spacing.sm, marginRight: -spacing.sm },
+  product: { paddingRight: sizes.touchTarget - spacing.sm },
+  actionsButton: { position: 'absolute', top: -spacing.md, right: -spacing.sm },
 });

@@ -63,14 +63,20 @@ const SearchResults = memo(function SearchResults({ name, onChoose }: SearchResu
   const pastLineIndex = useMemo(() => buildSearchIndex(pastLines ?? []), [pastLines]);
   const [vocabularyIndex] = useState(buildVocabularyIndex);
   const products = name ? searchProducts(vocabularyIndex, name).slice(0, MAX_PRODUCT_COUNT) : [];
+  const matchingLines = searchProducts(pastLineIndex, name).slice(0, MAX_PAST_LINE_COUNT);
+  if (products.length + matchingLines.length === 0) {
+    return (
+      <Text color="secondaryText">
+        {name
+          ? 'No match. Check the spelling, or add it as typed.'
+          : 'The medicines that you prescribe appear here, to add again in one tap.'}
+      </Text>
+    );
+  }
 
   return (
     <>
-      <ResultGroup
-        title="You have prescribed"
-        lines={searchProducts(pastLineIndex, name).slice(0, MAX_PAST_LINE_COUNT)}
-        onChoose={onChoose}
-      />
+      <ResultGroup title="You have prescribed" lines={matchingLines} onChoose={onChoose} />
       <ResultGroup
         title="Medicines"
         lines={products.map((product) => ({ ...BLANK_LINE, ...product }))}

@@ -1,16 +1,19 @@
 import type { Patient } from '@loupe/domain/patients/schemas';
 import { listMissingFields, needsWeekday } from '@loupe/domain/prescriptions/rules';
 import type { MedicineLine } from '@loupe/domain/prescriptions/schemas';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useDraft, useDraftActions } from '@/data/prescriptions/draft-hooks';
 
 import { AllergyNotice } from '../allergy-notice';
+import { DirectionsPreview } from './directions-preview';
 import { MedicineForm } from './medicine-form';
 import { MedicineSearch } from './medicine-search';
-import { ReadBack } from './read-back';
+
+// Below this height, at the user's text size, the form needs the space that the preview would take.
+const MIN_HEIGHT_FOR_PINNED_PREVIEW = 600;
 
 type MedicineSheetProps = {
   bookingId: string;
@@ -24,6 +27,8 @@ type MedicineSheetProps = {
 export function MedicineSheet({ bookingId, patient, index, onClose }: MedicineSheetProps) {
   const line = useDraft(bookingId, ({ content }) => content.medicines[index]);
   const { updateLines } = useDraftActions(bookingId);
+  const { height, fontScale } = useWindowDimensions();
+  const isPreviewPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_PREVIEW;
 
   function addLine(newLine: MedicineLine) {
     Keyboard.dismiss();
@@ -44,13 +49,14 @@ export function MedicineSheet({ bookingId, patient, index, onClose }: MedicineSh
 
   const footer = (
     <>
-      <ReadBack line={line} />
+      {isPreviewPinned && <DirectionsPreview line={line} isPinned />}
       <Button label="Done" onPress={onClose} />
     </>
   );
   return (
     <Sheet key="form" title={line.name.trim() || 'Medicine'} footer={footer} {...sheetProps}>
       <MedicineForm bookingId={bookingId} index={index} />
+      {!isPreviewPinned && <DirectionsPreview line={line} />}
     </Sheet>
   );
 }

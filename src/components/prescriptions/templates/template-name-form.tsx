@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Refusal } from '@loupe/domain/api/refusal';
 import { templateNameSchema } from '@loupe/domain/prescriptions/schemas';
 import { useForm } from 'react-hook-form';
 
@@ -14,12 +13,11 @@ type TemplateNameFormProps = {
   hint?: string;
   initialName?: string;
   submitLabel: string;
-  refusal?: Refusal | null;
   onSubmit: (name: string) => Promise<unknown>;
 };
 
 export function TemplateNameForm(props: TemplateNameFormProps) {
-  const { label, hint, initialName = '', submitLabel, refusal, onSubmit } = props;
+  const { label, hint, initialName = '', submitLabel, onSubmit } = props;
   const offlineRefusal = useOfflineRefusal('change your templates');
   const { control, handleSubmit, reset, setError, formState } = useForm({
     resolver: zodResolver(templateNameSchema),
@@ -38,11 +36,17 @@ export function TemplateNameForm(props: TemplateNameFormProps) {
 
   return (
     <>
-      <FormTextField control={control} name="name" label={label} hint={hint} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={label}
+        hint={hint}
+        onSubmitEditing={() => void submitForm()}
+      />
       <Button
         label={submitLabel}
         size="compact"
-        refusal={offlineRefusal ?? refusal}
+        refusal={offlineRefusal}
         isLoading={formState.isSubmitting}
         onPress={() => void submitForm()}
       />

@@ -1,9 +1,10 @@
 import type { Template } from '@loupe/domain/prescriptions/schemas';
 import { useState } from 'react';
 
+import { Avatar } from '@/components/ui/avatar';
+import { Chip } from '@/components/ui/chip';
 import { Dialog } from '@/components/ui/dialog';
 import { ErrorNotice } from '@/components/ui/error-notice';
-import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Column, Row } from '@/components/ui/stack';
@@ -18,7 +19,7 @@ export function TemplateRow({ template: { id, name, medicines }, onApply }: Temp
   const rename = useRenameTemplate(id);
   const deletion = useDeleteTemplate(id);
   const offlineRefusal = useOfflineRefusal('delete it');
-  const [action, setAction] = useState<'rename' | 'delete' | null>(null);
+  const [action, setAction] = useState<'menu' | 'rename' | 'delete' | null>(null);
   const endAction = () => setAction(null);
 
   return (
@@ -28,24 +29,36 @@ export function TemplateRow({ template: { id, name, medicines }, onApply }: Temp
           <ListRow
             title={name}
             subtitle={medicines.map((line) => line.name).join(', ') || 'Advice only'}
-            trailing={<Icon name="add-circle-outline" size={24} color="accent" />}
+            maxSubtitleLines={2}
+            leading={<Avatar icon="bookmark-outline" />}
+            trailing={false}
             onPress={onApply}
           />
         </Column>
         <IconButton
-          icon="pencil"
-          label={`Rename ${name}`}
+          icon="ellipsis-horizontal"
+          label={`Rename or delete ${name}`}
           variant="plain"
-          aria-expanded={action === 'rename'}
-          onPress={() => setAction(action === 'rename' ? null : 'rename')}
-        />
-        <IconButton
-          icon="trash-outline"
-          label={`Delete ${name}`}
-          variant="plain"
-          onPress={() => setAction('delete')}
+          aria-expanded={action !== null}
+          onPress={() => setAction(action ? null : 'menu')}
         />
       </Row>
+      {action === 'menu' && (
+        <Row wrap>
+          <Chip
+            label="Rename"
+            aria-label={`Rename ${name}`}
+            icon="pencil"
+            onPress={() => setAction('rename')}
+          />
+          <Chip
+            label="Delete"
+            aria-label={`Delete ${name}`}
+            icon="trash-outline"
+            onPress={() => setAction('delete')}
+          />
+        </Row>
+      )}
       <ErrorNotice error={deletion.error} />
       {action === 'rename' && (
         <TemplateNameForm

@@ -5,6 +5,7 @@ import { type Template, treatmentSchema } from '@loupe/domain/prescriptions/sche
 import { Divider } from '@/components/ui/divider';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { Heading } from '@/components/ui/heading';
+import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
 import { useDraft } from '@/data/prescriptions/draft-hooks';
@@ -23,19 +24,23 @@ export function TemplatesSheet({ bookingId, onApply, onClose }: TemplatesSheetPr
   const content = useDraft(bookingId, (draft) => draft.content);
   const library = usePrescriptionLibrary();
   const create = useCreateTemplate();
+  const refusal = checkHasTreatment(content) ?? checkContentLimits(content);
 
   return (
     <FormSheet title="Templates" onClose={onClose}>
-      <TemplateNameForm
-        label="Save this prescription as"
-        hint="Keeps the diagnosis, medicines, advice and investigations. Notes and dates are left out."
-        submitLabel="Save template"
-        refusal={checkHasTreatment(content) ?? checkContentLimits(content)}
-        onSubmit={(name) => create.mutateAsync({ ...treatmentSchema.parse(content), name })}
-      />
+      {refusal ? (
+        <Notice title="This prescription can't be a template yet" body={refusal.message} />
+      ) : (
+        <TemplateNameForm
+          label="Save this prescription as"
+          hint="Keeps the diagnosis, medicines, advice and investigations. Notes and dates are left out."
+          submitLabel="Save template"
+          onSubmit={(name) => create.mutateAsync({ ...treatmentSchema.parse(content), name })}
+        />
+      )}
       <Divider />
       <Heading title="Your templates" variant="subheading" />
-      <QueryView query={library}>
+      <QueryView query={library} skeleton={['row', 'row']}>
         {({ templates }) =>
           templates.length === 0 ? (
             <Text color="secondaryText">

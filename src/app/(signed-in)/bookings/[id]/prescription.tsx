@@ -6,7 +6,7 @@ import { BookingPrescriptionScreen } from '@/components/prescriptions/booking-pr
 export default function BookingPrescriptionRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <BookingLoader id={id} title="Prescription">
+    <BookingLoader id={id} title="Prescription" skeleton={['field', 'field', 'list', 'field']}>
       {(booking) => <BookingPrescriptionScreen booking={booking} />}
     </BookingLoader>
   );

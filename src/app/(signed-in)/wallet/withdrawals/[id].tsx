@@ -12,7 +12,7 @@ export default function WithdrawalRoute() {
   return (
     <StackScreen title="Withdrawal">
       <ScrollBody onRefresh={query.refetch}>
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={['text', 'list', 'text']}>
           {(withdrawal) => <WithdrawalDetails withdrawal={withdrawal} />}
         </QueryView>
       </ScrollBody>

@@ -12,17 +12,16 @@ import { PrivateImage } from '@/components/ui/private-image';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 const QR_CODE_SIZE = 112;
 
-export function SignOff({
-  document: { prescriber, verifyUrl },
-}: {
-  document: PrescriptionDocument;
-}) {
+export function SignatureBlock({ document }: { document: PrescriptionDocument }) {
+  const { prescriber, verifyUrl } = document;
+  const isTextLarge = useIsTextLarge();
   return (
-    <Row align="flex-end">
-      <Column style={styles.qrCode}>
+    <Row wrap align="flex-end">
+      <Column style={[styles.qrCode, isTextLarge && styles.wholeLine]}>
         {verifyUrl ? <QrCode url={verifyUrl} /> : <Icon name="qr-code" size={56} color="outline" />}
         <Text variant="caption" color="secondaryText" align="center">
           {verifyUrl ? QR_CODE_CAPTION : 'Sharing adds the QR code'}
@@ -61,5 +60,6 @@ function QrCode({ url }: { url: string }) {
 
 const styles = StyleSheet.create({
   qrCode: { width: QR_CODE_SIZE, alignItems: 'center' },
+  wholeLine: { width: '100%' },
   signature: { height: 48 },
 });
