@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
-import { expect } from './fixtures';
+import { expect, getButton } from './fixtures';
 
 async function listSeriousViolations(page: Page) {
   if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
@@ -14,6 +14,19 @@ async function listSeriousViolations(page: Page) {
 /** Polls, because text that is still fading in fails the contrast rule. */
 export function expectAccessible(page: Page) {
   return expect.poll(() => listSeriousViolations(page)).toEqual([]);
+}
+
+/** Opens a sheet or dialog with one button, checks it, and closes it with another. */
+export async function expectAccessibleDialog(
+  page: Page,
+  openLabel: string | RegExp,
+  closeLabel = 'Close',
+) {
+  await getButton(page, openLabel).click();
+  await expect(getButton(page, closeLabel)).toHaveCount(1);
+  await expectAccessible(page);
+  await getButton(page, closeLabel).click();
+  await expect(getButton(page, closeLabel)).toHaveCount(0);
 }
 
 /** Returns a list that collects the page's console warnings and errors from now on. */

@@ -1,22 +1,12 @@
-import type { Page } from '@playwright/test';
-
 import { createCompletedBooking, createRequestedBooking } from '../support/bookings';
 import { createJoinableBooking } from '../support/calls';
-import { collectConsoleProblems, expectAccessible } from './accessibility-steps';
+import {
+  collectConsoleProblems,
+  expectAccessible,
+  expectAccessibleDialog,
+} from './accessibility-steps';
 import { getCard, ROHAN, uploadPhotos } from './booking-steps';
 import { expect, getButton, openApp, openTab, test } from './fixtures';
-
-async function expectAccessibleDialog(
-  page: Page,
-  openLabel: string | RegExp,
-  closeLabel = 'Close',
-) {
-  await getButton(page, openLabel).click();
-  await expect(getButton(page, closeLabel)).toHaveCount(1);
-  await expectAccessible(page);
-  await getButton(page, closeLabel).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
 
 test('Home and every booking screen, sheet and dialog are accessible', async ({
   page,
@@ -36,6 +26,10 @@ test('Home and every booking screen, sheet and dialog are accessible', async ({
   await expect(getCard(page, 'Rohan')).toBeVisible();
   await expectAccessible(page);
   await expectAccessibleDialog(page, /^Decline/);
+  await getCard(page, 'Rohan').click();
+  await expect(page.getByRole('heading', { name: 'Timeline' })).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, 'Back').click();
 
   await getButton(page, 'Search past visits').click();
   await expect(getCard(page, 'Meera')).toContainText('Prescription due');

@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from '@loupe/domain/time/durations';
 import { createAcceptedBooking, createCompletedBooking } from '../support/bookings';
 import { createJoinableBooking } from '../support/calls';
 import { suspendPractitioner } from '../support/practitioners';
-import { sharePrescription } from '../server/booking-steps';
+import { sharePrescription } from '../support/prescriptions';
 import { ROHAN, uploadPhotos } from './booking-steps';
 import { expect, getButton, openApp, test } from './fixtures';
 import { waitForSocket } from './socket-steps';
@@ -44,7 +44,7 @@ test('a finished visit leads to the next patient, and Back then leads to Home', 
   practice,
 }) => {
   const finished = await createCompletedBooking(practice);
-  await sharePrescription(practice, finished);
+  await sharePrescription({ ...practice, booking: finished });
   await createAcceptedBooking(practice, ROHAN);
   await openApp(page, practice, `/bookings/${finished.id}`);
 

@@ -1,9 +1,14 @@
 import { readBooking } from '../server/booking-steps';
-import { createAcceptedBooking, createRequestedBooking } from '../support/bookings';
+import {
+  createAcceptedBooking,
+  createCompletedBooking,
+  createRequestedBooking,
+} from '../support/bookings';
 import { waitUntil } from '../support/wait';
-import { acceptAndIntercept, getCard } from './booking-steps';
+import { acceptAndIntercept, getCard, ROHAN } from './booking-steps';
 import { expect, getButton, openApp, openTab, test } from './fixtures';
 import { blockApi, expectOfflineTag, waitForOfflineCache } from './offline-steps';
+import { waitForSocket } from './socket-steps';
 
 test('an accepted card leaves before the reply, and a refusal is explained', async ({
   page,
@@ -109,7 +114,7 @@ test('notes that could not be sent survive a restart and are saved later', async
   await openApp(page, practice, `/bookings/${id}`);
 
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
-  expect((await practice.practitioner.get(`/bookings/${id}`)).privateNotes).toBe('Suspect nickel');
+  expect((await readBooking(practice, { id })).privateNotes).toBe('Suspect nickel');
 });
 
 test('notes that are corrected after a lost reply are saved once', async ({ page, practice }) => {
@@ -127,4 +132,28 @@ test('notes that are corrected after a lost reply are saved once', async ({ page
 
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   expect((await readBooking(practice, booking)).privateNotes).toBe('Right hand');
+});
+
+test('Retry at the end of a list loads the page that failed', async ({ page, practice }) => {
+  await createCompletedBooking(practice, ROHAN);
+  await createCompletedBooking(practice);
+  const json = { code: 'rate_limited', message: 'Try again in a moment.' };
+  await page.route(/\/bookings\?.*declined/, (route) =>
+    route.continue({
+      url: route
+        .request()
+        .url()
+        .replace(/limit=\d+/, 'limit=1'),
+    }),
+  );
+  await page.route(/cursor=/, (route) => route.fulfill({ status: 429, json }));
+  await openApp(page, practice, '/bookings');
+  await waitForSocket(practice);
+  await openTab(page, 'Past');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await page.unroute(/cursor=/);
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getCard(page, 'Rohan')).toBeVisible();
 });

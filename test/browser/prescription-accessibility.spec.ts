@@ -1,21 +1,15 @@
 import { LINE, saveDraft } from '../support/prescriptions';
-import { collectConsoleProblems, expectAccessible } from './accessibility-steps';
+import {
+  collectConsoleProblems,
+  expectAccessible,
+  expectAccessibleDialog,
+} from './accessibility-steps';
 import { expect, getButton } from './fixtures';
-import { getField, openEditor, test } from './prescription-steps';
+import { getField, openEditor, saveBeforeNextSave, test } from './prescription-steps';
 
 test('every prescription screen, sheet and dialog is accessible', async ({ page, visit }) => {
-  async function checkDialog(buttonName: string | RegExp, prepareDialog = async () => {}) {
-    const dialog = page.getByRole('dialog').or(page.getByRole('alertdialog'));
-    await getButton(page, buttonName).click();
-    await expect(dialog.last()).toBeVisible();
-    await prepareDialog();
-    await expectAccessible(page);
-    await page.keyboard.press('Escape');
-    await expect(dialog).toHaveCount(0);
-  }
-
   await visit.practitioner.post('/me/prescription-templates', { name: 'Eczema', advice: 'Gloves' });
-  const { id } = await saveDraft(visit, {
+  const { id, revision } = await saveDraft(visit, {
     advice: 'Apply OD',
     medicines: [{ ...LINE, furtherSteps: [LINE] }],
   });
@@ -24,19 +18,37 @@ test('every prescription screen, sheet and dialog is accessible', async ({ page,
 
   await expect(getButton(page, 'Eczema')).toBeVisible();
   await expectAccessible(page);
-  await checkDialog('Add medicine', () => getField(page, 'Search medicines').fill('urea'));
-  await checkDialog(/^1 Clobetasol/, () => getButton(page, /^Then /).click());
-  await checkDialog('Choose a follow-up date');
-  await checkDialog('Templates');
-  await checkDialog('Discard draft');
+
+  await getButton(page, 'Add medicine').click();
+  await getField(page, 'Search medicines').fill('urea');
+  await expectAccessible(page);
+  await getButton(page, 'Close').click();
+
+  await getButton(page, /^1 Clobetasol/).click();
+  await getButton(page, /^Then /).click();
+  await expectAccessible(page);
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'Templates').click();
+  await getButton(page, 'Rename or delete Eczema').click();
+  await expectAccessible(page);
+  await expectAccessibleDialog(page, 'Delete Eczema', 'Cancel');
+  await getButton(page, 'Close').click();
+
+  await expectAccessibleDialog(page, 'Choose a follow-up date');
+  await expectAccessibleDialog(page, 'Discard draft', 'Keep writing');
+
+  await saveBeforeNextSave(page, visit, { revision });
+  await getField(page, 'Diagnosis').fill('Typed here');
+  await expectAccessibleDialog(page, 'Compare versions', 'Keep this version');
 
   await getButton(page, 'Preview').click();
   await expect(getButton(page, 'Share with Meera')).toBeEnabled();
   await expectAccessible(page);
 
   await getButton(page, 'Share with Meera').click();
-  await checkDialog('Issue a correction');
-  await checkDialog('Void this prescription');
+  await expectAccessibleDialog(page, 'Issue a correction');
+  await expectAccessibleDialog(page, 'Void this prescription');
   await expectAccessible(page);
   expect(consoleProblems).toEqual([]);
 

@@ -1,5 +1,4 @@
 import { DAY_MS } from '@loupe/domain/time/durations';
-import type { Page } from '@playwright/test';
 
 import {
   createVisit,
@@ -8,6 +7,7 @@ import {
   sharePrescription,
 } from '../support/prescriptions';
 import { expect, getButton } from './fixtures';
+import { dropNextReply } from './lost-reply-steps';
 import { blockApi, waitForOfflineCache } from './offline-steps';
 import {
   addMedicine,
@@ -16,23 +16,11 @@ import {
   getField,
   openEditor,
   previewAndShare,
+  SAVE_URL_GLOB,
+  saveBeforeNextSave,
   test,
 } from './prescription-steps';
 import { signInOnScreen } from './sign-in-steps';
-
-const SAVE_URL = /\d\/bookings\/[\w-]+\/prescription$/;
-
-/** Lets the next matching request reach the server, and drops its reply. */
-function dropNextReply(page: Page, url: string | RegExp) {
-  return page.route(
-    url,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-}
 
 test('offline, search and preview work, and Share waits for the connection', async ({
   page,
@@ -56,7 +44,7 @@ test('offline, search and preview work, and Share waits for the connection', asy
 });
 
 test('an unsent draft survives a restart without a connection', async ({ page, visit }) => {
-  await page.route(SAVE_URL, (route) => route.abort());
+  await page.route(SAVE_URL_GLOB, (route) => route.abort());
   await openEditor(page, visit);
   await getField(page, 'Diagnosis').fill('Lichen planus');
   await waitForOfflineCache(page, visit, 'Lichen planus', 'prescription-drafts');
@@ -72,14 +60,14 @@ test('an unsent draft survives an expired sign-in, and then reaches the server',
   page,
   visit,
 }) => {
-  await page.route(SAVE_URL, (route) => route.abort());
+  await page.route(SAVE_URL_GLOB, (route) => route.abort());
   await openEditor(page, visit);
   await getField(page, 'Diagnosis').fill('Lichen planus');
   await expectStatus(page, 'On phone');
 
   visit.server.advanceTime(31 * DAY_MS);
   await expect(page.getByText('Your sign-in has ended')).toBeVisible();
-  await page.unroute(SAVE_URL);
+  await page.unroute(SAVE_URL_GLOB);
   await signInOnScreen(page, visit.server, visit.practitioner.phone);
 
   await expect(getField(page, 'Diagnosis')).toHaveValue('Lichen planus');
@@ -87,7 +75,7 @@ test('an unsent draft survives an expired sign-in, and then reaches the server',
 });
 
 test('a save whose reply was lost causes no conflict', async ({ page, visit }) => {
-  await dropNextReply(page, SAVE_URL);
+  await dropNextReply(page, 'POST', SAVE_URL_GLOB);
   await openEditor(page, visit);
   await getField(page, 'Diagnosis').fill('Lichen');
   await expect.poll(() => listPrescriptions(visit)).toHaveLength(1);
@@ -102,7 +90,7 @@ test('a share whose reply was lost still ends on the shared prescription', async
   page,
   visit,
 }) => {
-  await dropNextReply(page, '**/share');
+  await dropNextReply(page, 'POST', '**/share');
   await saveDraft(visit);
   await openEditor(page, visit);
 
@@ -115,16 +103,12 @@ for (const [choice, expectedDiagnosis] of [
   ['Keep this version', 'Typed here'],
   ['Keep the other version', 'Typed elsewhere'],
 ]) {
-  test(`a stale draft shows both versions, and "${choice}" settles it`, async ({ page, visit }) => {
+  test(`a stale draft shows both versions, and "${choice}" resolves the conflict`, async ({
+    page,
+    visit,
+  }) => {
     const { revision } = await saveDraft(visit);
-    await page.route(
-      SAVE_URL,
-      async (route) => {
-        await saveDraft(visit, { revision, diagnosis: 'Typed elsewhere' });
-        await route.continue();
-      },
-      { times: 1 },
-    );
+    await saveBeforeNextSave(page, visit, { revision, diagnosis: 'Typed elsewhere' });
     await openEditor(page, visit);
 
     await getField(page, 'Diagnosis').fill('Typed here');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createVisit, type Visit } from '../support/prescriptions';
-import { test as base, expect, getButton, openApp } from './fixtures';
+import { createVisit, saveDraft, type Visit } from '../support/prescriptions';
+import { expect, getButton, openApp, test as base } from './fixtures';
 
 export const test = base.extend<{ visit: Visit }>({
   visit: async ({ practice }, provide) => provide(await createVisit(practice)),
@@ -9,6 +9,20 @@ export const test = base.extend<{ visit: Visit }>({
 
 export function openEditor(page: Page, visit: Visit) {
   return openApp(page, visit, `/bookings/${visit.booking.id}/prescription`);
+}
+
+export const SAVE_URL_GLOB = 'http://*/bookings/*/prescription';
+
+/** Saves `fields` as another device would, just before the page's next save reaches the server. */
+export function saveBeforeNextSave(page: Page, visit: Visit, fields: object) {
+  return page.route(
+    SAVE_URL_GLOB,
+    async (route) => {
+      await saveDraft(visit, fields);
+      await route.continue();
+    },
+    { times: 1 },
+  );
 }
 
 export function getField(scope: Pick<Page, 'getByRole'>, name: string) {

@@ -12,11 +12,12 @@ export async function reviewWithdrawal(page: Page, typedAmount: string) {
   await getButton(page, 'Review withdrawal').click();
 }
 
-/** Answers each GET of the API's `path` with a 503, while the socket and `/health` keep working. */
+/** Refuses each GET of the API's `path`. The app does not retry a refusal, so it fails at once. */
 export function failReads(page: Page, path: string) {
+  const json = { code: 'rate_limited', message: 'Try again in a moment.' };
   return page.route(
     (url) => url.pathname === path,
     (route) =>
-      route.request().method() === 'GET' ? route.fulfill({ status: 503 }) : route.continue(),
+      route.request().method() === 'GET' ? route.fulfill({ status: 429, json }) : route.continue(),
   );
 }
