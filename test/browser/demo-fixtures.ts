@@ -6,15 +6,16 @@ import { requestCode } from './sign-in-steps';
 
 /** `counterpart` is the patient and reviewer page of a development server with fresh demo data. */
 export const test = base.extend<{ counterpart: Page }>({
-  counterpart: async ({ context }, provide) => {
+  counterpart: async ({ browser }, provide) => {
     const server = await startDevServer({
       port: 0,
       host: '127.0.0.1',
       webDirectory: WEB_DIRECTORY,
     });
-    const counterpart = await context.newPage();
+    const counterpart = await browser.newPage();
     await counterpart.goto(`${server.url}/counterpart/`);
     await provide(counterpart);
+    await counterpart.close();
     await server.close();
   },
 });
