@@ -1,4 +1,5 @@
 import type { ScheduleWarning } from '@loupe/domain/availability/schemas';
+import { isolateName } from '@loupe/domain/patients/format';
 import { formatCount } from '@loupe/domain/text/plural';
 import { formatTimeRange, formatWeekdayAndDate } from '@loupe/domain/time/format';
 import { router } from 'expo-router';
@@ -48,7 +49,7 @@ export function ScheduleWarnings({ warnings }: { warnings: ScheduleWarning[] }) 
               <ListRow
                 key={bookingId}
                 leading={<Avatar name={patientName} />}
-                title={state === 'held' ? `${patientName} (request)` : patientName}
+                title={isolateName(patientName) + (state === 'held' ? ' (request)' : '')}
                 subtitle={`${formatWeekdayAndDate(start)}, ${formatTimeRange(start, end)}`}
                 onPress={() => openBooking(bookingId)}
               />

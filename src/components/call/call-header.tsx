@@ -1,7 +1,7 @@
 import type { Booking } from '@loupe/domain/bookings/schemas';
 import { formatElapsedTime } from '@loupe/domain/calls/format';
 import { getChatPath } from '@loupe/domain/chat/routes';
-import { formatPatient } from '@loupe/domain/patients/format';
+import { formatPatient, formatShortName } from '@loupe/domain/patients/format';
 import { formatCount } from '@loupe/domain/text/plural';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
@@ -48,7 +48,7 @@ export function CallHeader({ booking, state, onOpenVisit }: CallHeaderProps) {
       </Row>
       <Column aria-live="polite" style={styles.tag}>
         {isConnected && state.remoteMedia.isMuted && (
-          <Tag icon="mic-off" tone="caution" label={`${patient.firstName} is muted`} />
+          <Tag icon="mic-off" tone="caution" label={`${formatShortName(patient)} is muted`} />
         )}
       </Column>
     </Column>

@@ -1,5 +1,6 @@
 import { getDeadline } from '@loupe/domain/bookings/lifecycle';
 import type { Booking } from '@loupe/domain/bookings/schemas';
+import { formatShortName } from '@loupe/domain/patients/format';
 import { formatDuration } from '@loupe/domain/time/format';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
@@ -15,13 +16,13 @@ import { MessageButton } from './message-button';
 type PlaceholderContent = { title: string; message?: string; isBusy?: boolean };
 
 function getWaitingContent(booking: Booking, now: number): PlaceholderContent {
-  const { firstName } = booking.patient;
+  const name = formatShortName(booking.patient);
   if (booking.attendance.patient) {
-    return { title: `${firstName} left the call`, message: "You'll be connected if they rejoin." };
+    return { title: `${name} left the call`, message: "You'll be connected if they rejoin." };
   }
   const deadline = getDeadline(booking);
   return {
-    title: `Waiting for ${firstName}`,
+    title: `Waiting for ${name}`,
     message: deadline
       ? `If they don't join within ${formatDuration(deadline.at - now)}, the visit is closed as a no-show.`
       : undefined,
@@ -45,7 +46,7 @@ function getContent(booking: Booking, state: CallState, now: number): Placeholde
     case 'connected':
       return state.remoteMedia.isCameraOn
         ? null
-        : { title: `${booking.patient.firstName}'s camera is off` };
+        : { title: `${formatShortName(booking.patient)}'s camera is off` };
     default:
       return null;
   }
