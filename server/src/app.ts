@@ -1,3 +1,4 @@
+import { toInstant } from '@loupe/domain/time/zone';
 import type { Express } from 'express';
 
 import { clearWaitingPatients } from './bookings/attendance';
@@ -32,6 +33,8 @@ export function createServerApp(config: ServerConfig, services: ServerServices):
     callRooms: new Map(),
   };
 
+  // Intl loads its time zone data on first use, which would otherwise stall a request.
+  toInstant(services.getNow(), 'UTC');
   outboxWorker.resetBackoff();
   clearWaitingPatients(context);
   const stopSweep = startSweep(context);

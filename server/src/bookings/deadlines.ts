@@ -8,7 +8,7 @@ import { sendDeferredRequestSms } from './request-sms';
 import { applyTransition } from './transitions';
 
 // Bounds the event loop stall of one transaction.
-const BATCH_SIZE = 10;
+const BATCH_SIZE = 5;
 
 export function* applyDueDeadlines(context: Context): Generator<void> {
   for (const runBatch of [endOverdueBookings, sendLeftOpenReminders]) {

@@ -25,9 +25,7 @@ program
     const dataDirectory = getRequiredSetting('DATA_DIR');
     await restoreBackup(directory, dataDirectory);
     console.log(`Restored to ${dataDirectory}. Every practitioner has to sign in again.`);
-    console.log(
-      'Before the next export, mark the payouts that the bank has paid since the backup.',
-    );
+    console.log('Withdrawals that were due are held in a batch: see `office payouts batches`.');
   });
 
 runProgram(program);

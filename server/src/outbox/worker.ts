@@ -98,7 +98,10 @@ export class OutboxWorker {
       logger.warn(fields, 'delivery failed');
       if (willRetry) return this.#scheduleRetry(row, lastError);
     }
-    this.#db.runStatement('DELETE FROM outbox WHERE id = :id', { id });
+    // If a power failure loses this deletion, the message is only delivered again under its id.
+    this.#db.runWithoutFsync(() =>
+      this.#db.runStatement('DELETE FROM outbox WHERE id = :id', { id }),
+    );
   }
 
   #scheduleRetry({ id, attemptCount }: OutboxRow, lastError: string): void {

@@ -5,7 +5,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Context } from '../context';
 import { getPeriodSummary, getRunningTotals } from './totals';
 
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
 
 type EntryRow = StatementEntry & { sequence: number };
 type EntryRange = Period & { practitionerId: string; lastSequence: number };
