@@ -33,8 +33,8 @@ export function createServerApp(config: ServerConfig, services: ServerServices):
     callRooms: new Map(),
   };
 
-  // Intl loads its time zone data on first use, which would otherwise stall a request.
-  toInstant(services.getNow(), 'UTC');
+  // Intl loads its data on the first use of any zone, which would otherwise stall a request.
+  toInstant(services.getNow(), 'Asia/Kolkata');
   outboxWorker.resetBackoff();
   clearWaitingPatients(context);
   const stopSweep = startSweep(context);

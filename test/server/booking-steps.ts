@@ -57,9 +57,3 @@ export const OTHER_USERS = {
     return createPatientClient(server, 'patient-2');
   },
 };
-
-export async function sharePrescription({ practitioner }: Practice, booking: { id: string }) {
-  const draft = { diagnosis: 'Hand eczema', advice: 'Wear gloves for wet work.' };
-  const { id, revision } = await practitioner.post(`/bookings/${booking.id}/prescription`, draft);
-  return practitioner.post(`/prescriptions/${id}/share`, { revision });
-}

@@ -16,12 +16,12 @@ import { decryptAccountNumber, maskAccountNumber } from './account-number';
 import { postReturn } from './ledger';
 import { notifyPayoutResult } from './notifications';
 import {
-  publishWithdrawal,
   toWithdrawal,
   WITHDRAWAL_COLUMNS,
   WITHDRAWAL_TABLES,
   type WithdrawalRow,
-} from './withdrawals';
+} from './withdrawal-rows';
+import { publishWithdrawal } from './withdrawals';
 
 type PayoutUpdate =
   | { status: 'processing' }

@@ -1,5 +1,4 @@
 import type { Page, PageQuery } from '@loupe/domain/api/page';
-import { toInstant, toNullableInstant } from '@loupe/domain/time/zone';
 import { checkWithdraw, checkWithdrawalAmount } from '@loupe/domain/wallet/rules';
 import type { Withdrawal, WithdrawalRequest } from '@loupe/domain/wallet/schemas';
 import { randomUUID } from 'node:crypto';
@@ -13,15 +12,12 @@ import { getPractitionerStatus } from '../profile/practitioners';
 import { publishToPractitioner } from '../socket/publish';
 import { postWithdrawal } from './ledger';
 import { getWallet } from './totals';
-
-type StepTime = 'processingAt' | 'paidAt' | 'failedAt';
-export type WithdrawalRow = Omit<Withdrawal, 'createdAt' | StepTime> &
-  Record<StepTime, number | null> & { sequence: number; createdAt: number; timeZone: string };
-
-export const WITHDRAWAL_COLUMNS = 'withdrawals.*, accountLast4, holderName, bankCode, timeZone';
-export const WITHDRAWAL_TABLES = `withdrawals
-  JOIN bank_accounts ON bank_accounts.id = withdrawals.bankAccountId
-  JOIN practitioners ON practitioners.id = withdrawals.practitionerId`;
+import {
+  toWithdrawal,
+  WITHDRAWAL_COLUMNS,
+  WITHDRAWAL_TABLES,
+  type WithdrawalRow,
+} from './withdrawal-rows';
 
 export function getWithdrawal({ db }: Context, practitionerId: string, id: string): Withdrawal {
   const row = db.getRow<WithdrawalRow>(
@@ -72,26 +68,6 @@ export function requestWithdrawal(
 export function publishWithdrawal(context: Context, practitionerId: string, id: string): void {
   const withdrawal = getWithdrawal(context, practitionerId, id);
   publishToPractitioner(context, practitionerId, 'withdrawal.updated', withdrawal);
-}
-
-export function toWithdrawal(row: WithdrawalRow): Withdrawal {
-  const { timeZone } = row;
-  return {
-    id: row.id,
-    reference: row.reference,
-    amountMinor: row.amountMinor,
-    bankAccountId: row.bankAccountId,
-    accountLast4: row.accountLast4,
-    holderName: row.holderName,
-    bankCode: row.bankCode,
-    status: row.status,
-    bankReference: row.bankReference,
-    failureReason: row.failureReason,
-    createdAt: toInstant(row.createdAt, timeZone),
-    processingAt: toNullableInstant(row.processingAt, timeZone),
-    paidAt: toNullableInstant(row.paidAt, timeZone),
-    failedAt: toNullableInstant(row.failedAt, timeZone),
-  };
 }
 
 function assertCanWithdraw(context: Context, practitionerId: string, request: WithdrawalRequest) {
