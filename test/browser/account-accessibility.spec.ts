@@ -1,9 +1,13 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 import { createAcceptedBooking } from '../support/bookings';
 import { getLatestCode } from '../support/practitioners';
 import { answerTicket, createTicket } from '../support/tickets';
-import { collectConsoleProblems, expectAccessible } from './accessibility-steps';
+import {
+  collectConsoleProblems,
+  expectAccessible,
+  expectAccessibleDialog,
+} from './accessibility-steps';
 import { expect, getButton, openApp, openTab, test } from './fixtures';
 import { getField } from './profile-steps';
 import { requestCode } from './sign-in-steps';
@@ -13,18 +17,6 @@ const PHONE = '+919876543210';
 async function expectAccessibleWith(content: Locator) {
   await expect(content).toBeVisible();
   await expectAccessible(content.page());
-}
-
-async function expectAccessibleDialog(
-  page: Page,
-  openerName: string | RegExp,
-  closerName = 'Close',
-) {
-  await getButton(page, openerName).click();
-  const closeButton = getButton(page.getByRole('dialog'), closerName);
-  await expectAccessibleWith(closeButton);
-  await closeButton.click();
-  await expect(closeButton).toBeHidden();
 }
 
 test('sign-in, consent and the not-found screen are accessible', async ({ page, server }) => {

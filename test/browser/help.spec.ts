@@ -1,7 +1,6 @@
 import { answerTicket, createTicket, TICKET } from '../support/tickets';
 import { expect, getButton, openApp, openTab, test } from './fixtures';
 import { dropNextReply } from './lost-reply-steps';
-import { waitForOfflineCache } from './offline-steps';
 import { chooseFile, createImageFile } from './profile-steps';
 
 async function fillTicketForm(page, practice) {
@@ -10,6 +9,11 @@ async function fillTicketForm(page, practice) {
   await page.getByRole('radio', { name: TICKET.category }).click();
   await page.getByLabel('Subject').fill(TICKET.subject);
   await page.getByLabel('Message').fill(TICKET.message);
+}
+
+async function reopenTicketForm(page) {
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Contact support').click();
 }
 
 test('searching the FAQ finds an answer', async ({ page, practice }) => {
@@ -50,15 +54,15 @@ test('a ticket whose reply is lost stays a draft until it is resent, once', asyn
   await dropNextReply(page, 'POST', '**/tickets');
   await getButton(page, 'Send ticket').click();
   await expect(page.getByRole('alert')).toContainText("We can't reach Loupe");
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Contact support').click();
+  await reopenTicketForm(page);
   await expect(page.getByLabel('Message')).toHaveValue(TICKET.message);
 
   await getButton(page, 'Send ticket').click();
 
   await expect(page.getByText('Sent to support')).toBeVisible();
   expect((await practice.practitioner.get('/tickets')).items).toHaveLength(1);
-  await waitForOfflineCache(page, practice, '{}', 'support-drafts');
+  await reopenTicketForm(page);
+  await expect(page.getByLabel('Message')).toHaveValue('');
 });
 
 test('a screenshot that finishes uploading closes the question about leaving', async ({

@@ -1,9 +1,13 @@
 import { WEEKDAY_NAMES } from '@loupe/domain/time/format';
 
+import { FIRST_WEEKDAY } from '@/components/ui/date-calendar-parts';
+
 export type Day = { weekday: number; name: string };
 
-/** Monday first, as on the calendar. */
-export const DAYS: Day[] = [1, 2, 3, 4, 5, 6, 0].map((weekday) => ({
-  weekday,
-  name: WEEKDAY_NAMES[weekday] ?? '',
-}));
+const DAYS_FROM_SUNDAY = WEEKDAY_NAMES.map((name, weekday) => ({ weekday, name }));
+
+/** In the order of the calendar's columns. */
+export const DAYS: Day[] = [
+  ...DAYS_FROM_SUNDAY.slice(FIRST_WEEKDAY),
+  ...DAYS_FROM_SUNDAY.slice(0, FIRST_WEEKDAY),
+];

@@ -8,6 +8,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
+import { RECONNECT_TIMEOUT_SECONDS } from '@/data/call/room-client';
 import type { CallState } from '@/data/call/types';
 import { useClock } from '@/hooks/use-clock';
 
@@ -40,7 +41,11 @@ function getContent(booking: Booking, state: CallState, now: number): Placeholde
     case 'connecting':
       return { title: 'Connecting…', isBusy: true };
     case 'reconnecting':
-      return { title: 'Reconnecting…', message: "We'll keep trying for 30 seconds.", isBusy: true };
+      return {
+        title: 'Reconnecting…',
+        message: `We'll keep trying for ${RECONNECT_TIMEOUT_SECONDS} seconds.`,
+        isBusy: true,
+      };
     case 'waiting':
       return getWaitingContent(booking, now);
     case 'connected':

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { StackScreen } from '@/components/ui/stack-screen';
+import { RECONNECT_TIMEOUT_SECONDS } from '@/data/call/room-client';
 import type { InterruptedStatus } from '@/data/call/types';
 import { useClock } from '@/hooks/use-clock';
 import type { CaptureFailure } from '@/lib/call-media';
@@ -45,8 +46,7 @@ function getExplanation(status: InterruptedStatus): Explanation {
       return {
         icon: 'cloud-offline-outline',
         title: 'The call dropped',
-        message:
-          "We couldn't connect for 30 seconds. Check your signal, then rejoin. Your time together so far still counts.",
+        message: `We couldn't connect for ${RECONNECT_TIMEOUT_SECONDS} seconds. Check your signal, then rejoin. Your time together so far still counts.`,
       };
   }
 }

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { colors, radii, shadows, spacing } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 
 // A fixed size keeps the list from shifting when an image loads.
 export const BUBBLE_IMAGE_STYLE = {
@@ -51,8 +51,9 @@ const styles = StyleSheet.create({
   incoming: {
     alignSelf: 'flex-start',
     borderBottomLeftRadius: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.card,
-    boxShadow: shadows.card,
   },
   outgoing: {
     alignSelf: 'flex-end',

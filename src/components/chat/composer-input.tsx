@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { fieldStyles } from '@/components/ui/field';
 import { useMaxFontScale } from '@/components/ui/font-scale-limit';
+import { GROWING_INPUT_STYLE } from '@/components/ui/text-field';
 import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
 
 const BORDER_WIDTH = 1;
@@ -41,7 +42,6 @@ const styles = StyleSheet.create({
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
-    // A phone's multiline input grows by itself. A browser's textarea needs this property.
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
+    ...GROWING_INPUT_STYLE,
   },
 });

@@ -55,6 +55,7 @@ export function Composer({ booking }: { booking: Booking }) {
         <IconButton
           icon="arrow-up"
           label="Send"
+          variant="primary"
           disabled={!canSend}
           onPress={() => (image ? imageSend.mutate(image) : sendText())}
         />

@@ -21,6 +21,7 @@ export function PrescriptionLine({ prescription, sharedAt }: PrescriptionLinePro
       <ListRow
         title={replacesId ? 'Correction shared' : 'Prescription shared'}
         subtitle={details.filter(Boolean).join(' · ')}
+        maxSubtitleLines={2}
         leading={
           <Avatar icon="document-text-outline" tone={state === 'current' ? 'accent' : 'neutral'} />
         }

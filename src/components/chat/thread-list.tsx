@@ -14,8 +14,8 @@ import type { ThreadRow } from './thread-rows';
 /** Within this many points of the bottom, the list follows new messages. */
 const BOTTOM_THRESHOLD = 80;
 const POSITION_OPTIONS = { minIndexForVisible: 0, autoscrollToTopThreshold: BOTTOM_THRESHOLD };
-const MOUNTED_SCREEN_COUNT = 5;
-// The default of 10 takes several frames to mount on a slow phone.
+// Every mounted row adds to the cost of a frame, and the default batch of 10 takes several frames.
+const MOUNTED_SCREEN_COUNT = 3;
 const ROWS_PER_BATCH = 3;
 
 type ThreadListProps = {

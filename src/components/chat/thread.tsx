@@ -39,7 +39,7 @@ export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: 
       : 'Nothing has been written in this chat.';
     return (
       <ScrollBody onRefresh={query.refetch}>
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={['bubbles', 'bubbles']}>
           {() => <EmptyState icon="chatbubbles-outline" title="No messages" message={message} />}
         </QueryView>
       </ScrollBody>
@@ -54,7 +54,11 @@ export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: 
         renderRow={(row) => (
           <ThreadItem row={row} canSend={canSend} onOpenImage={setOpenImageUrl} />
         )}
-        topContent={!messages || hasOlderMessages ? <QueryFallback query={query} /> : null}
+        topContent={
+          !messages || hasOlderMessages ? (
+            <QueryFallback query={query} skeleton={['bubbles']} />
+          ) : null
+        }
         bottomContent={
           query.isRefetchError ? <StaleNotice onRetry={() => void query.refetch()} /> : null
         }

@@ -52,6 +52,7 @@ export function BannerHost() {
           <ListRow
             title={title}
             subtitle={body}
+            maxSubtitleLines={3}
             leading={<Avatar icon={TONE_ICONS[tone]} tone={tone} />}
             trailing={false}
             onPress={targetRoute ? () => openTarget(targetRoute) : undefined}

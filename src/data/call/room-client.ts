@@ -11,7 +11,7 @@ import { getErrorMessage, isTransientError } from '@/api/errors';
 import { PeerSession } from './peer-session';
 import type { CallOptions, CallState, InterruptedStatus } from './types';
 
-const RECONNECT_TIMEOUT_MS = 30 * SECOND_MS;
+export const RECONNECT_TIMEOUT_SECONDS = 30;
 const NEGOTIATION_TIMEOUT_MS = 10 * SECOND_MS;
 const RETRY_DELAY_MS = 2 * SECOND_MS;
 
@@ -151,7 +151,7 @@ export class RoomClient {
     if (this.isPending()) return;
     this.dropTimer = setTimeout(
       () => this.onInterrupted({ phase: 'dropped' }),
-      RECONNECT_TIMEOUT_MS,
+      RECONNECT_TIMEOUT_SECONDS * SECOND_MS,
     );
     this.store.setState({ status: { phase } });
   }
