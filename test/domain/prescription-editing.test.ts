@@ -1,4 +1,3 @@
-import { addWeekday, isWeekdayMissing } from '@loupe/domain/prescriptions/dosing-phrases';
 import {
   addTreatment,
   BLANK_CONTENT,
@@ -9,6 +8,7 @@ import {
 } from '@loupe/domain/prescriptions/editing';
 import { listDuplicateWarnings, listLineWarnings } from '@loupe/domain/prescriptions/line-warnings';
 import { listDirections } from '@loupe/domain/prescriptions/medicine-line';
+import { addWeekday, isWeekdayMissing } from '@loupe/domain/prescriptions/weekdays';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 

@@ -1,8 +1,8 @@
 // Pure changes to a draft. Each keeps the identity of the lines that it does not change.
 import type { Refusal } from '../api/refusal';
+import { capitalizeText } from '../text/capitalize';
 import { normalizeDigits } from '../text/digits';
 import { normalizeSearchText } from '../text/search';
-import { capitalizeText } from './dosing-phrases';
 import { getLineKey, listDosingSteps } from './medicine-line';
 import {
   type DosingStep,

@@ -3,7 +3,6 @@ import { getEffectiveStatus, getFollowUpEnd, isFinalStatus } from '../bookings/l
 import type { Booking } from '../bookings/schemas';
 import { checkApproved } from '../profile/rules';
 import type { PractitionerStatus } from '../profile/schemas';
-import { isWeekdayMissing } from './dosing-phrases';
 import { listDosingSteps } from './medicine-line';
 import {
   MAX_MEDICINE_COUNT,
@@ -13,6 +12,7 @@ import {
   type PrescriptionContent,
   type Treatment,
 } from './schemas';
+import { isWeekdayMissing } from './weekdays';
 
 export const STALE_REVISION: Refusal = {
   code: 'stale_revision',

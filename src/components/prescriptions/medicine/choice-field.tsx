@@ -1,4 +1,4 @@
-import { capitalizeText } from '@loupe/domain/prescriptions/dosing-phrases';
+import { capitalizeText } from '@loupe/domain/text/capitalize';
 import { type PropsWithChildren, useState } from 'react';
 import { StyleSheet } from 'react-native';
 

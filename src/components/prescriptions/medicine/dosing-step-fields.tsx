@@ -1,10 +1,7 @@
-import {
-  capitalizeText,
-  DURATION_DAY_COUNTS,
-  listDosePhrases,
-} from '@loupe/domain/prescriptions/dosing-phrases';
+import { DURATION_DAY_COUNTS, listDosePhrases } from '@loupe/domain/prescriptions/dosing-phrases';
 import { parseDurationDays } from '@loupe/domain/prescriptions/editing';
 import { type DosingStep, TEXT_LIMITS } from '@loupe/domain/prescriptions/schemas';
+import { capitalizeText } from '@loupe/domain/text/capitalize';
 import { useState } from 'react';
 
 import { ChoiceField } from './choice-field';

@@ -1,10 +1,7 @@
-import {
-  addWeekday,
-  capitalizeText,
-  FREQUENCY_PHRASES,
-  isWeekdayMissing,
-} from '@loupe/domain/prescriptions/dosing-phrases';
+import { FREQUENCY_PHRASES } from '@loupe/domain/prescriptions/dosing-phrases';
 import { TEXT_LIMITS } from '@loupe/domain/prescriptions/schemas';
+import { addWeekday, isWeekdayMissing } from '@loupe/domain/prescriptions/weekdays';
+import { capitalizeText } from '@loupe/domain/text/capitalize';
 import { WEEKDAY_NAMES } from '@loupe/domain/time/format';
 import { useState } from 'react';
 
