@@ -36,6 +36,8 @@ export default defineConfig({
     hasTouch: true,
     // Not the practitioner's zone, so a time that is shown in the device's zone fails a test.
     timezoneId: 'America/Los_Angeles',
+    // A click would otherwise wait for each sheet and dialog to finish its animation.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -7,6 +7,8 @@ import { waitForSocket } from './socket-steps';
 
 const GESTURE_CHUNK = '**/chunk-*.js';
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 test('a sheet hides behind the screen that a banner opens, and keeps its text', async ({
   page,
   practice,
