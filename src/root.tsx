@@ -2,7 +2,6 @@ import { ExpoRoot } from 'expo-router';
 import Head from 'expo-router/head';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentProps } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { useStore } from 'zustand';
 
 import { type Session, SessionContext } from '@/data/session';
@@ -11,8 +10,6 @@ import { startLoadingFonts } from '@/lib/fonts';
 // The root layout hides the splash screen.
 void preventAutoHideAsync();
 startLoadingFonts();
-// Off by default on web, where hidden tabs would otherwise stay in the accessibility tree.
-enableScreens();
 
 type RootProps = { session: Session; routes: ComponentProps<typeof ExpoRoot>['context'] };
 

@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '@/components/ui/bottom-bar';
@@ -10,6 +9,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 import { useRequests } from '@/data/bookings/queries';
 
+import { usePreloadedTabs } from './use-preloaded-tabs';
+
 const TABS = [
   { routeName: 'index', label: 'Home', icon: 'home' },
   { routeName: 'bookings', label: 'Bookings', icon: 'people' },
@@ -18,25 +19,10 @@ const TABS = [
   { routeName: 'account', label: 'Account', icon: 'person-circle' },
 ] as const;
 
-// The slowest tabs to open. Mounting them early also caches the wallet for offline use.
-const PRELOADED_ROUTE_NAMES = ['bookings', 'wallet'];
-const PRELOAD_DELAY_MS = 500;
-
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { requests, requestCount } = useRequests();
-  const hasFirstScreenLoaded = requests !== undefined;
   const activeRouteName = state.routes[state.index]?.name;
-
-  useEffect(() => {
-    if (!hasFirstScreenLoaded) return;
-    const timer = setTimeout(() => {
-      for (const { name, params } of navigation.getState().routes) {
-        // Preloading replaces a route's params, so the current ones are passed again.
-        if (PRELOADED_ROUTE_NAMES.includes(name)) navigation.preload(name, params);
-      }
-    }, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [navigation, hasFirstScreenLoaded]);
+  usePreloadedTabs(navigation, requests !== undefined);
 
   return (
     <BottomBar>

@@ -1,7 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { type PropsWithChildren, useEffect, useEffectEvent, useRef } from 'react';
+import { type PropsWithChildren, use, useEffect, useEffectEvent, useRef } from 'react';
 import { Freeze } from 'react-freeze';
+
+import { HasLayoutContext } from './has-layout-context';
 
 // The default on a phone. On web it is twice this, which delays a list's first frame.
 const DRAW_DISTANCE = 250;
@@ -9,28 +11,29 @@ const DRAW_DISTANCE = 250;
 export function RecyclingList<Item>(props: FlashListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
 
-  // A scroll that ended while the screen was hidden has reported an offset of zero.
+  // A scroll that ended while the screen was covered has reported an offset of zero.
   function reportScrollOffset() {
     const scrollElement = listRef.current?.getScrollableNode() as HTMLElement | undefined;
     scrollElement?.dispatchEvent(new Event('scroll'));
   }
 
   return (
-    <FreezeOnBlur onFocus={reportScrollOffset}>
+    <FreezeWithoutLayout onUnfreeze={reportScrollOffset}>
       <FlashList ref={listRef} drawDistance={DRAW_DISTANCE} {...props} />
-    </FreezeOnBlur>
+    </FreezeWithoutLayout>
   );
 }
 
 /**
- * Stops rendering `children` while their screen is hidden. A hidden element has no size in a
+ * Stops rendering `children` while a pushed screen covers theirs. A covered element has no size in a
  * browser, so a list would find that all of its rows fit, and mount them.
  */
-function FreezeOnBlur({ onFocus, children }: PropsWithChildren<{ onFocus: () => void }>) {
+function FreezeWithoutLayout(props: PropsWithChildren<{ onUnfreeze: () => void }>) {
   const isFocused = useIsFocused();
-  const handleFocus = useEffectEvent(onFocus);
+  const hasLayout = use(HasLayoutContext) ?? isFocused;
+  const handleUnfreeze = useEffectEvent(props.onUnfreeze);
   useEffect(() => {
-    if (isFocused) handleFocus();
-  }, [isFocused]);
-  return <Freeze freeze={!isFocused}>{children}</Freeze>;
+    if (hasLayout) handleUnfreeze();
+  }, [hasLayout]);
+  return <Freeze freeze={!hasLayout}>{props.children}</Freeze>;
 }

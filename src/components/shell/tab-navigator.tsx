@@ -1,0 +1,1 @@
+export { Tabs as TabNavigator } from 'expo-router/js-tabs';
