@@ -1,6 +1,7 @@
 import { formatSlot } from '@loupe/domain/bookings/format';
 import { checkCancel } from '@loupe/domain/bookings/rules';
 import type { Booking } from '@loupe/domain/bookings/schemas';
+import { formatShortName } from '@loupe/domain/patients/format';
 
 import { ReasonSheet } from '@/components/ui/reason-sheet';
 import { useCancelBooking } from '@/data/bookings/actions';
@@ -21,7 +22,7 @@ export function CancelSheet({ booking, onClose }: { booking: Booking; onClose: (
   const offlineRefusal = useOfflineRefusal('cancel this visit');
   return (
     <ReasonSheet
-      title={`Cancel ${booking.patient.firstName}'s visit`}
+      title={`Cancel ${formatShortName(booking.patient)}'s visit`}
       subtitle={formatSlot(booking, today)}
       commonReasons={COMMON_REASONS}
       hint="The patient sees this reason and is refunded in full."

@@ -1,6 +1,7 @@
 import { formatSlot } from '@loupe/domain/bookings/format';
 import { checkDecline } from '@loupe/domain/bookings/rules';
 import type { Booking } from '@loupe/domain/bookings/schemas';
+import { formatShortName } from '@loupe/domain/patients/format';
 
 import { ReasonSheet } from '@/components/ui/reason-sheet';
 import { useDeclineBooking } from '@/data/bookings/actions';
@@ -14,14 +15,13 @@ const COMMON_REASONS = [
 ];
 
 export function DeclineSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
-  const { firstName } = booking.patient;
   const today = useToday();
   const decline = useDeclineBooking(booking.id);
   const refusal = useClock(({ now }) => checkDecline(booking, now));
   const offlineRefusal = useOfflineRefusal('decline this request');
   return (
     <ReasonSheet
-      title={`Decline ${firstName}'s request`}
+      title={`Decline ${formatShortName(booking.patient)}'s request`}
       subtitle={formatSlot(booking, today)}
       commonReasons={COMMON_REASONS}
       hint="The patient sees this reason and is refunded in full."

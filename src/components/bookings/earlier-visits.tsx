@@ -70,6 +70,7 @@ function EarlierVisitRow({ visit }: { visit: EarlierVisit }) {
       <ListRow
         title={formatDate(start)}
         subtitle={formatEarlierVisit(visit)}
+        maxSubtitleLines={3}
         leading={<Avatar icon="document-text-outline" />}
         onPress={() => router.push(`/bookings/${id}`)}
       />

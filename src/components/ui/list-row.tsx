@@ -18,7 +18,7 @@ type ListRowProps = {
   maxSubtitleLines?: number;
   /** Decorative, and left out when large text needs its space. */
   leading?: ReactNode;
-  /** Defaults to a chevron on a row that has `onPress`. */
+  /** Defaults to a chevron on a row that has `onPress` and no `detail`. */
   trailing?: ReactNode;
   onPress?: () => void;
 };
@@ -38,7 +38,8 @@ export function ListRow(props: ListRowProps) {
           </Text>
         ) : null}
       </Column>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="secondaryText" />)}
+      {trailing ??
+        (onPress && !detail && <Icon name="chevron-forward" size={18} color="secondaryText" />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -1,8 +1,15 @@
 import { createContext, type PropsWithChildren, type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 import { useModalFocus } from '@/hooks/use-modal-focus';
 
 import { FontScaleLimit } from './font-scale-limit';
@@ -61,9 +68,9 @@ export function SheetContent({
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[{ gap: spacing.md, maxHeight }, hasFixedFooter && bottomPadding]}
+        style={{ maxHeight }}
       >
-        <FixedSection>
+        <FixedSection style={styles.header}>
           <Row align="flex-start">
             <Column fill style={styles.titles}>
               <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
@@ -93,21 +100,23 @@ export function SheetContent({
           <View
             ref={bodyRef}
             collapsable={false}
-            style={[styles.section, !hasFixedFooter && bottomPadding]}
+            style={[styles.section, hasFixedFooter ? styles.aboveFooter : bottomPadding]}
           >
             {children}
             {isKeyboardOpen && footer}
           </View>
         </ScrollView>
-        {hasFixedFooter && <FixedSection>{footer}</FixedSection>}
+        {hasFixedFooter && (
+          <FixedSection style={[styles.footer, bottomPadding]}>{footer}</FixedSection>
+        )}
       </View>
     </InsideSheetContext>
   );
 }
 
-function FixedSection({ children }: PropsWithChildren) {
+function FixedSection({ style, children }: ViewProps) {
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, style]}>
       <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
@@ -115,6 +124,9 @@ function FixedSection({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  header: { paddingBottom: spacing.md },
+  aboveFooter: { paddingBottom: spacing.lg },
+  footer: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.divider },
   titles: { paddingTop: spacing.sm },
   closeButton: { marginRight: -spacing.sm },
 });

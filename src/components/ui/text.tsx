@@ -1,4 +1,10 @@
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { type ColorName, colors, fonts, maxFontScales, typography } from '@/constants/theme';
 
@@ -40,9 +46,11 @@ export function Text({
 }
 
 // A phone lays out text this way by itself. A browser would shrink it, or let a long word overflow.
-const PHONE_LAYOUT = { maxWidth: '100%', minWidth: 0, flexShrink: 0 } as const;
+const WEB_RESET = Platform.select<TextStyle>({
+  web: { maxWidth: '100%', minWidth: 0, flexShrink: 0 },
+});
 
-const variantStyles = createStyleVariants(typography, (font) => ({ ...font, ...PHONE_LAYOUT }));
+const variantStyles = createStyleVariants(typography, (font) => ({ ...font, ...WEB_RESET }));
 const colorStyles = createStyleVariants(colors, (color) => ({ color }));
 const weightStyles = createStyleVariants(fonts, (fontFamily) => ({ fontFamily }));
 const alignStyles = StyleSheet.create({

@@ -31,7 +31,7 @@ export function PendingScreen() {
           <EmptyState
             icon="hourglass-outline"
             title="Nothing is pending"
-            message="When you complete a visit, its earning waits here with the time of its release."
+            message="Your next completed visit will appear here."
           />
         }
       />

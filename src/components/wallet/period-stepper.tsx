@@ -17,35 +17,37 @@ type PeriodStepperProps = {
 export function PeriodStepper(props: PeriodStepperProps) {
   const { unit, title, subtitle, hasPrevious, hasNext, onStep } = props;
   return (
-    <Row gap="xs" style={styles.stepper}>
-      <IconButton
-        icon="chevron-back"
-        label={`Previous ${unit}`}
-        variant="plain"
-        disabled={!hasPrevious}
-        onPress={() => onStep(-1)}
-      />
-      <Column fill aria-live="polite">
-        <Text role="heading" aria-level={2} variant="subheading" align="center">
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" color="secondaryText" align="center">
-            {subtitle}
+    <Column>
+      <Row gap="xs" style={styles.stepper}>
+        <IconButton
+          icon="chevron-back"
+          label={`Previous ${unit}`}
+          variant="plain"
+          disabled={!hasPrevious}
+          onPress={() => onStep(-1)}
+        />
+        <Column fill aria-live="polite">
+          <Text role="heading" aria-level={2} variant="subheading" align="center">
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      <IconButton
-        icon="chevron-forward"
-        label={`Next ${unit}`}
-        variant="plain"
-        disabled={!hasNext}
-        onPress={() => onStep(1)}
-      />
-    </Row>
+        </Column>
+        <IconButton
+          icon="chevron-forward"
+          label={`Next ${unit}`}
+          variant="plain"
+          disabled={!hasNext}
+          onPress={() => onStep(1)}
+        />
+      </Row>
+      {subtitle ? (
+        <Text variant="small" color="secondaryText" align="center">
+          {subtitle}
+        </Text>
+      ) : null}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: { marginHorizontal: -spacing.md },
+  stepper: { marginHorizontal: -spacing.md, marginVertical: -spacing.sm, zIndex: 1 },
 });

@@ -8,6 +8,7 @@ import { AmountText } from '@/components/ui/amount-text';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
 import { ErrorNotice } from '@/components/ui/error-notice';
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import { Notice } from '@/components/ui/notice';
 import { RefusalNote } from '@/components/ui/refusal-note';
 import { Row } from '@/components/ui/stack';
@@ -77,16 +78,18 @@ export function WithdrawReview(props: WithdrawReviewProps) {
         A withdrawal cannot be cancelled once you confirm it.
       </Text>
       <RefusalNote refusal={refusal} />
-      <Row wrap>
-        <Button label="Edit" variant="secondary" disabled={isPending} onPress={onEdit} />
-        <Button
-          label="Confirm withdrawal"
-          fill
-          disabled={refusal !== null || isDoubleTapPossible}
-          isLoading={isPending}
-          onPress={confirmWithdrawal}
-        />
-      </Row>
+      <FontScaleLimit>
+        <Row>
+          <Button label="Edit" variant="secondary" disabled={isPending} onPress={onEdit} />
+          <Button
+            label="Confirm withdrawal"
+            fill
+            disabled={refusal !== null || isDoubleTapPossible}
+            isLoading={isPending}
+            onPress={confirmWithdrawal}
+          />
+        </Row>
+      </FontScaleLimit>
     </>
   );
 }
