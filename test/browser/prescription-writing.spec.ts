@@ -58,7 +58,7 @@ test('acceptance 9: one medicine is shared, and the edit controls are hidden', a
   await expect(getButton(page, /^(Add medicine|Edit|Preview)$/)).toHaveCount(0);
   expect(await listPrescriptions(visit)).toMatchObject([{ status: 'shared' }]);
   await getButton(page, 'Back').click();
-  await expect(getButton(page, /^Prescription .* Shared$/)).toBeVisible();
+  await expect(getButton(page, /^Prescription Shared/)).toBeVisible();
 });
 
 test('a template is shared in 4 taps', async ({ page, visit }) => {
