@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { generateReference } from '../crypto';
 import { DATABASE_FILE_NAME } from '../data-directory';
+import { CREATE_BATCH_STATEMENTS } from '../wallet/payout-batches';
 import { copyFileDurably, fillEmptyDirectory, hashFile, MANIFEST_FILE_NAME } from './directory';
 
 // The pattern keeps every path inside the directory.
@@ -55,14 +56,11 @@ function deleteSessions(db: Sqlite.Database): void {
 
 /** The bank may have paid these since the backup. In a batch, no new export can include them. */
 function holdRequestedWithdrawals(db: Sqlite.Database): void {
-  if (!db.prepare("SELECT 1 FROM withdrawals WHERE status = 'requested'").get()) return;
-  const params = { batchId: generateReference('B'), now: Date.now() };
-  for (const sql of [
-    'INSERT INTO payout_batches (id, createdAt) VALUES (:batchId, :now)',
-    `INSERT INTO payout_batch_items (withdrawalId, batchId)
-     SELECT id, :batchId FROM withdrawals WHERE status = 'requested' ORDER BY sequence`,
-    "UPDATE withdrawals SET status = 'processing', processingAt = :now WHERE status = 'requested'",
-  ]) {
-    db.prepare(sql).run(params);
-  }
+  const ids = db
+    .prepare("SELECT id FROM withdrawals WHERE status = 'requested' ORDER BY sequence")
+    .pluck()
+    .all();
+  if (ids.length === 0) return;
+  const params = { batchId: generateReference('B'), idsJson: JSON.stringify(ids), now: Date.now() };
+  for (const sql of CREATE_BATCH_STATEMENTS) db.prepare(sql).run(params);
 }

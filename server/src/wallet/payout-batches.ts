@@ -25,6 +25,15 @@ const SELECT_BATCHES = `
   JOIN payout_batch_items ON batchId = batch.id
   JOIN withdrawals ON withdrawals.id = withdrawalId`;
 
+/** Moves the requested withdrawals in `:idsJson` to processing, as the batch `:batchId`. */
+export const CREATE_BATCH_STATEMENTS = [
+  'INSERT INTO payout_batches (id, createdAt) VALUES (:batchId, :now)',
+  `INSERT INTO payout_batch_items (withdrawalId, batchId)
+   SELECT value, :batchId FROM json_each(:idsJson)`,
+  `UPDATE withdrawals SET status = 'processing', processingAt = :now
+   WHERE id IN (SELECT value FROM json_each(:idsJson))`,
+];
+
 export function createPayoutBatch(context: Context): PayoutBatchDetail {
   const { db } = context;
   return db.runTransaction(() => {
@@ -39,25 +48,16 @@ export function createPayoutBatch(context: Context): PayoutBatchDetail {
       throw createConflictError('no_payouts_due', 'No payouts are due.');
     }
 
-    const batchId = generateReference('B');
-    const now = context.getNow();
-    db.runStatement('INSERT INTO payout_batches (id, createdAt) VALUES (:batchId, :now)', {
-      batchId,
-      now,
-    });
+    const params = {
+      batchId: generateReference('B'),
+      idsJson: JSON.stringify(dueWithdrawals.map(({ id }) => id)),
+      now: context.getNow(),
+    };
+    for (const sql of CREATE_BATCH_STATEMENTS) db.runStatement(sql, params);
     for (const { id, practitionerId } of dueWithdrawals) {
-      // `updatePayout` would read and decrypt each one twice, to check what the query has checked.
-      db.runStatement(
-        "UPDATE withdrawals SET status = 'processing', processingAt = :now WHERE id = :id",
-        { id, now },
-      );
-      db.runStatement(
-        'INSERT INTO payout_batch_items (withdrawalId, batchId) VALUES (:id, :batchId)',
-        { id, batchId },
-      );
       publishWithdrawal(context, practitionerId, id);
     }
-    return getPayoutBatch(context, batchId);
+    return getPayoutBatch(context, params.batchId);
   });
 }
 
