@@ -7,6 +7,7 @@ import { DATABASE_FILE_NAME, FILES_DIRECTORY_NAME } from '../data-directory';
 import { getStoredFileName } from '../files/storage';
 import { copyFileDurably, fillEmptyDirectory, hashFile, MANIFEST_FILE_NAME } from './directory';
 
+// 4 MB, which an SSD flushes in a few milliseconds.
 const PAGES_PER_STEP = 1000;
 
 /** Copies one consistent state of `dataDirectory`, which a running server may be writing to. */

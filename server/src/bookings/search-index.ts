@@ -93,7 +93,7 @@ export function* listSearchRanges(
   );
   for (const { startAt } of candidates) yield { from: startAt, until: startAt + 1 };
 
-  // The caller's other filters rejected most candidates, so a scan of the rest is cheaper.
+  // A caller that reads on has rejected most candidates, so a scan of the rest is cheaper.
   const lastCandidate = candidates[candidateLimit - 1];
   if (lastCandidate) yield { from: 0, until: lastCandidate.startAt };
 }
