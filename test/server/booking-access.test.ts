@@ -12,6 +12,7 @@ import {
 import { approvePractitioner, suspendPractitioner, uploadLicence } from '../support/practitioners';
 import { setUpVisit, sharePrescription } from '../support/prescriptions';
 import { connectSocket } from '../support/socket';
+import { createImageForm } from '../support/uploads';
 import { listBookingIds, readBooking } from './booking-steps';
 
 /** A practitioner who is back in review, with a visit that was completed 7 days ago. */
@@ -59,6 +60,20 @@ test("a locked visit's prescription is closed to the practitioner but not the pa
     assertRefusal(await visit.practitioner.sendRequest('GET', path), 409, 'not_approved');
     assert.equal((await createPatientClient(visit.server).sendRequest('GET', path)).status, 200);
   }
+});
+
+test("a locked visit's photo is closed to the practitioner", async (t) => {
+  const practice = await setUpPractice(t);
+  const { server, practitioner } = practice;
+  await server.platform.put('/platform/patients/patient-1', PATIENT);
+  const { url } = await createPatientClient(server).post('/files', await createImageForm());
+  await createCompletedBooking(practice, { photoUrls: [url] });
+  await suspendPractitioner(server, practitioner);
+  assert.equal((await practitioner.sendRequest('GET', url)).status, 200);
+
+  server.advanceTime(7 * DAY_MS);
+
+  assertRefusal(await practitioner.sendRequest('GET', url), 409, 'not_approved');
 });
 
 test("a patient's new details do not reach the practitioner through a locked visit", async (t) => {

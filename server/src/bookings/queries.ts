@@ -35,6 +35,14 @@ export function checkPractitionerAccess(context: Context, booking: Booking): Ref
   return checkOpenBooking(booking, status, context.getNow());
 }
 
+/** Refuses a practitioner who can open none of the patient's bookings. */
+export function assertPatientAccess(context: Context, practitionerId: string, patientId: string) {
+  const sql = `${SELECT_BOOKINGS} WHERE patientId = :patientId AND practitionerId = :practitionerId
+    ORDER BY endedAt DESC NULLS FIRST LIMIT 1`;
+  const latestBooking = readBooking(context, sql, { patientId, practitionerId });
+  assertAllowed(checkPractitionerAccess(context, latestBooking));
+}
+
 function readBooking({ db }: Context, sql: string, params: Record<string, string>): Booking {
   const row = db.getRow<BookingRow>(sql, params);
   if (!row) throw createNotFoundError('booking');

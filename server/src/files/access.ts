@@ -9,6 +9,8 @@ const EVERY_READER_ID = '*';
 /** Without `id`, every caller with that role. */
 export type Reader = { role: Role; id?: string };
 
+type FileRow = { id: string; contentType: string; ownerRole: Role; ownerId: string };
+
 export function grantAccess({ db }: Context, fileId: string, readers: Reader[]): void {
   for (const { role, id = EVERY_READER_ID } of readers) {
     db.runStatement(
@@ -29,8 +31,8 @@ export function revokeAccess({ db }: Context, fileId: string, readers: Reader[])
 }
 
 export function getReadableFile({ db }: Context, caller: Caller, fileId: string) {
-  const file = db.getRow<{ id: string; contentType: string }>(
-    `SELECT id, contentType FROM files
+  const file = db.getRow<FileRow>(
+    `SELECT id, contentType, ownerRole, ownerId FROM files
      WHERE id = :fileId AND (
        (ownerRole = :role AND ownerId = :callerId) OR EXISTS (
          SELECT 1 FROM file_grants

@@ -1,6 +1,7 @@
 import { fileRoutes } from '@loupe/domain/files/routes';
 
 import type { User } from '../auth/authenticate';
+import { assertPatientAccess } from '../bookings/queries';
 import type { Context } from '../context';
 import { implementRoute, type ResponseWriter } from '../http/endpoint';
 import { getPatient } from '../patients/patients';
@@ -24,7 +25,10 @@ export const fileEndpoints = [
   ),
 
   implementRoute(fileRoutes.download, (context, { caller, params, query }): ResponseWriter => {
-    const { id, contentType } = getReadableFile(context, caller, params.id);
+    const { id, contentType, ownerRole, ownerId } = getReadableFile(context, caller, params.id);
+    if (caller.role === 'practitioner' && ownerRole === 'patient') {
+      assertPatientAccess(context, caller.id, ownerId);
+    }
     const size = contentType.startsWith('image/') ? query.size : 'full';
     // `dotfiles` permits a DATA_DIR that lies under a hidden directory.
     const options = { cacheControl: false, dotfiles: 'allow' } as const;
