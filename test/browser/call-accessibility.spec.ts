@@ -1,10 +1,15 @@
 import { sendPatientMessages } from '../support/chat';
 import { sendNotification } from '../support/notifications';
-import { collectConsoleProblems, expectAccessible } from './accessibility-steps';
+import {
+  collectConsoleProblems,
+  expectAccessible,
+  expectAccessibleDialog,
+} from './accessibility-steps';
 import { test } from './call-fixtures';
 import { openCall } from './call-steps';
-import { getComposer, sendPhoto } from './chat-steps';
+import { getComposer } from './chat-steps';
 import { expect, getButton } from './fixtures';
+import { chooseFile, createImageFile } from './profile-steps';
 
 test('the call, the chat and their dialogs are accessible', async ({
   page,
@@ -23,9 +28,7 @@ test('the call, the chat and their dialogs are accessible', async ({
   await getButton(patientPage, 'Join call').click();
   await getButton(patientPage, 'Mute').click();
   await checkScreenWith(page.getByText('Meera is muted'));
-  await getButton(page, 'Notes and photos').click();
-  await checkScreenWith(page.getByRole('dialog'));
-  await page.keyboard.press('Escape');
+  await expectAccessibleDialog(page, 'Notes and photos');
 
   sendNotification(practice);
   await checkScreenWith(getButton(page, /^Withdrawal paid/));
@@ -38,17 +41,15 @@ test('the call, the chat and their dialogs are accessible', async ({
   await getButton(page, 'Chat').click();
   await checkScreenWith(page.getByText('No messages'));
   sendPatientMessages(practice.server, booking, 'Hello doctor');
-  await sendPhoto(page);
+  await chooseFile(page, 'Add a photo', await createImageFile());
+  await expect(getButton(page, 'Remove photo')).toBeVisible();
+  await expectAccessibleDialog(page, 'Back', 'Stay');
+  await getButton(page, 'Send').click();
   await checkScreenWith(getButton(page, 'Open photo'));
-  await getButton(page, 'Open photo').click();
-  await checkScreenWith(page.getByRole('dialog'));
-  await page.keyboard.press('Escape');
   await getComposer(page).fill('Never sent');
   await practice.practitioner.post(`/bookings/${booking.id}/cancel`, { reason: 'Ill' });
   await checkScreenWith(page.getByText('Read-only'));
-  await getButton(page, 'Delete').click();
-  await checkScreenWith(page.getByText('Delete this message?'));
-  await getButton(page, 'Keep it').click();
+  await expectAccessibleDialog(page, 'Delete', 'Keep it');
   await getButton(page, 'Back').click();
   await checkScreenWith(page.getByText("You're not in the call"));
 

@@ -34,13 +34,16 @@ export function PhoneScreen() {
   return (
     <BrandScreen
       title="Sign in to your practice"
-      message="We'll text a six-digit code to your mobile number. New to Loupe? Start here too."
+      message="We'll text you a code. New to Loupe? Start here too."
       footer={
-        <Button
-          label={isTransientError(request.error) ? 'Try again' : 'Send code'}
-          isLoading={request.isPending}
-          onPress={submitForm}
-        />
+        <>
+          <ErrorNotice error={request.error} />
+          <Button
+            label={isTransientError(request.error) ? 'Try again' : 'Send code'}
+            isLoading={request.isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       {hasExpired && (
@@ -68,7 +71,6 @@ export function PhoneScreen() {
           />
         </Column>
       </Row>
-      <ErrorNotice error={request.error} />
     </BrandScreen>
   );
 }

@@ -28,7 +28,7 @@ export function AvailabilityEditor() {
         <SegmentedControl segments={SEGMENTS} value={segment} onChange={setSegment} />
       </PinnedSection>
       <ScrollBody key={segment} onRefresh={query.refetch}>
-        <QueryView query={query} skeleton={['text', 'text', 'text']}>
+        <QueryView query={query} skeleton={['text', 'text']}>
           {(availability) => (
             <>
               <ScheduleWarnings warnings={availability.warnings} />

@@ -37,20 +37,23 @@ export function DayHours({ availability, day }: { availability: Availability; da
             {hasRules ? formatCount(slotCount, 'slot') : 'No hours'}
           </Text>
         </Column>
-        {hasRules && (
-          <IconButton
-            icon="copy-outline"
-            label={`Copy ${day.name} to other days`}
-            variant="plain"
-            onPress={() => setSheet({ type: 'copy' })}
+        <Row>
+          {' '}
+          {hasRules && (
+            <IconButton
+              icon="copy-outline"
+              label={`Copy ${day.name} to other days`}
+              variant="plain"
+              onPress={() => setSheet({ type: 'copy' })}
+            />
+          )}
+          <TextButton
+            icon="add"
+            label="Add"
+            aria-label={`Add hours on ${day.name}`}
+            onPress={() => setSheet({ type: 'rule' })}
           />
-        )}
-        <TextButton
-          icon="add"
-          label="Add"
-          aria-label={`Add hours on ${day.name}`}
-          onPress={() => setSheet({ type: 'rule' })}
-        />
+        </Row>
       </Row>
       {hasRules && (
         <Row wrap>

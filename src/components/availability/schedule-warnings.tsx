@@ -41,7 +41,7 @@ export function ScheduleWarnings({ warnings }: { warnings: ScheduleWarning[] }) 
       {isListOpen && (
         <Sheet
           title="These bookings still stand"
-          subtitle="Changing your hours cancels nothing. Open a booking to cancel or decline it."
+          subtitle="Open one to cancel or decline it."
           onClose={closeList}
         >
           <Column>

@@ -7,7 +7,7 @@ import type { ProfileControlProps } from './use-profile-form';
 
 export function AboutSection({ control }: ProfileControlProps) {
   return (
-    <SectionCard title="About you" description="What patients see when they choose you.">
+    <SectionCard title="About you" description="What patients see before booking.">
       <ImageField control={control} kind="photo" />
       <FormTextField
         control={control}

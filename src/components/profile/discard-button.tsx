@@ -7,7 +7,7 @@ export function DiscardButton({ onDiscard }: { onDiscard: () => void }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button label="Discard" variant="secondary" onPress={() => setIsConfirming(true)} />
+      <Button label="Discard" variant="secondary" fill onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <Dialog
           title="Discard your changes?"

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import { Heading } from '@/components/ui/heading';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/stack';
@@ -11,7 +12,9 @@ export function DropdownHeader({ title, onClose }: { title: string; onClose: () 
   return (
     <View ref={(view) => labelEnclosingModal(view, title)} style={styles.header}>
       <Column fill>
-        <Heading title={title} />
+        <FontScaleLimit>
+          <Heading title={title} />
+        </FontScaleLimit>
       </Column>
       <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
     </View>

@@ -33,7 +33,8 @@ export function ProfileActions({ form, hasEdits, onDiscard }: ProfileActionsProp
   const offlineRefusal = useOfflineRefusal(isSubmission ? 'submit' : 'save');
   const uploadRefusal = useUploadRefusal();
   const refusal = offlineRefusal ?? uploadRefusal ?? (isSubmission || hasEdits ? null : NO_EDITS);
-  const isErrorResolved = hasErrorCode(save.error, 'license_missing') && hasLicense(profile);
+  const isErrorResolved =
+    hasErrorCode(save.error, 'license_missing') && (hasLicense(profile) || uploadRefusal !== null);
 
   function saveProfile(update: ProfileUpdate) {
     setUpdateToConfirm(null);

@@ -84,8 +84,7 @@ const styles = StyleSheet.create({
   value: { ...typography.body, paddingVertical: spacing.md, color: colors.text },
   placeholder: { color: colors.secondaryText },
   menu: {
-    width: '88%',
-    maxWidth: 360,
+    width: 304,
     overflow: 'hidden',
     paddingVertical: spacing.md,
     borderRadius: radii.sheet,

@@ -21,7 +21,7 @@ export function FaqList() {
     <ScrollBody onRefresh={query.refetch}>
       <SearchField
         label="Search questions"
-        placeholder="Fees, calls…"
+        placeholder="Commission, no-show…"
         maxLength={MAX_SEARCH_LENGTH}
         value={searchText}
         onChangeText={setSearchText}
