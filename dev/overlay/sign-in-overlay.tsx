@@ -5,17 +5,17 @@ import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
 import { ErrorNotice } from '@/components/ui/error-notice';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { sizes, spacing } from '@/constants/theme';
+import { TextButton } from '@/components/ui/text-button';
+import { colors, sizes, spacing } from '@/constants/theme';
 import type { Session } from '@/data/session';
 
 import { TEST_LOGINS } from '../credentials';
 import { SmsPreview } from './sms-preview';
 
-/** Drawn over the sign-in screens: the SMS that would have arrived, and the test logins. */
+/** The SMS that would have arrived, over the sign-in screens, and the test logins below them. */
 export function SignInOverlay({ session }: { session: Session }) {
   const { isRestoring, account, pendingCode } = useStore(session.store);
   const [error, setError] = useState<Error | null>(null);
@@ -29,7 +29,7 @@ export function SignInOverlay({ session }: { session: Session }) {
   return (
     <>
       {pendingCode && (
-        <Card style={[styles.floating, styles.top]}>
+        <Card style={styles.sms}>
           <SmsPreview
             key={pendingCode.resendAt}
             apiUrl={session.services.apiUrl}
@@ -37,28 +37,33 @@ export function SignInOverlay({ session }: { session: Session }) {
           />
         </Card>
       )}
-      <Card style={[styles.floating, styles.bottom]}>
-        <Text variant="small" color="secondaryText">
+      <Column style={styles.logins}>
+        <Text variant="caption" color="secondaryText" align="center">
           Test logins, in development only
         </Text>
-        <Row wrap>
+        <Row wrap gap="md" justify="center">
           {TEST_LOGINS.map(({ label, phone }) => (
-            <Chip key={phone} label={label} onPress={() => requestCode(phone)} />
+            <TextButton key={phone} label={label} onPress={() => requestCode(phone)} />
           ))}
         </Row>
         <ErrorNotice error={error} />
-      </Card>
+      </Column>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  floating: {
+  sms: {
     position: 'absolute',
     alignSelf: 'center',
     width: '90%',
     maxWidth: sizes.column - 2 * spacing.gutter,
+    top: (initialWindowMetrics?.insets.top ?? 0) + spacing.sm,
+    paddingVertical: 0,
   },
-  top: { top: (initialWindowMetrics?.insets.top ?? 0) + spacing.sm, paddingVertical: 0 },
-  bottom: { bottom: 120 },
+  logins: {
+    paddingTop: spacing.sm,
+    paddingBottom: initialWindowMetrics?.insets.bottom,
+    backgroundColor: colors.card,
+  },
 });

@@ -34,7 +34,7 @@ export function PhoneScreen() {
   return (
     <BrandScreen
       title="Sign in to your practice"
-      message="We'll text you a code. New to Loupe? Start here too."
+      message={"We'll text you a six-digit code.\nNew to Loupe? Start here too."}
       footer={
         <>
           <ErrorNotice error={request.error} />

@@ -38,7 +38,6 @@ export function DayHours({ availability, day }: { availability: Availability; da
           </Text>
         </Column>
         <Row>
-          {' '}
           {hasRules && (
             <IconButton
               icon="copy-outline"

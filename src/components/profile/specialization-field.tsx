@@ -16,6 +16,7 @@ import { VoiceOverPicker } from './voice-over-picker';
 
 const LABEL = 'Specialization';
 const PLACEHOLDER = 'Choose one';
+const MENU_MAX_HEIGHT = 440;
 
 type Option = { name: string };
 const OPTIONS: Option[] = SPECIALIZATIONS.map((name) => ({ name }));
@@ -42,6 +43,9 @@ export function SpecializationField({ control }: ProfileControlProps) {
           onFocus={() => Keyboard.dismiss()}
           // Below the field, a small screen has room for only three options.
           mode="modal"
+          // A tablet ignores `mode`, and by default reverses a list that opens above its field.
+          inverted={false}
+          maxHeight={MENU_MAX_HEIGHT}
           backgroundColor={colors.scrim}
           autoScroll={false}
           // The search slot is the only place for content that stays above the options.
@@ -84,7 +88,6 @@ const styles = StyleSheet.create({
   value: { ...typography.body, paddingVertical: spacing.md, color: colors.text },
   placeholder: { color: colors.secondaryText },
   menu: {
-    width: 304,
     overflow: 'hidden',
     paddingVertical: spacing.md,
     borderRadius: radii.sheet,

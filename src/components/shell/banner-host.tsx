@@ -57,7 +57,7 @@ export function BannerHost() {
             trailing={false}
             onPress={targetRoute ? () => openTarget(targetRoute) : undefined}
           />
-        </FontScaleLimit>{' '}
+        </FontScaleLimit>
       </Column>
       <IconButton icon="close" label="Dismiss" variant="plain" onPress={hideBanner} />
     </SlideInView>
