@@ -1,11 +1,12 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 
+import { NextPageLoader } from './next-page-loader';
 import { QueryFallback } from './query-view';
 import { RecyclingList } from './recycling-list';
 import type { SkeletonLayout } from './skeleton';
@@ -48,16 +49,6 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       {...listProps}
     />
   );
-}
-
-/** Fetches the next page once the query is idle, because a refetch would drop or cancel that fetch. */
-function NextPageLoader({ query }: { query: UseInfiniteQueryResult }) {
-  const { error, isPaused, fetchStatus, fetchNextPage } = query;
-  const canFetch = fetchStatus === 'idle' && !error;
-  useEffect(() => {
-    if (canFetch) void fetchNextPage({ cancelRefetch: false });
-  }, [canFetch, fetchNextPage]);
-  return <QueryFallback query={{ error, isPaused, refetch: fetchNextPage }} skeleton={['card']} />;
 }
 
 function Separator() {

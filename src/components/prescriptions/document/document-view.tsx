@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, maxFontScales, radii, spacing } from '@/constants/theme';
 
 import { DocumentBody } from './document-body';
 import { SignatureBlock } from './signature-block';
@@ -20,7 +20,7 @@ export function DocumentView({ document }: { document: PrescriptionDocument }) {
   return (
     <Card role="article" tabIndex={0} aria-label="Prescription document" style={styles.page}>
       <Column style={styles.letterhead}>
-        <Text variant="heading" color="accentDark">
+        <Text variant="heading" color="accentDark" maxFontSizeMultiplier={maxFontScales.largeType}>
           {prescriber.name}
         </Text>
         <Text variant="caption" color="secondaryText">
