@@ -1,4 +1,5 @@
 import { findNextVisit } from '@loupe/domain/bookings/next-step';
+import type { Booking } from '@loupe/domain/bookings/schemas';
 import { formatShortName } from '@loupe/domain/patients/format';
 import { getInstantDate } from '@loupe/domain/time/calendar';
 import { HOUR_MS } from '@loupe/domain/time/durations';
@@ -27,8 +28,11 @@ export function NextPatientButton({ afterBookingId }: { afterBookingId: string }
     if (nextVisit) router.push(`/bookings/${nextVisit.id}`);
   }
 
-  const label = nextVisit
-    ? `Next: ${formatShortName(nextVisit.patient)}, ${formatTime(nextVisit.slot.start)}`
-    : 'Back to Home';
+  const label = nextVisit ? formatNextVisit(nextVisit) : 'Back to Home';
   return <Button label={label} fill onPress={openNextScreen} />;
+}
+
+function formatNextVisit({ patient, slot }: Booking): string {
+  // The no-break space keeps "am" beside its time when the label wraps.
+  return `Next: ${formatShortName(patient)}, ${formatTime(slot.start).replace(' ', '\u00A0')}`;
 }

@@ -40,7 +40,7 @@ export function PeriodStepper(props: PeriodStepperProps) {
         />
       </Row>
       {subtitle ? (
-        <Text variant="small" color="secondaryText" align="center">
+        <Text variant="small" color="secondaryText" align="center" aria-live="polite">
           {subtitle}
         </Text>
       ) : null}
