@@ -16,12 +16,11 @@ import { useMoneyFormatter } from '@/hooks/use-money-formatter';
 
 import { BookingMenu } from './booking-menu';
 import { CancelDaySheet } from './cancel-day-sheet';
-import { CancelSheet } from './cancel-sheet';
 import { CompleteDialog } from './complete-dialog';
 import { ConcernCard } from './concern-card';
 import { DeadlineNotice } from './deadline-notice';
-import { DeclineSheet } from './decline-sheet';
 import { EarlierVisits } from './earlier-visits';
+import { EndBookingSheet } from './end-booking-sheet';
 import { FallbackScreen, isVisitLocked } from './fallback-screen';
 import { OutcomeNotice } from './outcome-notice';
 import { PrivateNotesCard } from './private-notes';
@@ -98,8 +97,9 @@ function LoadedBookingScreen({ booking, query }: LoadedBookingScreenProps) {
           onClose={closeOverlay}
         />
       )}
-      {overlay === 'decline' && <DeclineSheet booking={booking} onClose={closeOverlay} />}
-      {overlay === 'cancel' && <CancelSheet booking={booking} onClose={closeOverlay} />}
+      {(overlay === 'decline' || overlay === 'cancel') && (
+        <EndBookingSheet action={overlay} booking={booking} onClose={closeOverlay} />
+      )}
       {overlay === 'cancelDay' && <CancelDaySheet onClose={closeOverlay} />}
       {overlay === 'complete' && <CompleteDialog booking={booking} onClose={closeOverlay} />}
     </StackScreen>

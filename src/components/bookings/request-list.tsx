@@ -12,7 +12,7 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 import { AcceptingNotice } from './accepting-notice';
 import { BookingCard } from './booking-card';
-import { DeclineSheet } from './decline-sheet';
+import { EndBookingSheet } from './end-booking-sheet';
 import { RequestActions } from './request-actions';
 
 const TAP_GUARD_MS = 400;
@@ -51,7 +51,11 @@ export function RequestList() {
       <AcceptingNotice />
       {hasJustShifted && <Column collapsable={false} style={StyleSheet.absoluteFill} />}
       {decliningBooking && (
-        <DeclineSheet booking={decliningBooking} onClose={() => setDecliningBooking(null)} />
+        <EndBookingSheet
+          action="decline"
+          booking={decliningBooking}
+          onClose={() => setDecliningBooking(null)}
+        />
       )}
     </Column>
   );

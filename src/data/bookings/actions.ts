@@ -12,8 +12,6 @@ import { applyBookingChange, BOOKINGS_KEY } from './cache';
 const ACCEPT_KEY = ['accept-booking'];
 const INLINE_ERROR = { showsErrorInline: true };
 
-type Reason = { reason: string };
-
 function useBookingMutation<Variables>(options: UseMutationOptions<Booking, Error, Variables>) {
   const account = useAccount();
   const { queryClient } = account;
@@ -55,19 +53,12 @@ export function useAcceptingIds(): string[] {
   });
 }
 
-export function useDeclineBooking(id: string) {
+export function useEndBooking(id: string, action: 'decline' | 'cancel') {
   const { api } = useAccount();
   return useBookingMutation({
     meta: INLINE_ERROR,
-    mutationFn: (body: Reason) => api.callRoute(bookingRoutes.decline, { params: { id }, body }),
-  });
-}
-
-export function useCancelBooking(id: string) {
-  const { api } = useAccount();
-  return useBookingMutation({
-    meta: INLINE_ERROR,
-    mutationFn: (body: Reason) => api.callRoute(bookingRoutes.cancel, { params: { id }, body }),
+    mutationFn: (body: { reason: string }) =>
+      api.callRoute(bookingRoutes[action], { params: { id }, body }),
   });
 }
 
