@@ -46,10 +46,11 @@ export async function runAuditedRequest(
 
 function listRecords(reply: ReplyRecord): ReplyRecord[] {
   if (reply.items) return [reply, ...reply.items];
-  // Filtering before flattening matters for a reply with a thousand slots.
-  const nestedRecords = Object.values<unknown>(reply).flatMap((value) =>
-    (Array.isArray(value) ? value : [value]).filter(hasPatientField),
-  );
+  const nestedRecords = Object.values<unknown>(reply).flatMap((value) => {
+    const records: unknown[] = Array.isArray(value) ? value : [value];
+    // A list's records share one schema, so this stops at the first of a thousand slots.
+    return records.every(hasPatientField) ? records : [];
+  });
   return [reply, ...nestedRecords];
 }
 
