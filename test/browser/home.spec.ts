@@ -1,12 +1,16 @@
+import { DAY_MS } from '@loupe/domain/time/durations';
+
 import {
   createAcceptedBooking,
   createCompletedBooking,
   createPatientClient,
+  createRequestedBooking,
 } from '../support/bookings';
 import { createJoinableBooking, joinCall } from '../support/calls';
 import { PROFILE } from '../support/practitioners';
 import { getCard, ROHAN } from './booking-steps';
 import { expect, getButton, openApp, test } from './fixtures';
+import { blockApi, waitForOfflineCache } from './offline-steps';
 
 test("Home shows the waiting patient, today's visits and the balance", async ({
   page,
@@ -53,4 +57,18 @@ test('Home does not show the finished visits alone when the rest failed to load'
 
   await expect(getCard(page, 'Rohan')).toBeVisible();
   await expect(getButton(page, 'Retry')).toBeVisible();
+});
+
+test('a request that expires while offline is no longer counted', async ({ page, practice }) => {
+  await createRequestedBooking(practice);
+  await openApp(page, practice);
+  await waitForOfflineCache(page, practice, 'Cracked, itchy palms');
+  await blockApi(page);
+  await page.reload();
+  await expect(page.getByRole('tab', { name: 'Bookings, 1 to answer' })).toBeVisible();
+
+  await page.clock.setFixedTime(Date.now() + DAY_MS);
+
+  await expect(getButton(page, /^Requests/)).toHaveText('Requests0None to answer');
+  await expect(page.getByRole('tab', { name: 'Bookings', exact: true })).toBeVisible();
 });

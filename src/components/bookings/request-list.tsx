@@ -18,10 +18,10 @@ import { RequestActions } from './request-actions';
 const TAP_GUARD_MS = 400;
 
 export function RequestList() {
-  const { query, requests, requestCount } = useRequests();
+  const { query, requests } = useRequests();
   const [decliningBooking, setDecliningBooking] = useState<Booking | null>(null);
   // When a card leaves or arrives, another patient's Accept button moves under the user's thumb.
-  const hasJustShifted = useDebouncedValue(requestCount, TAP_GUARD_MS) !== requestCount;
+  const hasJustShifted = useDebouncedValue(requests?.length, TAP_GUARD_MS) !== requests?.length;
 
   return (
     <Column fill>

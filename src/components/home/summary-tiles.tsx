@@ -36,9 +36,7 @@ function RequestsTile() {
 }
 
 function describeRequests(requests: Booking[], requestCount: number, now: number): TileContent {
-  // Offline, a request stays in the cached list after it has expired.
-  const expiredCount = requests.filter(({ expiresAt }) => Date.parse(expiresAt) <= now).length;
-  const value = String(requestCount - expiredCount);
+  const value = String(requestCount);
   const nextToExpire = requests.find(({ expiresAt }) => Date.parse(expiresAt) > now);
   if (!nextToExpire) return { value, note: 'None to answer' };
   const timeLeft = formatDuration(Date.parse(nextToExpire.expiresAt) - now);

@@ -6,6 +6,8 @@ import { MINUTE_MS } from '@loupe/domain/time/durations';
 import { notifyManager, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
+import { useClock } from '@/hooks/use-clock';
+
 import type { AccountCore } from '../account';
 import { useAccount } from '../account-context';
 import { createPagedQueryOptions, dropLaterPages } from '../query-client';
@@ -70,7 +72,11 @@ export function useRequests() {
   const requests = query.data?.filter(({ id }) => !acceptingIds.includes(id));
   const unloadedCount =
     query.hasNextPage && counts ? Math.max(0, counts.requestCount - loadedCount) : 0;
-  return { query, requests, requestCount: (requests?.length ?? 0) + unloadedCount };
+  // Offline, a request stays in the cached list after it has expired.
+  const unexpiredCount = useClock(
+    ({ now }) => requests?.filter(({ expiresAt }) => Date.parse(expiresAt) > now).length ?? 0,
+  );
+  return { query, requests, requestCount: unexpiredCount + unloadedCount };
 }
 
 export function useUpcomingVisits() {
