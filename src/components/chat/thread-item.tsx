@@ -11,7 +11,11 @@ import { PrescriptionLine } from './prescription-line';
 import { QueuedBubble } from './queued-bubble';
 import type { ThreadRow } from './thread-rows';
 
-type ThreadItemProps = { row: ThreadRow; canSend: boolean; onOpenImage: (url: string) => void };
+type ThreadItemProps = {
+  row: Exclude<ThreadRow, { type: 'loader' }>;
+  canSend: boolean;
+  onOpenImage: (url: string) => void;
+};
 
 export function ThreadItem({ row, canSend, onOpenImage }: ThreadItemProps) {
   switch (row.type) {

@@ -22,9 +22,7 @@ type ThreadListProps = {
   bookingId: string;
   rows: ThreadRow[];
   renderRow: (row: ThreadRow) => ReactElement;
-  topContent: ReactElement | null;
   bottomContent: ReactElement | null;
-  onTopReached: () => void;
 };
 
 /**
@@ -32,7 +30,7 @@ type ThreadListProps = {
  * newest row stays put when older pages load or the keyboard opens. FlashList 2.0 cannot invert.
  */
 export function ThreadList(props: ThreadListProps) {
-  const { bookingId, rows, renderRow, topContent, bottomContent, onTopReached } = props;
+  const { bookingId, rows, renderRow, bottomContent } = props;
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const [isAtBottom, setIsAtBottom] = useState(true);
   const unreadCount = useUnreadCount(bookingId);
@@ -59,8 +57,6 @@ export function ThreadList(props: ThreadListProps) {
           data={rows}
           renderItem={({ item }) => renderRow(item)}
           ListHeaderComponent={bottomContent}
-          ListFooterComponent={topContent}
-          onEndReached={onTopReached}
           onScroll={({ nativeEvent }) =>
             setIsAtBottom(nativeEvent.contentOffset.y <= BOTTOM_THRESHOLD)
           }

@@ -6,14 +6,17 @@ import type { QueuedMessage } from '@/data/chat/store';
 
 /** `at` is an instant, or a date for a row that has no time. */
 export type ThreadRow = { key: string; at: string } & (
+  | { type: 'loader' }
   | { type: 'day' }
   | { type: 'message'; message: Message }
   | { type: 'queued'; message: QueuedMessage }
   | { type: 'prescription'; prescription: Prescription }
 );
 
+const LOADER_ROW: ThreadRow = { type: 'loader', key: 'loader', at: '' };
+
 type Thread = {
-  /** Newest first. Undefined until the history has loaded. */
+  /** Newest first. */
   messages: Message[] | undefined;
   hasOlderMessages: boolean;
   /** Oldest first. */
@@ -41,7 +44,8 @@ export function buildThreadRows(thread: Thread): ThreadRow[] {
   const queuedRows = queuedMessages
     .map((message) => toQueuedRow(message, today))
     .filter(({ key }) => !storedKeys.has(key));
-  return insertDayRows([...queuedRows.reverse(), ...rows]);
+  const datedRows = insertDayRows([...queuedRows.reverse(), ...rows]);
+  return hasOlderMessages ? [...datedRows, LOADER_ROW] : datedRows;
 }
 
 function toMessageRow(message: Message): ThreadRow {

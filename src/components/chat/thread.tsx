@@ -3,8 +3,9 @@ import { useMemo, useState } from 'react';
 
 import { PhotoViewer } from '@/components/photos/photo-viewer';
 import { EmptyState } from '@/components/ui/empty-state';
+import { NextPageLoader } from '@/components/ui/next-page-loader';
 import { Notice } from '@/components/ui/notice';
-import { QueryFallback, QueryView } from '@/components/ui/query-view';
+import { QueryView } from '@/components/ui/query-view';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { TextButton } from '@/components/ui/text-button';
 import { useMessages } from '@/data/chat/history';
@@ -18,7 +19,8 @@ import { buildThreadRows } from './thread-rows';
 export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: boolean }) {
   const { id, chatChannelId, prescriptions } = booking;
   const query = useMessages(booking);
-  const { data: messages, hasNextPage: hasOlderMessages } = query;
+  const messages = query.data;
+  const hasOlderMessages = !messages || query.hasNextPage;
   const queuedMessages = useQueuedMessages(chatChannelId);
   const today = useToday();
   const [openImageUrl, setOpenImageUrl] = useState<string | null>(null);
@@ -27,13 +29,7 @@ export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: 
     [messages, hasOlderMessages, queuedMessages, prescriptions, today],
   );
 
-  async function loadOlderMessages() {
-    // During a refetch, `fetchNextPage` would only join it and load nothing older.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
-
-  if (rows.length === 0) {
+  if (rows.every(({ type }) => type === 'loader')) {
     const message = canSend
       ? 'Ask a question, or request a photo. Only you and the patient see this chat.'
       : 'Nothing has been written in this chat.';
@@ -51,18 +47,17 @@ export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: 
       <ThreadList
         bookingId={id}
         rows={rows}
-        renderRow={(row) => (
-          <ThreadItem row={row} canSend={canSend} onOpenImage={setOpenImageUrl} />
-        )}
-        topContent={
-          !messages || hasOlderMessages ? (
-            <QueryFallback query={query} skeleton={['bubbles']} />
-          ) : null
+        renderRow={(row) =>
+          row.type === 'loader' ? (
+            // The list mounts a row as it nears the screen, which is the time to fetch.
+            <NextPageLoader query={query} skeleton={['bubbles']} />
+          ) : (
+            <ThreadItem row={row} canSend={canSend} onOpenImage={setOpenImageUrl} />
+          )
         }
         bottomContent={
           query.isRefetchError ? <StaleNotice onRetry={() => void query.refetch()} /> : null
         }
-        onTopReached={() => hasOlderMessages && void loadOlderMessages()}
       />
       {openImageUrl && <PhotoViewer urls={[openImageUrl]} onClose={() => setOpenImageUrl(null)} />}
     </>
