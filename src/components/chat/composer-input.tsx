@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fieldStyles } from '@/components/ui/field';
 import { useMaxFontScale } from '@/components/ui/font-scale-limit';
 import { GROWING_INPUT_STYLE } from '@/components/ui/text-field';
-import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
+import { colors, radii, sizes, typography } from '@/constants/theme';
 
 const BORDER_WIDTH = 1;
 const MAX_EXTRA_LINE_COUNT = 4;

@@ -1,5 +1,4 @@
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Tag } from '@/components/ui/tag';
 
 import { ImageField } from './image-field';
 import { SectionCard } from './section-card';
