@@ -1,7 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import Head from 'expo-router/head';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ComponentProps } from 'react';
+import { type ComponentProps, useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import { type Session, SessionContext } from '@/data/session';
@@ -14,8 +14,9 @@ startLoadingFonts();
 type RootProps = { session: Session; routes: ComponentProps<typeof ExpoRoot>['context'] };
 
 export function Root({ session, routes }: RootProps) {
-  // Rendering the router first would delay the restored session's requests.
-  if (useStore(session.store, ({ isRestoring }) => isRestoring)) return null;
+  // The router's first render is long, so it is deferred until the session's requests have left.
+  const isRestoring = useDeferredValue(useStore(session.store, (state) => state.isRestoring));
+  if (isRestoring) return null;
   return (
     <SessionContext value={session}>
       <Head.Provider>

@@ -16,7 +16,8 @@ export type CallRoute = <R extends Route>(
 
 /** `onNetworkError` runs when a request gets no reply. */
 export function createApiClient(apiUrl: string, onNetworkError: () => void): CallRoute {
-  const axios = createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  // The API uses no cookies, and in a browser each request would wait for a look-up of one.
+  const axios = createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, withXSRFToken: false });
 
   return async function callRoute<R extends Route>(
     route: R,
