@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useHasElapsed } from './use-has-elapsed';
 
 const DOUBLE_TAP_TIMEOUT_MS = 500;
 
@@ -7,10 +7,5 @@ const DOUBLE_TAP_TIMEOUT_MS = 500;
  * stays disabled meanwhile, so that a double tap cannot skip the confirmation.
  */
 export function useIsDoubleTapPossible(): boolean {
-  const [isPossible, setIsPossible] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsPossible(false), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isPossible;
+  return !useHasElapsed(DOUBLE_TAP_TIMEOUT_MS);
 }
