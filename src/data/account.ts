@@ -6,6 +6,7 @@ import { getErrorMessage } from '@/api/errors';
 import { SocketClient } from '@/api/socket-client';
 import { type Credentials, saveCredentials } from '@/lib/credentials';
 import { EncryptedStorage } from '@/lib/encrypted-storage';
+import { replaceReminders } from '@/lib/reminder-scheduler';
 import type { AppServices } from '@/lib/services';
 
 import { type Banners, createBanners } from './banners';
@@ -101,6 +102,8 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       clock.stop();
       storage.close();
       queryClient.clear();
+      // Reminders outlive the app's process, and a sign-in can end before any screen has mounted.
+      void replaceReminders([]);
     },
   };
   const stopLiveUpdates = startLiveUpdates(account);

@@ -57,5 +57,5 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   requestPermissionsAsync: async () => ({ granted: true }),
-  getAllScheduledNotificationsAsync: async () => [],
+  getAllScheduledNotificationsAsync: jest.fn(async () => []),
 }));

@@ -1,15 +1,20 @@
 import { MINUTE_MS } from '@loupe/domain/time/durations';
 import { waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
 
 import { backend, renderSignedInApp, startPractice } from './render-app';
 
 const schedule = new Map();
 
-Object.assign(jest.requireMock('expo-notifications'), {
-  getAllScheduledNotificationsAsync: async () => [...schedule.values()],
-  scheduleNotificationAsync: async (request) => schedule.set(request.identifier, request),
-  cancelScheduledNotificationAsync: async (identifier) => schedule.delete(identifier),
-});
+Notifications.getAllScheduledNotificationsAsync.mockImplementation(async () => [
+  ...schedule.values(),
+]);
+Notifications.scheduleNotificationAsync.mockImplementation(async (request) =>
+  schedule.set(request.identifier, request),
+);
+Notifications.cancelScheduledNotificationAsync.mockImplementation(async (identifier) =>
+  schedule.delete(identifier),
+);
 
 beforeEach(() => schedule.clear());
 
@@ -45,6 +50,16 @@ test('reminders are dropped when the setting is off', async () => {
   const { id } = await backend.createAcceptedBooking(practice);
   schedule.set(id, { identifier: id });
   await practice.practitioner.put('/me/notification-settings', { visitReminders: false });
+
+  await renderSignedInApp(practice);
+
+  await waitFor(() => expect(schedule.size).toBe(0));
+});
+
+test('reminders are dropped when the app starts with a revoked sign-in', async () => {
+  const practice = await startPractice();
+  schedule.set('visit', { identifier: 'visit' });
+  await practice.server.office.post(`/office/practitioners/${practice.practitioner.id}/sign-out`);
 
   await renderSignedInApp(practice);
 

@@ -16,7 +16,7 @@ const MAX_REMINDER_COUNT = 60;
 
 /** Keeps one local reminder for each accepted visit, due when its call opens. */
 export function useVisitReminders(): void {
-  const { clock, signal } = useAccount();
+  const { clock } = useAccount();
   const { data: visits, dataUpdatedAt } = useUpcomingVisits();
   const isEnabled = useNotificationSettings().data?.visitReminders;
 
@@ -27,13 +27,6 @@ export function useVisitReminders(): void {
     void replaceReminders(remindedVisits.map((visit) => createReminder(visit, now)));
     // `dataUpdatedAt` changes on every reconnection, which is when the clock is corrected.
   }, [clock, visits, isEnabled, dataUpdatedAt]);
-
-  // Reminders must outlive the app's process, so only sign-out removes them, not unmounting.
-  useEffect(() => {
-    const removeReminders = () => void replaceReminders([]);
-    signal.addEventListener('abort', removeReminders);
-    return () => signal.removeEventListener('abort', removeReminders);
-  }, [signal]);
 }
 
 function createReminder(visit: Booking, now: number): Reminder {
