@@ -13,5 +13,7 @@ export function NextPageLoader({ query, skeleton = ['card'] }: NextPageLoaderPro
   useEffect(() => {
     if (canFetch) void fetchNextPage({ cancelRefetch: false });
   }, [canFetch, fetchNextPage]);
-  return <QueryFallback query={{ error, isPaused, refetch: fetchNextPage }} skeleton={skeleton} />;
+  // A next page would clear a failed refetch's error and leave the loaded pages stale.
+  const refetch = query.isRefetchError ? query.refetch : fetchNextPage;
+  return <QueryFallback query={{ error, isPaused, refetch }} skeleton={skeleton} />;
 }
