@@ -105,3 +105,17 @@ test('of documents that arrive together, only those up to the 30th are kept', as
     ['too_many_documents'],
   );
 });
+
+test('a refused 31st document leaves no file', async (t) => {
+  const { server, practitioner } = await setUpPractice(t);
+  await Promise.all(
+    Array.from({ length: 29 }, () => sendDocument(practitioner, PDF_BYTES, 'scan.pdf')),
+  );
+  const countFiles = () => readdirSync(server.config.filesDirectory).length;
+  const fileCount = countFiles();
+
+  const { body } = await sendDocument(practitioner, PDF_BYTES, 'scan.pdf');
+
+  assert.equal(body.code, 'too_many_documents');
+  await waitUntil(() => countFiles() === fileCount);
+});

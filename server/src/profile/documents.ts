@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { prepareDocument } from '../files/content';
 import { assertWithinUploadQuota } from '../files/quota';
 import { releaseFile, retainFile } from '../files/references';
-import { storeFile } from '../files/storage';
+import { deleteFile, storeFile } from '../files/storage';
 import { createConflictError, createNotFoundError } from '../http/refusals';
 import type { Upload } from '../http/upload';
 import { recordCredentialChange } from './editing';
@@ -22,13 +22,14 @@ export async function addDocument(
   const owner = { role: 'practitioner', id: practitionerId } as const;
   assertWithinUploadQuota(context, owner);
   const fileId = await storeFile(context, owner, await prepareDocument(bytes));
+  // Counted after the `await`, because other uploads can finish during it.
+  if (getPractitioner(context, practitionerId).documents.length >= MAX_DOCUMENT_COUNT) {
+    deleteFile(context, fileId);
+    const message = `You can keep up to ${MAX_DOCUMENT_COUNT} documents. Remove one first.`;
+    throw createConflictError('too_many_documents', message);
+  }
 
   return context.db.runTransaction(() => {
-    // Counted after the `await`, because other uploads can finish during it.
-    if (getPractitioner(context, practitionerId).documents.length >= MAX_DOCUMENT_COUNT) {
-      const message = `You can keep up to ${MAX_DOCUMENT_COUNT} documents. Remove one first.`;
-      throw createConflictError('too_many_documents', message);
-    }
     const id = randomUUID();
     retainFile(context, fileId, [{ role: 'office' }]);
     context.db.runStatement(
