@@ -1,5 +1,6 @@
 import type { BookingDetail } from '@loupe/domain/bookings/schemas';
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PhotoViewer } from '@/components/photos/photo-viewer';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -8,6 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { TextButton } from '@/components/ui/text-button';
+import { spacing } from '@/constants/theme';
 import { useMessages } from '@/data/chat/history';
 import { useQueuedMessages } from '@/data/chat/queue';
 import { useToday } from '@/hooks/use-clock';
@@ -66,8 +68,14 @@ export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: 
 
 function StaleNotice({ onRetry }: { onRetry: () => void }) {
   return (
-    <Notice tone="caution" title="The newest messages may be missing">
-      <TextButton label="Retry" onPress={onRetry} />
-    </Notice>
+    <View style={styles.notice}>
+      <Notice tone="caution" title="The newest messages may be missing">
+        <TextButton label="Retry" onPress={onRetry} />
+      </Notice>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});
