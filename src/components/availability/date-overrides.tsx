@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { CalendarCard, type DateRange, DateRangeCalendar } from '@/components/ui/date-calendar';
 import type { DateMarker } from '@/components/ui/date-calendar-parts';
 import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-clock';
 
@@ -46,9 +46,11 @@ export function DateOverrides({ availability }: { availability: Availability }) 
           maxDate={addCalendarDays(today, MAX_DAYS_AHEAD)}
           markers={markers}
         />
-        <Text variant="small" color="secondaryText" align="center" aria-live="polite">
-          {dates ? formatPeriodDates(dates) : 'Tap a date, or two for a range.'}
-        </Text>
+        <Column aria-live="polite">
+          <Text variant="small" color="secondaryText" align="center">
+            {dates ? formatPeriodDates(dates) : 'Tap a date, or two for a range.'}
+          </Text>
+        </Column>
         <Row wrap>
           <Button
             label="Add hours"

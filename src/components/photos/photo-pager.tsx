@@ -70,16 +70,17 @@ export function PhotoPager(props: PhotoPagerProps) {
               disabled={index === 0}
               onPress={() => galleryRef.current?.setIndex(index - 1)}
             />
-            <Text
-              variant="small"
-              color="inverseText"
-              maxFontSizeMultiplier={1.2}
-              aria-live="polite"
-              align="center"
-              style={styles.position}
-            >
-              {index + 1} of {urls.length}
-            </Text>
+            <Column aria-live="polite">
+              <Text
+                variant="small"
+                color="inverseText"
+                maxFontSizeMultiplier={1.2}
+                align="center"
+                style={styles.position}
+              >
+                {index + 1} of {urls.length}
+              </Text>
+            </Column>
             <IconButton
               icon="chevron-forward"
               label="Next photo"

@@ -17,7 +17,14 @@ type RowProps = StackProps & {
 };
 
 export function Column({ gap, fill, style, ...props }: StackProps) {
-  return <View style={[gap && gapStyles[gap], fill && styles.fill, style]} {...props} />;
+  return (
+    <View
+      // React Native flattens a layout-only view away, and its live region with it.
+      collapsable={!props['aria-live']}
+      style={[gap && gapStyles[gap], fill && styles.fill, style]}
+      {...props}
+    />
+  );
 }
 
 export function Row({ gap = 'sm', wrap, justify, align = 'center', style, ...props }: RowProps) {

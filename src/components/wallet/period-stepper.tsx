@@ -40,9 +40,11 @@ export function PeriodStepper(props: PeriodStepperProps) {
         />
       </Row>
       {subtitle ? (
-        <Text variant="small" color="secondaryText" align="center" aria-live="polite">
-          {subtitle}
-        </Text>
+        <Column aria-live="polite">
+          <Text variant="small" color="secondaryText" align="center">
+            {subtitle}
+          </Text>
+        </Column>
       ) : null}
     </Column>
   );
