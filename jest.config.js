@@ -22,4 +22,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 240_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 240_000,
+  // A query that settles after its account has closed starts a timer of the whole `gcTime`.
+  forceExit: true,
+};
