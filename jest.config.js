@@ -25,6 +25,6 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 240_000,
-  // A query that settles after its account has closed starts a timer of the whole `gcTime`.
+  // A timer that outlives its test would otherwise keep an in-band run alive.
   forceExit: true,
 };
