@@ -12,7 +12,7 @@ type PersistedStoreOptions<State> = {
 
 /** A store that is restored from the account's encrypted storage, and writes every change to it. */
 export async function openPersistedStore<State>(
-  { storage, banners }: AccountCore,
+  { storage, banners, signal }: AccountCore,
   { storageKey, initialState, contentName }: PersistedStoreOptions<State>,
 ) {
   const storedJson = await storage.getItem(storageKey);
@@ -26,6 +26,9 @@ export async function openPersistedStore<State>(
     isWriteQueued = true;
     lastWrite = lastWrite.then(writeState);
   });
+
+  // Closed storage ignores writes, and an expired sign-in keeps what was typed.
+  signal.addEventListener('abort', () => isWriteQueued && void writeState());
 
   async function writeState(): Promise<void> {
     isWriteQueued = false;

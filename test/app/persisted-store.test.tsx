@@ -1,7 +1,10 @@
 import { openPersistedStore } from '@/data/persisted-store';
 
 async function openStore({ storedJson = null, setItem = jest.fn() } = {}) {
+  const abortController = new AbortController();
   const account = {
+    signal: abortController.signal,
+    close: () => abortController.abort(),
     storage: { getItem: async () => storedJson, setItem },
     banners: { showBanner: jest.fn() },
   };
@@ -22,6 +25,15 @@ test('a burst of changes is written once, with the last state', async () => {
   await waitForWrite();
 
   expect(storage.setItem.mock.calls).toEqual([['notes', '{"text":"Nic"}']]);
+});
+
+test('closing the account writes a queued change at once', async () => {
+  const { store, storage, close } = await openStore();
+  store.setState({ text: 'Nickel' });
+
+  close();
+
+  expect(storage.setItem.mock.calls).toEqual([['notes', '{"text":"Nickel"}']]);
 });
 
 test('a failed write is shown', async () => {
