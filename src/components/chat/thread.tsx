@@ -21,6 +21,7 @@ import { buildThreadRows } from './thread-rows';
 export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: boolean }) {
   const { id, chatChannelId, prescriptions } = booking;
   const query = useMessages(booking);
+  const { error } = query;
   const messages = query.data;
   const hasOlderMessages = !messages || query.hasNextPage;
   const queuedMessages = useQueuedMessages(chatChannelId);
@@ -52,7 +53,7 @@ export function Thread({ booking, canSend }: { booking: BookingDetail; canSend: 
         renderRow={(row) =>
           row.type === 'loader' ? (
             // The list mounts a row as it nears the screen, which is the time to fetch.
-            <NextPageLoader query={query} skeleton={['bubbles']} />
+            <NextPageLoader query={query} error={error} skeleton={['bubbles']} />
           ) : (
             <ThreadItem row={row} canSend={canSend} onOpenImage={setOpenImageUrl} />
           )

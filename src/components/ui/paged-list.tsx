@@ -27,9 +27,10 @@ type PagedListProps<Item> = FlashListProps<Item> & {
  */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
   const { query, emptyState, skeleton, ...listProps } = props;
+  const { error, hasNextPage } = query;
   const rowCount = props.data?.length ?? 0;
   const [rowCountAtEnd, setRowCountAtEnd] = useState<number | null>(null);
-  const needsNextPage = query.hasNextPage && rowCountAtEnd === rowCount;
+  const needsNextPage = hasNextPage && rowCountAtEnd === rowCount;
 
   return (
     <RecyclingList
@@ -38,9 +39,9 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       ListEmptyComponent={
         query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : emptyState
       }
-      ListFooterComponent={needsNextPage ? <NextPageLoader query={query} /> : null}
+      ListFooterComponent={needsNextPage ? <NextPageLoader query={query} error={error} /> : null}
       ListFooterComponentStyle={styles.footer}
-      onEndReached={() => query.hasNextPage && setRowCountAtEnd(rowCount)}
+      onEndReached={() => hasNextPage && setRowCountAtEnd(rowCount)}
       onEndReachedThreshold={1.5}
       refreshControl={useRefreshControl(query.refetch)}
       maintainVisibleContentPosition={POSITION_OPTIONS}
