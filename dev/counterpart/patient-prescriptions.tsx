@@ -37,7 +37,8 @@ function PatientPrescription({ prescription }: { prescription: Prescription }) {
         {title} <StatusTag status={state} />
       </summary>
       {error && <p role="alert">{error.message}</p>}
-      <iframe title={title} sandbox="" srcDoc={html} style={FRAME_STYLE} />
+      {/* A frame can miss a change of `srcDoc` that arrives during its first load. */}
+      {html && <iframe title={title} sandbox="" srcDoc={html} style={FRAME_STYLE} />}
       <div className="row">
         <ActionButton label="Print" action={() => shareHtmlAsPdf(html, `${serialNumber}.pdf`)} />
         <a href={prescription.verifyUrl ?? undefined} target="_blank" rel="noreferrer">
