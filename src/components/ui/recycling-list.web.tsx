@@ -1,7 +1,15 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { type PropsWithChildren, use, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  type PropsWithChildren,
+  use,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { Freeze } from 'react-freeze';
+import { View, type ViewProps } from 'react-native';
 
 import { HasLayoutContext } from './has-layout-context';
 
@@ -19,9 +27,26 @@ export function RecyclingList<Item>(props: FlashListProps<Item>) {
 
   return (
     <FreezeWithoutLayout onUnfreeze={reportScrollOffset}>
-      <FlashList ref={listRef} drawDistance={DRAW_DISTANCE} {...props} />
+      <FlashList
+        ref={listRef}
+        drawDistance={DRAW_DISTANCE}
+        CellRendererComponent={ListCell}
+        {...props}
+      />
     </FreezeWithoutLayout>
   );
+}
+
+/**
+ * react-native-web reports a layout one task late. If the list shrank meanwhile, the earlier
+ * `onLayout` holds an index that FlashList throws on, so the latest one is called instead.
+ */
+function ListCell({ onLayout, ...props }: ViewProps) {
+  const onLayoutRef = useRef(onLayout);
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+  });
+  return <View {...props} onLayout={(event) => onLayoutRef.current?.(event)} />;
 }
 
 /**
