@@ -7,7 +7,7 @@ import { Column } from '@/components/ui/stack';
 import { useSaveSchedule } from '@/data/availability';
 
 import { SaveScheduleButton } from './save-schedule-button';
-import { DAYS } from './weekdays';
+import { DAYS } from '@/components/ui/weekdays';
 
 const NO_DAY_SELECTED = { code: 'no_day_selected', message: 'Choose at least one day.' };
 

@@ -16,7 +16,7 @@ import { useProfile } from '@/data/profile';
 
 import { CopyDayForm } from './copy-day-form';
 import { RuleForm } from './rule-form';
-import type { Day } from './weekdays';
+import type { Day } from '@/components/ui/weekdays';
 
 type OpenSheet = { type: 'copy' } | { type: 'rule'; rule?: RuleInput };
 

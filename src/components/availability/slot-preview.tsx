@@ -3,13 +3,12 @@ import { getInstantDate } from '@loupe/domain/time/calendar';
 import { MINUTE_MS } from '@loupe/domain/time/durations';
 import { formatDayAndMonth, getWeekdayName } from '@loupe/domain/time/format';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { CalendarCard } from '@/components/ui/date-calendar';
+import { CalendarCard, WeekColumns } from '@/components/ui/date-calendar';
 import { Heading } from '@/components/ui/heading';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { sizes } from '@/constants/theme';
 import { useClock } from '@/hooks/use-clock';
 
 import { PreviewDay } from './preview-day';
@@ -38,7 +37,7 @@ export function SlotPreview({ availability }: { availability: Availability }) {
   return (
     <>
       <CalendarCard>
-        <View role="radiogroup" aria-label="The next 14 days" style={styles.days}>
+        <WeekColumns role="radiogroup" aria-label="The next 14 days" style={styles.days}>
           {days.map((day) => (
             <PreviewDay
               key={day.date}
@@ -47,7 +46,7 @@ export function SlotPreview({ availability }: { availability: Availability }) {
               onPress={() => setSelectedDate(day.date)}
             />
           ))}
-        </View>
+        </WeekColumns>
         <Text variant="caption" color="secondaryText" align="center">
           Open slots in the next 14 days
         </Text>
@@ -75,12 +74,5 @@ function hasSlotPassed({ state, start, end }: Slot, now: number): boolean {
 }
 
 const styles = StyleSheet.create({
-  // On a narrow phone, seven touch targets need the card's padding too.
-  days: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignSelf: 'center',
-    width: '100%',
-    minWidth: 7 * sizes.touchTarget,
-  },
+  days: { flexDirection: 'row', flexWrap: 'wrap' },
 });

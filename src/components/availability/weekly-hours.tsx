@@ -5,7 +5,7 @@ import { ListCard } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 
 import { DayHours } from './day-hours';
-import { DAYS } from './weekdays';
+import { DAYS } from '@/components/ui/weekdays';
 
 type WeeklyHoursProps = { availability: Availability };
 

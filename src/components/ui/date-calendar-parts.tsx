@@ -1,6 +1,6 @@
 // These replace the library's header and day, which have no roles, small touch targets, and take
 // "today" from the device instead of from the practitioner's time zone.
-import { getMonthName, getWeekdayName, WEEKDAY_NAMES } from '@loupe/domain/time/format';
+import { getMonthName, getWeekdayName } from '@loupe/domain/time/format';
 import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
@@ -11,12 +11,7 @@ import { IconButton } from './icon-button';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-export const FIRST_WEEKDAY = 1;
-const COLUMN_NAMES = [
-  ...WEEKDAY_NAMES.slice(FIRST_WEEKDAY),
-  ...WEEKDAY_NAMES.slice(0, FIRST_WEEKDAY),
-];
+import { DAYS } from './weekdays';
 
 /** A dot under a date. Screen readers read `label` after the date. */
 export type DateMarker = { color: ColorName; label: string };
@@ -61,7 +56,7 @@ export function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
         />
       </Row>
       <Row style={styles.columnNames} aria-hidden>
-        {COLUMN_NAMES.map((name) => (
+        {DAYS.map(({ name }) => (
           <Column key={name} fill>
             <Text
               variant="caption"

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
 import { colors, sizes, spacing } from '@/constants/theme';
@@ -11,8 +11,8 @@ import {
   CalendarDay,
   CalendarHeader,
   type CalendarOptions,
-  FIRST_WEEKDAY,
 } from './date-calendar-parts';
+import { FIRST_WEEKDAY } from './weekdays';
 
 const MIN_GRID_WIDTH = 7 * sizes.touchTarget;
 const THEME = { calendarBackground: colors.transparent, weekVerticalMargin: 1 };
@@ -46,6 +46,11 @@ export function CalendarCard({ children }: PropsWithChildren) {
   return <Card style={[styles.centered, styles.card]}>{children}</Card>;
 }
 
+/** Wide enough for seven touch targets. On a narrow phone it takes its parent's padding too. */
+export function WeekColumns({ style, ...props }: ViewProps) {
+  return <View style={[styles.centered, styles.grid, style]} {...props} />;
+}
+
 type MonthGridProps = CalendarOptions & {
   selection: DateRange | null;
   onSelectDate: (date: string) => void;
@@ -56,7 +61,7 @@ function MonthGrid({ selection, onSelectDate, minDate, maxDate, markers }: Month
   const firstSelectableDate = minDate && minDate > today ? minDate : today;
   return (
     <CalendarContext value={{ ...selection, today, minDate, maxDate, markers }}>
-      <View style={[styles.centered, styles.grid]}>
+      <WeekColumns>
         <Calendar
           current={selection?.from ?? firstSelectableDate}
           minDate={minDate}
@@ -69,7 +74,7 @@ function MonthGrid({ selection, onSelectDate, minDate, maxDate, markers }: Month
           theme={THEME}
           style={styles.calendar}
         />
-      </View>
+      </WeekColumns>
     </CalendarContext>
   );
 }

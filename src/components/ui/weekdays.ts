@@ -1,6 +1,6 @@
 import { WEEKDAY_NAMES } from '@loupe/domain/time/format';
 
-import { FIRST_WEEKDAY } from '@/components/ui/date-calendar-parts';
+export const FIRST_WEEKDAY = 1;
 
 export type Day = { weekday: number; name: string };
 
