@@ -1,4 +1,3 @@
-import type { Booking } from '@loupe/domain/bookings/schemas';
 import { formatDuration } from '@loupe/domain/time/format';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
@@ -24,8 +23,10 @@ export function SummaryTiles() {
 }
 
 function RequestsTile() {
-  const { query, requests, requestCount } = useRequests();
-  const content = useClock(({ now }) => requests && describeRequests(requests, requestCount, now));
+  const { query, requests, requestCount, nextExpiresAt } = useRequests();
+  const content = useClock(
+    ({ now }) => requests && describeRequests(requestCount, nextExpiresAt, now),
+  );
   return (
     <Tile
       label="Requests"
@@ -35,11 +36,14 @@ function RequestsTile() {
   );
 }
 
-function describeRequests(requests: Booking[], requestCount: number, now: number): TileContent {
+function describeRequests(
+  requestCount: number,
+  nextExpiresAt: string | undefined,
+  now: number,
+): TileContent {
   const value = String(requestCount);
-  const nextToExpire = requests.find(({ expiresAt }) => Date.parse(expiresAt) > now);
-  if (!nextToExpire) return { value, note: 'None to answer' };
-  const timeLeft = formatDuration(Date.parse(nextToExpire.expiresAt) - now);
+  if (!nextExpiresAt) return { value, note: 'None to answer' };
+  const timeLeft = formatDuration(Date.parse(nextExpiresAt) - now);
   return { value, note: `One expires in ${timeLeft}`, noteColor: 'caution' };
 }
 

@@ -73,10 +73,11 @@ export function useRequests() {
   const unloadedCount =
     query.hasNextPage && counts ? Math.max(0, counts.requestCount - loadedCount) : 0;
   // Offline, a request stays in the cached list after it has expired.
-  const unexpiredCount = useClock(
-    ({ now }) => requests?.filter(({ expiresAt }) => Date.parse(expiresAt) > now).length ?? 0,
-  );
-  return { query, requests, requestCount: unexpiredCount + unloadedCount };
+  const { unexpiredCount, nextExpiresAt } = useClock(({ now }) => {
+    const unexpired = requests?.filter(({ expiresAt }) => Date.parse(expiresAt) > now) ?? [];
+    return { unexpiredCount: unexpired.length, nextExpiresAt: unexpired[0]?.expiresAt };
+  });
+  return { query, requests, requestCount: unexpiredCount + unloadedCount, nextExpiresAt };
 }
 
 export function useUpcomingVisits() {
